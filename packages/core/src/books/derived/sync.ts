@@ -1,0 +1,3 @@
+import type { Derivation } from './derivation';
+
+export const SYNC_DERIVATIONS: Derivation[] = [];

@@ -1,0 +1,46 @@
+export const STOCK_TABLES = [
+  `create table items (
+    source integer primary key, id text not null unique, name text not null collate nocase,
+    searchKey text not null, barcodeKey text not null, category text not null, hsn text not null,
+    unit text not null, reorderLevel integer, stocked integer not null, archived integer not null
+  )`,
+  'create index itemsByName on items (name)',
+  'create index itemsByBarcode on items (barcodeKey)',
+
+  `create table batches (
+    source integer primary key, id text not null unique, itemId text not null,
+    code text not null, expiry text, mrp integer
+  )`,
+  'create index batchesByItem on batches (itemId)',
+
+  `create table stockMoves (
+    source integer not null, position integer not null, date text not null,
+    itemId text not null, godownId text not null, batchId text not null, qty integer not null,
+    primary key (source, position)
+  ) without rowid`,
+  'create index movesByItem on stockMoves (itemId, date)',
+
+  `create table stockLevels (
+    itemId text not null, godownId text not null, batchId text not null, qty integer not null,
+    primary key (itemId, godownId, batchId)
+  ) without rowid`,
+
+  `create table stockMonths (
+    month text not null, itemId text not null, qtyIn integer not null, qtyOut integer not null,
+    primary key (month, itemId)
+  ) without rowid`,
+
+  `create table lots (
+    source integer not null, lineKey integer not null, recordId text not null, date text not null,
+    itemId text not null, qty integer not null, cost integer not null,
+    primary key (source, lineKey)
+  ) without rowid`,
+  'create index lotsByItem on lots (itemId, date, recordId, lineKey, qty, cost)',
+
+  `create table lotReturns (
+    source integer not null, position integer not null, date text not null,
+    purchaseId text not null, lineKey integer not null, qty integer not null, cost integer not null,
+    primary key (source, position)
+  ) without rowid`,
+  'create index lotReturnsByLot on lotReturns (purchaseId, lineKey)',
+];

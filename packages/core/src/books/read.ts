@@ -1,0 +1,92 @@
+import { Problem } from '../problems';
+import { listOf } from './bulk';
+
+import type { Books } from './books';
+import type { Tables } from './tables';
+import type { DataOf, Table, Version } from '../records';
+import type { Selectable } from 'kysely';
+
+/** A record's data together with its id. */
+export type Saved<Data> = Data & { id: string };
+
+// Stored JSON was checked on its way in, so reading trusts it.
+
+export function versionFromRow(row: Selectable<Tables['records']>): Version {
+  return {
+    table: row.table,
+    id: row.id,
+    deleted: row.deleted === 1,
+    updatedAt: row.updatedAt,
+    deviceId: row.deviceId,
+    author: row.author,
+    seen: JSON.parse(row.seen),
+    data: JSON.parse(row.data),
+  };
+}
+
+export function savedFromRow<Data>(row: { id: string; data: string }): Saved<Data> {
+  return { ...JSON.parse(row.data), id: row.id };
+}
+
+/** The stored versions of these records, deleted ones included, by id. */
+export async function readVersions(
+  books: Books,
+  ids: readonly string[],
+): Promise<Map<string, Version>> {
+  const rows = await books.db
+    .selectFrom('records')
+    .selectAll()
+    .where('id', 'in', listOf(ids))
+    .execute();
+  return new Map(rows.map((row) => [row.id, versionFromRow(row)]));
+}
+
+/** Those of these records that exist and are not deleted, by id. */
+export async function findRecords<T extends Table>(
+  books: Books,
+  table: T,
+  ids: readonly string[],
+): Promise<Map<string, Saved<DataOf<T>>>> {
+  const rows = await books.db
+    .selectFrom('records')
+    .select(['id', 'table', 'deleted', 'data'])
+    .where('id', 'in', listOf(ids))
+    .execute();
+  // Filtered here so that SQLite looks up the ids, and never walks the whole table's index.
+  const live = rows.filter((row) => row.table === table && !row.deleted);
+  return new Map(live.map((row) => [row.id, savedFromRow<DataOf<T>>(row)]));
+}
+
+export async function findRecord<T extends Table>(
+  books: Books,
+  table: T,
+  id: string,
+): Promise<Saved<DataOf<T>> | null> {
+  const found = await findRecords(books, table, [id]);
+  return found.get(id) ?? null;
+}
+
+export async function getRecord<T extends Table>(
+  books: Books,
+  table: T,
+  id: string,
+): Promise<Saved<DataOf<T>>> {
+  const record = await findRecord(books, table, id);
+  if (!record) throw new Problem('common.notFound');
+  return record;
+}
+
+/** Every live record of a kind that a shop has few of, in the order of their ids. */
+export async function listRecords<T extends Table>(
+  books: Books,
+  table: T,
+): Promise<Saved<DataOf<T>>[]> {
+  const rows = await books.db
+    .selectFrom('records')
+    .select(['id', 'data'])
+    .where('table', '=', table satisfies Table)
+    .where('deleted', '=', 0)
+    .orderBy('id')
+    .execute();
+  return rows.map((row) => savedFromRow<DataOf<T>>(row));
+}

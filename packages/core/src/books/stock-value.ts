@@ -1,0 +1,76 @@
+import { sql } from 'kysely';
+
+import { type Day, monthOf, monthPeriod } from '../dates';
+import { type Paise, type Quantity, shareOf } from '../money';
+
+import type { Books } from './books';
+
+export interface StockValue {
+  itemId: string;
+  qty: Quantity;
+  value: Paise;
+}
+
+/** An item's quantity over all godowns and batches. */
+export async function stockOf(books: Books, itemId: string): Promise<Quantity> {
+  const { qty } = await books.db
+    .selectFrom('stockLevels')
+    .select(({ fn }) => fn.sum<Quantity | null>('qty').as('qty'))
+    .where('itemId', '=', itemId)
+    .executeTakeFirstOrThrow();
+  return qty ?? 0;
+}
+
+/** The oldest lot that the stock reaches into, with the totals from the newest lot down to it. */
+type Reach = [qty: Quantity, cost: Paise, qtySoFar: Quantity, costSoFar: Paise];
+
+function valueOf(onHand: Quantity, [qty, cost, qtySoFar, costSoFar]: Reach): Paise {
+  if (onHand >= qtySoFar) return costSoFar;
+  const fromOldestLot = onHand - (qtySoFar - qty);
+  return costSoFar - cost + shareOf(cost, fromOldestLot, qty);
+}
+
+/**
+ * What was on hand at the end of a day, and its worth: first in, first out, so at the cost of the
+ * newest lots that cover it. Negative stock is worth nothing.
+ */
+export async function stockValuesOn(books: Books, day: Day): Promise<StockValue[]> {
+  const monthEnd = monthPeriod(monthOf(day)).to;
+  const lotsOfItem = sql`
+    select lots.qty - coalesce(returned.qty, 0) as qty, lots.cost - coalesce(returned.cost, 0) as cost,
+      date, recordId, lots.lineKey
+    from lots left join returned on purchaseId = recordId and returned.lineKey = lots.lineKey
+    where lots.itemId = onHand.itemId and date <= ${day}`;
+
+  const { rows } = await sql<{ itemId: string; qty: Quantity; reach: string | null }>`
+    with onHand as materialized (
+      select itemId, sum(qty) as qty from (
+        select itemId, qty from stockLevels
+        union all
+        select itemId, qtyOut - qtyIn from stockMonths where month > ${monthOf(day)}
+        union all
+        select moves.itemId, -moves.qty
+        from stockMonths cross join stockMoves as moves using (itemId)
+        where month = ${monthOf(day)} and date > ${day} and date <= ${monthEnd}
+      ) group by itemId
+    ),
+    returned as materialized (
+      select purchaseId, lineKey, sum(qty) as qty, sum(cost) as cost
+      from lotReturns where date <= ${day} group by purchaseId, lineKey
+    )
+    select itemId, qty, iif(qty <= 0, null, coalesce(
+      (select json_array(qty, cost, qtySoFar, costSoFar) from (
+         select qty, cost, sum(qty) over newestFirst as qtySoFar, sum(cost) over newestFirst as costSoFar
+         from (${lotsOfItem})
+         window newestFirst as (order by date desc, recordId desc, lineKey desc rows unbounded preceding)
+       ) where qtySoFar >= onHand.qty limit 1),
+      (select json_array(0, 0, total(qty), total(cost)) from (${lotsOfItem}))
+    )) as reach
+    from onHand`.execute(books.db);
+
+  return rows.map(({ itemId, qty, reach }) => ({
+    itemId,
+    qty,
+    value: reach ? valueOf(qty, JSON.parse(reach)) : 0,
+  }));
+}

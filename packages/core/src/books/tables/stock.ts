@@ -1,0 +1,28 @@
+import type { Flag } from './records';
+import type { Day, Month } from '../../dates';
+import type { Quantity } from '../../money';
+import type { Batch, Item, Lot, LotReturn } from '../../records';
+
+interface Shelf {
+  itemId: string;
+  godownId: string;
+  /** Blank for goods in no batch. */
+  batchId: string;
+}
+
+export interface StockTables {
+  items: Pick<Item, 'name' | 'category' | 'hsn' | 'unit' | 'reorderLevel'> & {
+    source: number;
+    id: string;
+    searchKey: string;
+    barcodeKey: string;
+    stocked: Flag;
+    archived: Flag;
+  };
+  batches: Batch & { source: number; id: string };
+  stockMoves: Shelf & { source: number; position: number; date: Day; qty: Quantity };
+  stockLevels: Shelf & { qty: Quantity };
+  stockMonths: { itemId: string; month: Month; qtyIn: Quantity; qtyOut: Quantity };
+  lots: Lot & { source: number; recordId: string; date: Day };
+  lotReturns: LotReturn & { source: number; position: number; date: Day };
+}

@@ -1,0 +1,2 @@
+export * from './business';
+export * from './overview';

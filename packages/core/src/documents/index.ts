@@ -1,0 +1,4 @@
+export * from './bill';
+export * from './issue';
+export * from './numbering';
+export * from './pricing';

@@ -1,0 +1,5 @@
+export * from './gstin';
+export * from './rates';
+export * from './split';
+export * from './states';
+export * from './units';

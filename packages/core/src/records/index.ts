@@ -1,0 +1,15 @@
+export * from './banking';
+export * from './business';
+export * from './documents';
+export * as field from './fields';
+export * from './ids';
+export * from './parties';
+export * from './payroll';
+export * from './posting';
+export * from './stamp';
+export * from './statements';
+export * from './stock';
+export * from './sync';
+export * from './tables';
+export * from './version';
+export * from './winner';

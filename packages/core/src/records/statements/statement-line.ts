@@ -1,0 +1,21 @@
+import { z } from 'zod';
+
+import { LIMITS } from '../../problems';
+import * as field from '../fields';
+
+/** One row of a bank statement, and what the owner has matched it with. */
+export const statementLineSchema = z.object({
+  accountId: field.id,
+  date: field.day,
+  description: field.longText,
+  /** Positive for money in. */
+  amount: field.signedPaise,
+  ignored: z.boolean().default(false),
+  /** Each record with what it had posted to the account. If that changes, the line is open again. */
+  matches: z
+    .array(z.object({ recordId: field.id, amount: field.signedPaise }))
+    .max(LIMITS.documentLines, 'common.tooManyLines')
+    .default([]),
+});
+
+export type StatementLine = z.infer<typeof statementLineSchema>;

@@ -1,0 +1,4 @@
+export * from './digits';
+export * from './phone';
+export * from './search-key';
+export * from './labels';
