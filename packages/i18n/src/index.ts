@@ -1,0 +1,5 @@
+export * from './languages';
+export * from './months';
+export * from './problems';
+export * from './setup';
+export * from './text';
