@@ -16,6 +16,7 @@ const CORE_LAYERS = [
     'stock',
     'documents',
     'counter',
+    'recurring',
     'payments',
     'banking',
     'expenses',

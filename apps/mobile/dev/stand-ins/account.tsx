@@ -1,0 +1,3 @@
+import type { AccountServices } from '@/services/account/types';
+
+export const accountStandIns: AccountServices = {};

@@ -1,0 +1,3 @@
+import type { AlertServices } from '@/services/alert/types';
+
+export const alertStandIns: AlertServices = {};

@@ -1,0 +1,3 @@
+import type { ContactServices } from '@/services/contact/types';
+
+export const contactStandIns: ContactServices = {};

@@ -1,0 +1,3 @@
+import type { CounterServices } from '@/services/counter/types';
+
+export const counterStandIns: CounterServices = {};

@@ -1,0 +1,3 @@
+import type { PaperServices } from '@/services/paper/types';
+
+export const paperStandIns: PaperServices = {};

@@ -1,0 +1,23 @@
+const android = require('jest-expo/android/jest-preset');
+
+const [transformed, ...neverTransformed] = android.transformIgnorePatterns;
+
+module.exports = {
+  preset: 'jest-expo/android',
+  globalSetup: './test/start-server.js',
+  globalTeardown: './test/stop-server.js',
+  setupFiles: ['./test/mocks/native-modules.ts'],
+  setupFilesAfterEnv: ['./test/setup.ts'],
+  testTimeout: 180_000,
+  moduleNameMapper: {
+    '^@/(.*)$': '<rootDir>/src/$1',
+    // Tests reach the real server through Node's sockets, where a phone would use its own.
+    '^axios$': require.resolve('axios'),
+    '^uuid$': require.resolve('uuid'),
+  },
+  // Kysely ships only as ES modules.
+  transformIgnorePatterns: [
+    transformed.replace('(?!(', '(?!(kysely|@shopify|'),
+    ...neverTransformed,
+  ],
+};

@@ -1,0 +1,73 @@
+import { ActivityIndicator, StyleSheet } from 'react-native';
+
+import { layout, radius, space, type Tone, TOUCH_SIZE, useTheme } from '@/theme';
+
+import { Icon, type IconName } from './Icon';
+import { Tappable } from './Tappable';
+import { Text } from './Text';
+
+import type { ReactNode } from 'react';
+
+/** Something a person can do, wherever it is drawn. */
+export interface Action {
+  label: string;
+  icon?: IconName;
+  onPress: () => unknown;
+}
+
+interface ButtonProps extends Action {
+  variant?: 'filled' | 'tinted' | 'plain';
+  tone?: Tone;
+  disabled?: boolean;
+  /** Shares a row equally with its neighbours. */
+  fill?: boolean;
+}
+
+export function Button({
+  label,
+  icon,
+  onPress,
+  variant = 'filled',
+  tone = 'brand',
+  disabled,
+  fill,
+}: ButtonProps): ReactNode {
+  const { colors } = useTheme();
+  const grounds = { filled: colors[tone], tinted: colors.tint[tone], plain: 'transparent' };
+  const ink = variant === 'filled' ? 'onFill' : tone;
+
+  return (
+    <Tappable
+      aria-label={label}
+      onPress={onPress}
+      disabled={disabled}
+      style={[
+        styles.button,
+        layout.centre,
+        fill && layout.fill,
+        { backgroundColor: grounds[variant] },
+      ]}
+    >
+      {(working) => (
+        <>
+          {working && <ActivityIndicator color={colors[ink]} />}
+          {!working && icon && <Icon name={icon} tone={ink} />}
+          <Text variant="strong" tone={ink} align="center" style={layout.shrink}>
+            {label}
+          </Text>
+        </>
+      )}
+    </Tappable>
+  );
+}
+
+const styles = StyleSheet.create({
+  button: {
+    flexDirection: 'row',
+    gap: space.sm,
+    minHeight: TOUCH_SIZE,
+    paddingHorizontal: space.md,
+    paddingVertical: space.xs,
+    borderRadius: radius.control,
+  },
+});

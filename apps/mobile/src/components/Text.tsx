@@ -1,0 +1,36 @@
+import { Text as NativeText, StyleSheet, type TextProps as NativeTextProps } from 'react-native';
+
+import { type Tone, typography, useTheme } from '@/theme';
+
+import type { ReactNode } from 'react';
+
+export type Ink = Tone | 'text' | 'secondary' | 'placeholder' | 'onFill' | 'onHero';
+
+export interface TextProps extends NativeTextProps {
+  variant?: keyof typeof typography;
+  tone?: Ink;
+  align?: 'center' | 'right';
+}
+
+export function Text({
+  variant = 'body',
+  tone = 'text',
+  align,
+  style,
+  ...props
+}: TextProps): ReactNode {
+  const { colors } = useTheme();
+  return (
+    <NativeText
+      style={[
+        styles.figures,
+        typography[variant],
+        { color: colors[tone], textAlign: align },
+        style,
+      ]}
+      {...props}
+    />
+  );
+}
+
+const styles = StyleSheet.create({ figures: { fontVariant: ['tabular-nums'] } });

@@ -1,0 +1,89 @@
+import { type ReactNode, useEffect } from 'react';
+import { Keyboard, ScrollView, StyleSheet, View } from 'react-native';
+import { create } from 'zustand';
+
+import { useText } from '@/providers/text';
+import { layout, space, useTheme } from '@/theme';
+
+import { Button } from '../Button';
+import { Card } from '../layout/Card';
+import { Column } from '../layout/Stacks';
+import { Text } from '../Text';
+import { useBackButton } from '../useBackButton';
+
+interface Question {
+  title: string;
+  message: string;
+  confirmLabel: string;
+  cancelLabel?: string;
+  /** What follows cannot be undone. */
+  danger?: boolean;
+}
+
+type OpenQuestion = Question & { resolve: (agreed: boolean) => void };
+
+const useDialog = create<{ question: OpenQuestion | null }>(() => ({ question: null }));
+
+function answer(agreed: boolean): void {
+  useDialog.getState().question?.resolve(agreed);
+  useDialog.setState({ question: null });
+}
+
+/** Asks in a dialog, and resolves to whether the person agreed. */
+export function confirm(question: Question): Promise<boolean> {
+  answer(false);
+  Keyboard.dismiss();
+  return new Promise((resolve) => useDialog.setState({ question: { ...question, resolve } }));
+}
+
+function Dialog({ title, message, confirmLabel, cancelLabel, danger }: Question): ReactNode {
+  const t = useText();
+  const { colors } = useTheme();
+  useBackButton(() => answer(false));
+
+  return (
+    <View
+      role="alertdialog"
+      aria-modal
+      style={[StyleSheet.absoluteFill, layout.centre, { backgroundColor: colors.scrim }]}
+    >
+      <Card style={styles.dialog}>
+        <Text role="heading" variant="title">
+          {title}
+        </Text>
+        <ScrollView>
+          <Text tone="secondary">{message}</Text>
+        </ScrollView>
+        <Column gap="xs">
+          <Button
+            label={confirmLabel}
+            tone={danger ? 'bad' : 'brand'}
+            onPress={() => answer(true)}
+          />
+          <Button
+            label={cancelLabel ?? t('common.cancel')}
+            variant="plain"
+            onPress={() => answer(false)}
+          />
+        </Column>
+      </Card>
+    </View>
+  );
+}
+
+/** Where `confirm` draws its dialog. */
+export function Dialogs(): ReactNode {
+  const question = useDialog((state) => state.question);
+  useEffect(() => () => answer(false), []);
+  return question && <Dialog {...question} />;
+}
+
+const styles = StyleSheet.create({
+  dialog: {
+    width: '88%',
+    maxWidth: 400,
+    maxHeight: '80%',
+    padding: space.xl,
+    paddingBottom: space.md,
+  },
+});

@@ -1,0 +1,32 @@
+import { useNavigation } from 'expo-router';
+import { usePreventRemove } from 'expo-router/react-navigation';
+import { useRef } from 'react';
+
+import { useText } from '@/providers/text';
+
+import { confirm } from '../feedback/Dialog';
+
+/** Asks before a screen with unsaved changes is left. Call the result once they are saved. */
+export function useLeaveGuard(changed: boolean): () => void {
+  const t = useText();
+  const navigation = useNavigation();
+  const saved = useRef(false);
+
+  function askToLeave(): Promise<boolean> {
+    return confirm({
+      title: t('common.leave.title'),
+      message: t('common.leave.message'),
+      confirmLabel: t('common.leave.confirm'),
+      cancelLabel: t('common.leave.stay'),
+      danger: true,
+    });
+  }
+
+  usePreventRemove(changed, async ({ data }) => {
+    if (saved.current || (await askToLeave())) navigation.dispatch(data.action);
+  });
+
+  return () => {
+    saved.current = true;
+  };
+}

@@ -1,0 +1,10 @@
+import { View } from 'react-native';
+
+import { useTheme } from '@/theme';
+
+import type { ReactNode } from 'react';
+
+export function Divider(): ReactNode {
+  const { colors } = useTheme();
+  return <View style={{ height: 1, backgroundColor: colors.divider }} />;
+}

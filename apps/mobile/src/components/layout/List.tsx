@@ -1,0 +1,80 @@
+import { FlashList } from '@shopify/flash-list';
+import { StyleSheet, View } from 'react-native';
+
+import { useText } from '@/providers/text';
+import { useSync } from '@/providers/session';
+import { space } from '@/theme';
+
+import { EmptyState } from '../feedback/EmptyState';
+import { Loaded } from '../feedback/Loaded';
+import { usePress } from '../usePress';
+
+import type { Query } from '@/providers/queries';
+import type { ReactElement, ReactNode } from 'react';
+
+interface ListProps<Row> {
+  query: Query<readonly Row[]> & { loadMore?: () => void };
+  keyOf: (row: Row, index: number) => string;
+  renderRow: (row: Row) => ReactElement;
+  /** What to show when there is nothing yet. */
+  empty: ReactElement;
+  /** A search or filter is on, so an empty list only means that nothing matched. */
+  filtered?: boolean;
+  /** Scrolls away with the rows. */
+  header?: ReactElement;
+}
+
+function Gap(): ReactNode {
+  return <View style={styles.gap} />;
+}
+
+/** A long list of cards with its loading, empty and error states. Pulling it down syncs. */
+export function List<Row>({
+  query,
+  keyOf,
+  renderRow,
+  empty,
+  filtered,
+  header,
+}: ListProps<Row>): ReactNode {
+  const t = useText();
+  const sync = useSync();
+  const pull = usePress(() => sync.syncNow());
+  const noMatch = (
+    <EmptyState
+      icon="search-outline"
+      title={t('common.noMatch')}
+      message={t('common.noMatchHint')}
+    />
+  );
+
+  return (
+    <Loaded query={query}>
+      {(rows) => (
+        <FlashList
+          data={rows}
+          keyExtractor={keyOf}
+          renderItem={({ item }) => renderRow(item)}
+          ItemSeparatorComponent={Gap}
+          ListHeaderComponent={header}
+          ListHeaderComponentStyle={styles.header}
+          ListEmptyComponent={filtered ? noMatch : empty}
+          contentContainerStyle={styles.content}
+          // Otherwise a new row at the top would arrive out of sight.
+          maintainVisibleContentPosition={{ disabled: true }}
+          keyboardShouldPersistTaps="handled"
+          keyboardDismissMode="on-drag"
+          onEndReached={query.loadMore}
+          refreshing={pull.working}
+          onRefresh={pull.press}
+        />
+      )}
+    </Loaded>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { paddingHorizontal: space.lg, paddingTop: space.md, paddingBottom: space.xxl },
+  header: { paddingBottom: space.md },
+  gap: { height: space.md },
+});

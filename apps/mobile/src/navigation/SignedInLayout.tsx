@@ -1,0 +1,50 @@
+import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
+import { type NativeStackNavigationOptions, router, Stack, useFocusEffect } from 'expo-router';
+import { type PropsWithChildren, type ReactNode, useCallback } from 'react';
+
+import { BusinessProvider } from '@/providers/BusinessProvider';
+import { useIsOwner, useSessionState } from '@/providers/session';
+
+// A route's folder says how it opens and who may see it: `(modals)` and `(owner)`.
+
+/** Forms slide up inside the stack. A native modal would hide sheets, toasts and the app lock. */
+function optionsFor(routeName: string): NativeStackNavigationOptions {
+  if (!routeName.includes('(modals)')) return { headerShown: false };
+  return {
+    headerShown: false,
+    animation: 'slide_from_bottom',
+    animationDuration: 250,
+    gestureEnabled: false,
+  };
+}
+
+function BackToHome(): ReactNode {
+  useFocusEffect(useCallback(() => router.dismissTo('/'), []));
+  return null;
+}
+
+function RoleGuard({ routeName, children }: PropsWithChildren<{ routeName: string }>): ReactNode {
+  const isOwner = useIsOwner();
+  return isOwner || !routeName.includes('(owner)') ? children : <BackToHome />;
+}
+
+export function SignedInLayout(): ReactNode {
+  const business = useSessionState((state) => state.business);
+  if (!business) return null;
+
+  const { businessId, user } = business.books;
+  return (
+    <BusinessProvider key={`${businessId} ${user.role}`} business={business}>
+      <BottomSheetModalProvider>
+        <Stack
+          screenOptions={({ route }) => optionsFor(route.name)}
+          screenLayout={({ route, children }) => (
+            <RoleGuard routeName={route.name}>{children}</RoleGuard>
+          )}
+        >
+          <Stack.Screen name="(tabs)" />
+        </Stack>
+      </BottomSheetModalProvider>
+    </BusinessProvider>
+  );
+}

@@ -1,0 +1,77 @@
+import { router } from 'expo-router';
+import { StyleSheet, View } from 'react-native';
+
+import { Icon, type IconName, Tappable, Text } from '@/components';
+import { useIsOwner } from '@/providers/session';
+import { useText } from '@/providers/text';
+import { layout, radius, space, useTheme } from '@/theme';
+
+import type { BottomTabBarProps } from 'expo-router/js-tabs';
+import type { ReactNode } from 'react';
+
+/** Four tabs around a raised "+". On a wide screen they stand in a column at the side. */
+export function TabBar({
+  state,
+  navigation,
+  insets,
+  sidebar,
+}: BottomTabBarProps & { sidebar: boolean }): ReactNode {
+  const t = useText();
+  const { colors } = useTheme();
+  const isOwner = useIsOwner();
+
+  function tab(route: string, label: string, icon: IconName, activeIcon: IconName): ReactNode {
+    const active = state.routes[state.index]?.name === route;
+    const tone = active ? 'brand' : 'secondary';
+    return (
+      <Tappable
+        role="tab"
+        aria-label={label}
+        aria-selected={active}
+        onPress={() => navigation.navigate(route)}
+        style={[styles.tab, layout.centre, !sidebar && layout.fill]}
+      >
+        <Icon name={active ? activeIcon : icon} tone={tone} size={24} />
+        <Text variant="label" tone={tone} numberOfLines={1} adjustsFontSizeToFit>
+          {label}
+        </Text>
+      </Tappable>
+    );
+  }
+
+  const shape = sidebar
+    ? [styles.sidebar, { paddingTop: insets.top + space.lg }]
+    : [styles.bar, { paddingBottom: insets.bottom }];
+  return (
+    <View
+      role="tablist"
+      style={[shape, { backgroundColor: colors.card, borderColor: colors.divider }]}
+    >
+      {tab('index', t('common.tabs.home'), 'home-outline', 'home')}
+      {tab('parties', t('common.tabs.parties'), 'people-outline', 'people')}
+      <Tappable
+        aria-label={t('common.tabs.newSale')}
+        onPress={() => router.push('/edit-document?kind=invoice')}
+        style={[
+          styles.plus,
+          layout.centre,
+          sidebar ? styles.level : styles.raised,
+          { backgroundColor: colors.brand, borderColor: colors.card },
+        ]}
+      >
+        <Icon name="add" tone="onFill" size={30} />
+      </Tappable>
+      {tab('items', t('common.tabs.items'), 'cube-outline', 'cube')}
+      {tab('books', t(isOwner ? 'common.tabs.books' : 'common.tabs.bills'), 'book-outline', 'book')}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: { flexDirection: 'row', borderTopWidth: 1 },
+  sidebar: { width: 104, gap: space.lg, borderRightWidth: 1 },
+  tab: { minHeight: 60 },
+  plus: { width: 64, height: 64, borderRadius: radius.round, borderWidth: space.xs },
+  raised: { marginTop: -space.lg },
+  level: { alignSelf: 'center' },
+});

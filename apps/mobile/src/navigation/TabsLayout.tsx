@@ -1,0 +1,20 @@
+import { Tabs } from 'expo-router/js-tabs';
+import { useWindowDimensions } from 'react-native';
+
+import { TabBar } from './TabBar';
+
+import type { ReactNode } from 'react';
+
+const TABLET_WIDTH = 768;
+
+export function TabsLayout(): ReactNode {
+  const sidebar = useWindowDimensions().width >= TABLET_WIDTH;
+  return (
+    <Tabs
+      screenOptions={{ headerShown: false, tabBarPosition: sidebar ? 'left' : 'bottom' }}
+      tabBar={(props) => <TabBar {...props} sidebar={sidebar} />}
+    >
+      <Tabs.Screen name="index" />
+    </Tabs>
+  );
+}

@@ -1,0 +1,3 @@
+import type { AccountServices } from './types';
+
+export const accountServices: AccountServices = {};

@@ -1,0 +1,3 @@
+import type { AlertServices } from './types';
+
+export const alertServices: AlertServices = {};

@@ -1,0 +1,3 @@
+import type { ContactServices } from './types';
+
+export const contactServices: ContactServices = {};

@@ -1,0 +1,1 @@
+export type ContactServices = Record<never, never>;

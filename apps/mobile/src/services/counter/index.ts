@@ -1,0 +1,3 @@
+import type { CounterServices } from './types';
+
+export const counterServices: CounterServices = {};

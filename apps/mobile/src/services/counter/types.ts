@@ -1,0 +1,1 @@
+export type CounterServices = Record<never, never>;

@@ -1,0 +1,3 @@
+import type { PaperServices } from './types';
+
+export const paperServices: PaperServices = {};

@@ -1,0 +1,1 @@
+export type PaperServices = Record<never, never>;

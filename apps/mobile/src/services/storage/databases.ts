@@ -1,0 +1,17 @@
+import { deleteDatabaseAsync, openDatabaseAsync } from 'expo-sqlite';
+
+import { databaseOver } from '@bahi/core/books';
+
+import type { Databases } from '@bahi/core/session';
+
+// The async API keeps SQL off the JavaScript thread, and getAllAsync finalises its statement.
+export const databases: Databases = {
+  async open(name) {
+    const sqlite = await openDatabaseAsync(`${name}.sqlite`);
+    return databaseOver({
+      run: (sql, parameters) => sqlite.getAllAsync(sql, parameters),
+      close: () => sqlite.closeAsync(),
+    });
+  },
+  remove: (name) => deleteDatabaseAsync(`${name}.sqlite`),
+};

@@ -1,0 +1,53 @@
+import { balanceOf, type Books, listRecords, saveRecord } from '@bahi/core/books';
+import { starterAccountId } from '@bahi/core/business';
+import { today } from '@bahi/core/dates';
+
+const MONTHLY_COSTS = [
+  { dayOfMonth: '01', name: 'Rent', amount: 600_000, monthlyBudget: null, from: 'bank' },
+  { dayOfMonth: '02', name: 'Electricity', amount: 184_000, monthlyBudget: 200_000, from: 'bank' },
+  { dayOfMonth: '04', name: 'Transport', amount: 65_000, monthlyBudget: 150_000, from: 'cash' },
+] as const;
+
+export async function payRunningCosts(books: Books): Promise<void> {
+  const date = today(books.clock);
+  const cost = MONTHLY_COSTS.find(({ dayOfMonth }) => date.endsWith(dayOfMonth));
+  if (!cost) return;
+
+  const known = (await listRecords(books, 'expenseCategory')).find(
+    ({ name }) => name === cost.name,
+  );
+  const categoryId = await saveRecord(
+    books,
+    'expenseCategory',
+    { name: cost.name, monthlyBudget: cost.monthlyBudget },
+    known?.id,
+  );
+  await saveRecord(books, 'expense', {
+    date,
+    categoryId,
+    accountId: starterAccountId(books, cost.from),
+    amount: cost.amount,
+  });
+}
+
+/** The owner takes some cash home, and banks what is over ₹10,000. */
+export async function emptyDrawer(books: Books): Promise<void> {
+  const date = today(books.clock);
+  const cashId = starterAccountId(books, 'cash');
+  await saveRecord(books, 'moneyEntry', {
+    purpose: 'ownerOut',
+    date,
+    accountId: cashId,
+    amount: 300_000,
+  });
+
+  const spare =
+    Math.floor((await balanceOf(books, 'money', cashId)) / 100_000) * 100_000 - 1_000_000;
+  if (spare <= 0) return;
+  await saveRecord(books, 'transfer', {
+    date,
+    fromAccountId: cashId,
+    toAccountId: starterAccountId(books, 'bank'),
+    amount: spare,
+  });
+}
