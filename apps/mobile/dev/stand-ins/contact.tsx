@@ -1,3 +1,6 @@
 import type { ContactServices } from '@/services/contact/types';
 
-export const contactStandIns: ContactServices = {};
+/** A browser has no address book, so the same made-up person is always picked. */
+export const contactStandIns: ContactServices = {
+  contacts: { pick: async () => ({ name: 'Meena Tailors', phones: ['+91 98000 00031'] }) },
+};

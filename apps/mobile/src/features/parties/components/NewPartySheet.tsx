@@ -1,0 +1,37 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useForm } from 'react-hook-form';
+
+import { Button, Sheet } from '@/components';
+import { useBooksAction } from '@/providers/queries';
+import { useText } from '@/providers/text';
+import { partyFormSchema, type PartyFormValues, saveParty } from '@bahi/core/parties';
+
+import { ContactFields } from './ContactFields';
+
+import type { Saved } from '@bahi/core/books';
+import type { Party } from '@bahi/core/records';
+import type { ReactNode } from 'react';
+
+interface NewPartySheetProps {
+  values: PartyFormValues;
+  onSaved: (party: Saved<Party>) => unknown;
+  onClose: () => void;
+}
+
+/** Only what a bill needs to know of a party, asked without leaving the bill. */
+export function NewPartySheet({ values, onSaved, onClose }: NewPartySheetProps): ReactNode {
+  const t = useText();
+  const form = useForm({ resolver: zodResolver(partyFormSchema), defaultValues: values });
+  const save = useBooksAction(saveParty);
+  const submit = form.handleSubmit(async (party) => onSaved(await save(party)));
+
+  return (
+    <Sheet
+      title={t(`parties.add.${values.type}`)}
+      onClose={onClose}
+      footer={<Button label={t('common.save')} onPress={submit} />}
+    >
+      <ContactFields form={form} />
+    </Sheet>
+  );
+}
