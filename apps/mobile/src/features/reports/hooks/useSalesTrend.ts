@@ -1,0 +1,7 @@
+import { type Query, useBooksQuery } from '@/providers/queries';
+import { useToday } from '@/providers/session';
+import { getSalesTrend, type SalesTrend } from '@bahi/core/reports/trend';
+
+export function useSalesTrend(): Query<SalesTrend> {
+  return useBooksQuery(['salesTrend', useToday()], getSalesTrend);
+}

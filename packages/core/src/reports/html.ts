@@ -1,0 +1,154 @@
+import { html, type Html } from '../text';
+import {
+  cellText,
+  isNumeric,
+  type ReportColumn,
+  type ReportRow,
+  type ReportTable,
+  rowsWithTotals,
+} from './table';
+
+/** With more columns than this, a table needs smaller type to fit across A4. */
+const ROOMY_COLUMNS = 7;
+
+/** Text up to the length of a bill number or a GSTIN stays on one line. */
+const LONGEST_CODE = 16;
+
+const STYLE = html`<style>
+  @page {
+    size: A4;
+    margin: 14mm 10mm;
+  }
+  body {
+    margin: 0;
+    color: #0c1220;
+    font:
+      9.5pt/1.4 system-ui,
+      Roboto,
+      'Noto Sans',
+      sans-serif;
+    -webkit-print-color-adjust: exact;
+    print-color-adjust: exact;
+  }
+  header {
+    display: flex;
+    justify-content: space-between;
+    gap: 10mm;
+    margin-bottom: 5mm;
+  }
+  header div {
+    flex: 1;
+    overflow-wrap: anywhere;
+  }
+  header div + div {
+    text-align: right;
+  }
+  h1,
+  h2 {
+    margin: 0 0 1mm;
+    font-size: 14pt;
+  }
+  h1 {
+    color: #1563c7;
+  }
+  p {
+    margin: 0;
+    color: #334463;
+    white-space: pre-line;
+  }
+  table {
+    width: 100%;
+    margin-bottom: 4mm;
+    border-collapse: collapse;
+    font-variant-numeric: tabular-nums;
+  }
+  table.tight {
+    font-size: 6.5pt;
+  }
+  tr {
+    break-inside: avoid;
+  }
+  th,
+  td {
+    padding: 0.5em 0.45em;
+    text-align: left;
+    vertical-align: top;
+  }
+  th {
+    background: #e8f2fd;
+    color: #1563c7;
+    vertical-align: bottom;
+  }
+  td {
+    border-bottom: 0.5pt solid #e4e8ed;
+    overflow-wrap: anywhere;
+  }
+  .number {
+    text-align: right;
+  }
+  td.number,
+  td.short {
+    white-space: nowrap;
+  }
+  .heading {
+    break-after: avoid;
+  }
+  .heading td {
+    padding-top: 1.3em;
+    color: #1563c7;
+    font-weight: 600;
+  }
+  .total td {
+    border-top: 1.5pt solid #c8d0d8;
+    background: #f4f6f8;
+    font-weight: 700;
+  }
+</style>`;
+
+function cellHtml(text: string, { type }: ReportColumn): Html {
+  if (isNumeric(type)) return html`<td class="number">${text}</td>`;
+  return html`<td class="${text.length <= LONGEST_CODE && 'short'}">${text}</td>`;
+}
+
+function rowHtml({ cells, style }: ReportRow, columns: ReportColumn[]): Html {
+  return html`<tr class="${style}">
+    ${columns.map((column, index) => cellHtml(cellText(cells[index], column.type), column))}
+  </tr>`;
+}
+
+/** A whole A4 page for the PDF maker or the print dialog. Column titles repeat on every sheet. */
+export function reportHtml(table: ReportTable): string {
+  const { business, title, subtitles, columns, note } = table;
+  return html`<!doctype html>
+    <html>
+      <head>
+        <meta charset="utf-8" />
+        <title>${title}</title>
+        ${STYLE}
+      </head>
+      <body>
+        <header>
+          <div>
+            <h2>${business.name}</h2>
+            <p>${business.address}</p>
+            ${business.gstin && html`<p>GSTIN ${business.gstin}</p>`}
+          </div>
+          <div>
+            <h1>${title}</h1>
+            ${subtitles.map((line) => html`<p>${line}</p>`)}
+          </div>
+        </header>
+        <table class="${columns.length > ROOMY_COLUMNS && 'tight'}">
+          <thead>
+            <tr>
+              ${columns.map(({ title, type }) => html`<th class="${isNumeric(type) && 'number'}">${title}</th>`)}
+            </tr>
+          </thead>
+          <tbody>
+            ${rowsWithTotals(table).map((row) => rowHtml(row, columns))}
+          </tbody>
+        </table>
+        <p>${note}</p>
+      </body>
+    </html>`.markup;
+}

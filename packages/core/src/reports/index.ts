@@ -1,0 +1,3 @@
+export * from './html';
+export * from './names';
+export * from './table';
