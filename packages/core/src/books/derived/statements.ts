@@ -1,3 +1,81 @@
-import type { Derivation } from './derivation';
+import { sql } from 'kysely';
 
-export const STATEMENT_DERIVATIONS: Derivation[] = [];
+import { insertRows, listOf } from '../bulk';
+import { type Derivation, takeOut, type Write } from './derivation';
+
+import type { StatementLineState } from '../../records';
+import type { Database } from '../tables';
+
+/**
+ * A claim fails when more lines make it than the books have such postings: the record was changed
+ * or deleted, has not arrived yet, or was matched to another line on another device.
+ */
+const STATE_FROM_CLAIMS = sql<StatementLineState>`
+  case when exists (
+    select 1 from statementMatches as claim
+    where claim.source = statementLines.source and (
+      select count(*) from statementMatches as rival
+      where rival.recordId = claim.recordId and rival.accountId = claim.accountId
+        and rival.date = claim.date and rival.amount = claim.amount
+    ) > (
+      select count(*) from ledgerEntries as entry
+      where entry.source = (select key from records where id = claim.recordId)
+        and entry.holderId = claim.accountId
+        and entry.date = claim.date and entry.debit - entry.credit = claim.amount
+    )
+  ) then 'unmatched' else 'matched' end`;
+
+async function checkClaimsOn(db: Database, recordIds: string[]): Promise<void> {
+  if (recordIds.length === 0) return;
+  const claims = await db
+    .selectFrom('statementMatches')
+    .select('source')
+    .where('recordId', 'in', listOf(recordIds))
+    .execute();
+  if (claims.length === 0) return;
+
+  await db
+    .updateTable('statementLines')
+    .set({ state: STATE_FROM_CLAIMS })
+    .where('source', 'in', listOf(claims.map((claim) => claim.source)))
+    .execute();
+}
+
+async function deriveStatementLines(db: Database, { written }: Write): Promise<void> {
+  const lines = written.flatMap(({ source, version }) =>
+    version.table === 'statementLine' ? { source, id: version.id, ...version.data } : [],
+  );
+  if (lines.length === 0) return;
+
+  const rows = lines.map(({ source, id, accountId, date, description, amount, ignored }) => {
+    const state: StatementLineState = ignored ? 'ignored' : 'unmatched';
+    return { source, id, accountId, date, description, amount, state };
+  });
+  const claims = lines.flatMap(({ source, accountId, matches }) =>
+    matches.map((match, position) => ({ source, position, accountId, ...match })),
+  );
+
+  const sources = lines.map((line) => line.source);
+  const dropped = await takeOut(db, 'statementMatches', sources);
+  await takeOut(db, 'statementLines', sources);
+  await insertRows(db, 'statementLines', rows);
+  await insertRows(db, 'statementMatches', claims);
+  await checkClaimsOn(
+    db,
+    [...dropped, ...claims].map((claim) => claim.recordId),
+  );
+}
+
+function followPostings(db: Database, { written, replaced }: Write): Promise<void> {
+  const edited = new Set(replaced);
+  const mayBeClaimed = written.filter(
+    ({ source, posting }) =>
+      edited.has(source) || posting.entries?.some((entry) => entry.account === 'money'),
+  );
+  return checkClaimsOn(
+    db,
+    mayBeClaimed.map(({ version }) => version.id),
+  );
+}
+
+export const STATEMENT_DERIVATIONS: Derivation[] = [deriveStatementLines, followPostings];

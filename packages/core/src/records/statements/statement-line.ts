@@ -13,9 +13,12 @@ export const statementLineSchema = z.object({
   ignored: z.boolean().default(false),
   /** Each record with what it had posted to the account. If that changes, the line is open again. */
   matches: z
-    .array(z.object({ recordId: field.id, amount: field.signedPaise }))
+    .array(z.object({ recordId: field.id, date: field.day, amount: field.signedPaise }))
     .max(LIMITS.documentLines, 'common.tooManyLines')
     .default([]),
 });
 
 export type StatementLine = z.infer<typeof statementLineSchema>;
+
+export const STATEMENT_LINE_STATES = ['unmatched', 'matched', 'ignored'] as const;
+export type StatementLineState = (typeof STATEMENT_LINE_STATES)[number];
