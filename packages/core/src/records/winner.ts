@@ -1,3 +1,5 @@
+import { isSameSave } from './stamp';
+
 import type { Version } from './version';
 
 /** Stages only rise, so a stale draft can never erase an issued bill. */
@@ -15,4 +17,9 @@ export function beats(challenger: Version, holder: Version): boolean {
   if (stageOf(challenger) !== stageOf(holder)) return stageOf(challenger) > stageOf(holder);
   if (challenger.updatedAt !== holder.updatedAt) return challenger.updatedAt > holder.updatedAt;
   return challenger.deviceId > holder.deviceId;
+}
+
+/** Whether two copies of a record come from one save. Their numbers may still differ. */
+export function isSameVersion(a: Version, b: Version): boolean {
+  return a.table === b.table && stageOf(a) === stageOf(b) && isSameSave(a, b);
 }

@@ -1,11 +1,11 @@
 import type { Books, Database, Role } from '../books';
 import type { Clock } from '../dates';
 import type { Problem } from '../problems';
-import type { Network, SecretStore, SettingsStore, Sync } from '../sync';
+import type { Network, Office, SecretStore, SettingsStore, Sync } from '../sync';
 import type { StoreApi } from 'zustand/vanilla';
 
 export interface Databases {
-  /** The name is safe as a file name. */
+  /** The name is safe as a file name. Several are open at once, one for each business. */
   open(name: string): Promise<Database>;
   /** The database must be closed first. */
   remove(name: string): Promise<void>;
@@ -32,6 +32,7 @@ export interface Membership {
 export interface OpenBusiness {
   books: Books;
   sync: Sync;
+  office: Office;
 }
 
 export interface SessionState {
@@ -56,9 +57,15 @@ export interface Session {
   signIn(phone: string, code: string): Promise<void>;
   /** Forgets the tokens. The books stay on the device, unsent work included. */
   signOut(): Promise<void>;
+  /** For a shared computer. Sends everything first, and refuses if anything would be lost. */
+  signOutAndWipe(): Promise<void>;
+  /** Changes that the server does not have yet, over all businesses on this device. */
+  countUnsent(): Promise<number>;
   /** Makes a business, runs `setUp` on its empty books, and opens it. */
   addBusiness(setUp: (books: Books) => Promise<void>): Promise<void>;
   switchTo(businessId: string): Promise<void>;
+  /** Asks the server which businesses the person belongs to. With no signal the list stays. */
+  refreshMemberships(): Promise<void>;
   /** Stops syncing and closes the database. */
   stop(): Promise<void>;
 }

@@ -1,2 +1,15 @@
+export * from './attention';
+export { removeBookmark } from './bookmark';
+export * from './buyers-copy';
+export * from './engine';
+export type { BillPart, HistoryEntry } from './history';
+export * from './http';
+export * from './mobile-number';
+export * from './office';
+export * from './pending';
 export * from './ports';
+export * from './protocol';
+export * from './replica';
+export { sendFor } from './round';
 export * from './status';
+export type { RecordSummary } from './summary';

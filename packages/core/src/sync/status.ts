@@ -10,6 +10,10 @@ export interface SyncStatus {
   lastSyncedAt: number | null;
   /** Rises whenever sync has changed the books, so that screens know to read them again. */
   revision: number;
+  /** Set while a pull of several pages is under way: records received, out of about `total`. */
+  progress: { done: number; total: number } | null;
+  /** The server was restored, and confirms no numbers until every device has synced or is removed. */
+  numbersHeld: boolean;
 }
 
 /** Keeps one open business in step with the server. */

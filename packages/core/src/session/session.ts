@@ -1,0 +1,239 @@
+import { createStore } from 'zustand/vanilla';
+
+import { type Books, findRecord } from '../books';
+import { getBusiness } from '../business';
+import { sumOf } from '../money';
+import { Problem } from '../problems';
+import {
+  accountPhone,
+  ask,
+  asProblem,
+  countUnsent,
+  rolesReply,
+  sendTo,
+  tokensReply,
+} from '../sync';
+import { type Account, membershipsOf, setMemberships, updateMembership } from './account';
+import { changeRole, loseRole, wipeFiles } from './leave';
+import { mergeMemberships, notebookOf } from './notes';
+import { createShelf, type Shelved } from './shelf';
+import { openOtherBusinesses, showChosenBusiness, showRestore } from './show';
+import { signedInAs } from './signed-in';
+import { takeTurns } from './turns';
+import { forgetLogin, type Login, readLogin, saveLogin } from './vault';
+
+import type { Session, SessionServices, SessionState } from './types';
+
+const LAST_PHONE_KEY = 'session.phone';
+
+const NOTHING_OPEN = { memberships: [], business: null, restore: null, problem: null };
+
+export function createSession(services: SessionServices): Session {
+  const { settings } = services;
+  const http = sendTo(services.serverUrl);
+  const state = createStore<SessionState>(() => ({
+    ...NOTHING_OPEN,
+    stage: 'starting',
+    phone: settings.get(LAST_PHONE_KEY) ?? null,
+  }));
+
+  // Whatever opens or closes something takes its turn. Waiting for the server is done between turns.
+  const inTurn = takeTurns();
+  let account: Account | null = null;
+  let stopListening: (() => void) | undefined;
+
+  function signedInAccount(): Account {
+    if (!account) throw new Problem('sync.signedOut');
+    return account;
+  }
+
+  function openAccount(login: Login): Account {
+    const { phone } = login;
+    const line = signedInAs(login, services, http);
+    const notebook = notebookOf(settings, phone);
+    const shelf = createShelf(services, { phone, send: line.send, notebook, onOpened: watch });
+    const opened = { line, notebook, shelf, state };
+
+    settings.set(LAST_PHONE_KEY, phone);
+    state.setState({ phone, memberships: membershipsOf(opened) });
+    stopListening = services.network.onReconnect(() => {
+      void syncAll();
+      void refreshMemberships();
+    });
+    return opened;
+  }
+
+  async function closeAccount(next: Partial<SessionState>): Promise<void> {
+    const closing = account;
+    account = null;
+    state.setState({ ...NOTHING_OPEN, ...next });
+    if (!closing) return;
+
+    stopListening?.();
+    closing.line.end();
+    for (const shelved of closing.shelf.all()) await closing.shelf.close(shelved);
+  }
+
+  async function endLogin(problem: Problem | null): Promise<void> {
+    account?.line.end();
+    await forgetLogin(services);
+    await closeAccount({ stage: 'signedOut', problem });
+  }
+
+  /** A failure matters only when it leaves the person with nothing to work on. */
+  function showFailure(error: unknown): void {
+    const { stage } = state.getState();
+    if (stage === 'open' || stage === 'needsBusiness') return;
+    state.setState({ stage: 'starting', restore: null, problem: asProblem(error) });
+  }
+
+  async function afterRound(shelved: Shelved, problem: Problem | null): Promise<void> {
+    const { books } = shelved;
+    if (!account || account.shelf.find(books.businessId) !== shelved) return;
+    if (problem?.code === 'sync.signedOut') return endLogin(problem);
+
+    if (problem?.code === 'sync.roleRemoved') {
+      await loseRole(account, shelved);
+      if (membershipsOf(account).length === 0) state.setState({ problem });
+    } else if (problem?.code === 'sync.roleChanged') {
+      await changeRole(account, shelved, problem.details.role === 'owner' ? 'owner' : 'biller');
+    } else {
+      const business = await findRecord(books, 'business', books.businessId);
+      if (business) updateMembership(account, books.businessId, { name: business.name });
+    }
+    await showChosenBusiness(account);
+  }
+
+  function watch(shelved: Shelved): void {
+    shelved.sync.status.subscribe((now, before) => {
+      if (before.syncing && !now.syncing) {
+        inTurn(() => afterRound(shelved, now.problem)).catch(showFailure);
+      } else if (account && restoring() === shelved) {
+        showRestore(account, shelved);
+      }
+    });
+    void shelved.sync.syncNow();
+  }
+
+  function restoring(): Shelved | undefined {
+    if (state.getState().stage !== 'restoring') return undefined;
+    return account?.shelf.find(account.notebook.read().openId);
+  }
+
+  /** Resolves once a restore that is under way has opened the books or has stopped. */
+  async function restoreEnds(): Promise<void> {
+    await restoring()?.sync.idle();
+    await inTurn(() => Promise.resolve());
+  }
+
+  async function syncAll(): Promise<void> {
+    await Promise.all((account?.shelf.all() ?? []).map(({ sync }) => sync.syncNow()));
+  }
+
+  async function refreshMemberships(): Promise<void> {
+    const asking = account;
+    if (!asking) return;
+    const reply = await ask(asking.line.send, rolesReply, { url: '/roles' }).catch(asProblem);
+
+    await inTurn(async () => {
+      if (account !== asking) return;
+      if (reply instanceof Problem) {
+        if (reply.code === 'sync.signedOut') await endLogin(reply);
+        else if (asking.notebook.read().memberships === null) showFailure(reply);
+        return;
+      }
+      setMemberships(asking, mergeMemberships(asking.notebook.read(), reply));
+      await showChosenBusiness(asking);
+    }).catch(showFailure);
+  }
+
+  async function openWhatIsHere(): Promise<void> {
+    if (!account) {
+      const login = await readLogin(services);
+      if (!login) return state.setState({ stage: 'signedOut' });
+      account = openAccount(login);
+    }
+    state.setState({ problem: null });
+    void restoring()?.sync.syncNow();
+    if (account.notebook.read().memberships === null) return;
+    await showChosenBusiness(account);
+    await openOtherBusinesses(account);
+  }
+
+  async function start(): Promise<void> {
+    await inTurn(openWhatIsHere).catch(showFailure);
+    const refreshed = refreshMemberships();
+    if (state.getState().stage === 'open') return;
+    await refreshed;
+    await restoreEnds();
+  }
+
+  async function requestCode(phone: string): Promise<void> {
+    await http({ method: 'POST', url: '/auth/otp/request', data: { phone: accountPhone(phone) } });
+  }
+
+  async function signIn(typedPhone: string, code: string): Promise<void> {
+    const phone = accountPhone(typedPhone);
+    const call = { method: 'POST', url: '/auth/otp/verify', data: { phone, code } };
+    const tokens = await ask(http, tokensReply, call);
+    await inTurn(async () => {
+      if (account) await closeAccount({ stage: 'starting' });
+      await saveLogin(services, { phone, ...tokens });
+    });
+    await start();
+  }
+
+  /** With no signal the tokens are gone from here all the same, and lapse on the server. */
+  async function signOut(): Promise<void> {
+    const line = account?.line;
+    await inTurn(() => endLogin(null));
+    await Promise.allSettled([line?.revoke()]);
+  }
+
+  async function signOutAndWipe(): Promise<void> {
+    await syncAll();
+    await inTurn(() => wipeFiles(signedInAccount()));
+    settings.remove(LAST_PHONE_KEY);
+    state.setState({ phone: null });
+    await signOut();
+  }
+
+  async function countAllUnsent(): Promise<number> {
+    const all = account?.shelf.all() ?? [];
+    const counts = await Promise.all(all.map(({ books }) => countUnsent(books)));
+    return sumOf(counts, (count) => count);
+  }
+
+  async function addBusiness(setUp: (books: Books) => Promise<void>): Promise<void> {
+    const owner = signedInAccount();
+    const { books } = await owner.shelf.create(setUp);
+    const { id: businessId, name } = await getBusiness(books);
+    setMemberships(owner, [...membershipsOf(owner), { businessId, name, role: 'owner' }]);
+    await choose(businessId);
+  }
+
+  async function choose(businessId: string): Promise<void> {
+    const member = signedInAccount();
+    const membership = membershipsOf(member).find((each) => each.businessId === businessId);
+    if (!membership) throw new Problem('sync.noAccess');
+
+    const { sync } = await member.shelf.open(membership);
+    member.notebook.write({ openId: businessId });
+    void sync.syncNow();
+    await showChosenBusiness(member);
+  }
+
+  return {
+    state,
+    start,
+    requestCode,
+    signIn,
+    signOut,
+    signOutAndWipe,
+    refreshMemberships,
+    countUnsent: () => inTurn(countAllUnsent),
+    addBusiness: (setUp) => inTurn(() => addBusiness(setUp)),
+    switchTo: (businessId) => inTurn(() => choose(businessId)).then(restoreEnds),
+    stop: () => inTurn(() => closeAccount({ stage: 'starting' })),
+  };
+}

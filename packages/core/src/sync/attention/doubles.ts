@@ -1,0 +1,92 @@
+import { sql } from 'kysely';
+
+import { type Books, findRecord, findRecords } from '../../books';
+import { idFromCause } from '../../records';
+import { summariesOf } from '../summary';
+
+import type { Concern } from './concern';
+import type { Quantity } from '../../money';
+
+// What one device would have refused, two offline devices can both do. Both records stand until
+// the owner cancels one, or accepts them.
+
+interface Double extends Pick<Concern, 'kind' | 'excess'> {
+  subjectId: string;
+  otherIds: string[];
+}
+
+interface ExcessLine {
+  billId: string;
+  billKey: number;
+  qty: Quantity;
+}
+
+/** Its id follows from the documents involved, so a further one raises the matter afresh. */
+async function unlessAccepted(books: Books, double: Double): Promise<Concern[]> {
+  const { subjectId, otherIds, ...details } = double;
+  const id = idFromCause(subjectId, details.kind, ...otherIds);
+  if (await findRecord(books, 'acceptance', id)) return [];
+
+  const [subject] = await summariesOf(books, [subjectId]);
+  if (!subject) return [];
+  const others = await summariesOf(books, otherIds);
+  return [{ ...details, id, subject, others, choices: ['accept'] }];
+}
+
+async function doubleConversionOf(books: Books, subjectId: string): Promise<Concern[]> {
+  const bills = await books.db
+    .selectFrom('conversions')
+    .select('toId')
+    .where('fromId', '=', subjectId)
+    .orderBy('toId')
+    .execute();
+  const otherIds = bills.map(({ toId }) => toId);
+  return unlessAccepted(books, { kind: 'doubleConversion', subjectId, otherIds });
+}
+
+export async function listDoubleConversions(books: Books): Promise<Concern[]> {
+  const sources = await books.db
+    .selectFrom('conversions')
+    .select('fromId')
+    .groupBy('fromId')
+    .having(({ fn }) => fn.countAll(), '>', 1)
+    .execute();
+  return (await Promise.all(sources.map(({ fromId }) => doubleConversionOf(books, fromId)))).flat();
+}
+
+/** A bill that was cancelled meanwhile has no lines, so all that came back against it is excess. */
+async function excessLines({ db }: Books): Promise<ExcessLine[]> {
+  const { rows } = await sql<ExcessLine>`
+    select billId, billKey, returned.qty - coalesce(billed.baseQty, 0) as qty
+    from (select billId, billKey, sum(qty) as qty from returnedLines group by billId, billKey) as returned
+    cross join documents as bill on bill.id = billId
+    left join documentLines as billed on billed.source = bill.source and billed.key = billKey
+    where returned.qty > coalesce(billed.baseQty, 0)`.execute(db);
+  return rows;
+}
+
+async function excessReturnOf(books: Books, billId: string, all: ExcessLine[]): Promise<Concern[]> {
+  const standing = await books.db
+    .selectFrom('documents')
+    .select('id')
+    .where('originalId', '=', billId)
+    .where('state', '=', 'issued')
+    .execute();
+  const otherIds = standing.map(({ id }) => id).sort();
+  const returns = await findRecords(books, 'document', otherIds);
+  const lines = [...returns.values()].flatMap((document) => document.lines);
+
+  const excess = all
+    .filter((line) => line.billId === billId)
+    .map(({ billKey, qty }) => ({
+      name: lines.find((line) => line.originalKey === billKey)?.name ?? '',
+      qty,
+    }));
+  return unlessAccepted(books, { kind: 'excessReturn', subjectId: billId, otherIds, excess });
+}
+
+export async function listExcessReturns(books: Books): Promise<Concern[]> {
+  const lines = await excessLines(books);
+  const billIds = [...new Set(lines.map(({ billId }) => billId))];
+  return (await Promise.all(billIds.map((id) => excessReturnOf(books, id, lines)))).flat();
+}

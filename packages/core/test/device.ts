@@ -1,0 +1,78 @@
+import Sqlite from 'better-sqlite3';
+import { v7 } from 'uuid';
+
+import { testClock } from './clock';
+import { databaseOver, type SqliteConnection, type SqlValue } from '../src/books';
+
+import type { Databases, SessionServices } from '../src/session';
+import type { Network, SecretStore, SettingsStore } from '../src/sync';
+
+export function memorySettings(): SettingsStore {
+  const values = new Map<string, string>();
+  return {
+    get: (key) => values.get(key),
+    set: (key, value) => void values.set(key, value),
+    remove: (key) => void values.delete(key),
+  };
+}
+
+export function memorySecrets(): SecretStore {
+  const values = memorySettings();
+  return {
+    get: async (key) => values.get(key) ?? null,
+    set: async (key, value) => values.set(key, value),
+    remove: async (key) => values.remove(key),
+  };
+}
+
+/** Closing it leaves the data for the next connection, as closing a file would. */
+export function connectionTo(file: Sqlite.Database): SqliteConnection {
+  let isClosed = false;
+  return {
+    async run<Row>(sql: string, parameters: SqlValue[]) {
+      if (isClosed) throw new Error('The database is closed');
+      const statement = file.prepare<SqlValue[], Row>(sql);
+      if (statement.reader) return statement.all(...parameters);
+      statement.run(...parameters);
+      return [];
+    },
+    async close() {
+      isClosed = true;
+    },
+  };
+}
+
+function memoryDatabases(files: Map<string, Sqlite.Database>): Databases {
+  return {
+    async open(name) {
+      const file = files.get(name) ?? new Sqlite(':memory:');
+      files.set(name, file);
+      return databaseOver(connectionTo(file));
+    },
+    async remove(name) {
+      files.get(name)?.close();
+      files.delete(name);
+    },
+  };
+}
+
+/**
+ * A phone's services on real SQLite in memory, on 7 January 2027. Its storage outlives a session,
+ * so to restart the app, stop the session and make another over the same device.
+ */
+export function testDevice(link: { url: string; network: Network }, deviceName = 'Test phone') {
+  const files = new Map<string, Sqlite.Database>();
+  const services = {
+    serverUrl: link.url,
+    network: link.network,
+    deviceName,
+    clock: testClock(),
+    newId: () => v7(),
+    settings: memorySettings(),
+    secrets: memorySecrets(),
+    databases: memoryDatabases(files),
+  } satisfies SessionServices;
+  return { ...services, files };
+}
+
+export type TestDevice = ReturnType<typeof testDevice>;
