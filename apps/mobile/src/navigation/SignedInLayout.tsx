@@ -5,6 +5,8 @@ import { type PropsWithChildren, type ReactNode, useCallback } from 'react';
 import { BusinessProvider } from '@/providers/BusinessProvider';
 import { useIsOwner, useSessionState } from '@/providers/session';
 
+import { CrashGuard } from './CrashGuard';
+
 // A route's folder says how it opens and who may see it: `(modals)` and `(owner)`.
 
 /** Forms slide up inside the stack. A native modal would hide sheets, toasts and the app lock. */
@@ -39,7 +41,9 @@ export function SignedInLayout(): ReactNode {
         <Stack
           screenOptions={({ route }) => optionsFor(route.name)}
           screenLayout={({ route, children }) => (
-            <RoleGuard routeName={route.name}>{children}</RoleGuard>
+            <RoleGuard routeName={route.name}>
+              <CrashGuard>{children}</CrashGuard>
+            </RoleGuard>
           )}
         >
           <Stack.Screen name="(tabs)" />

@@ -1,6 +1,7 @@
 import { Tabs } from 'expo-router/js-tabs';
 import { useWindowDimensions } from 'react-native';
 
+import { CrashGuard } from './CrashGuard';
 import { TabBar } from './TabBar';
 
 import type { ReactNode } from 'react';
@@ -12,6 +13,7 @@ export function TabsLayout(): ReactNode {
   return (
     <Tabs
       screenOptions={{ headerShown: false, tabBarPosition: sidebar ? 'left' : 'bottom' }}
+      screenLayout={({ children }) => <CrashGuard>{children}</CrashGuard>}
       tabBar={(props) => <TabBar {...props} sidebar={sidebar} />}
     >
       <Tabs.Screen name="index" />

@@ -1,5 +1,4 @@
 import Constants from 'expo-constants';
-import { getRandomValues } from 'expo-crypto';
 import { Platform } from 'react-native';
 import { v7 } from 'uuid';
 
@@ -27,7 +26,7 @@ export function createPhoneServices(serverUrl: string): Services {
     ...basics,
     serverUrl,
     deviceName: Constants.deviceName ?? Platform.OS,
-    newId: () => v7({ random: getRandomValues(new Uint8Array(16)) }),
+    newId: () => v7({ random: accountServices.randomBytes(16) }),
     databases,
     network,
   });

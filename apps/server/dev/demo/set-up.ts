@@ -1,11 +1,13 @@
 import { type Books, getRecord, saveRecord } from '@bahi/core/books';
 import { createBusiness, getBusiness, starterAccountId } from '@bahi/core/business';
 import { plusDays, today } from '@bahi/core/dates';
+import { batchId, openingStockId } from '@bahi/core/items';
 
 import { DEMO_ITEMS } from './goods';
 import { DEMO_PARTIES, madeUpGstin } from './parties';
 
 const OPENING_UNITS = 120;
+const BATCH_CODE = 'G-2041';
 
 async function openAccount(
   books: Books,
@@ -22,18 +24,18 @@ async function stockShelves(books: Books): Promise<void> {
 
   for (const item of DEMO_ITEMS) {
     const itemId = await saveRecord(books, 'item', item);
-    const batchId = item.batchTracked
-      ? await saveRecord(books, 'batch', { itemId, code: 'G-2041', expiry: plusDays(date, 115) })
-      : null;
+    const batch = item.batchTracked ? batchId(itemId, BATCH_CODE) : null;
+    if (batch)
+      await saveRecord(
+        books,
+        'batch',
+        { itemId, code: BATCH_CODE, expiry: plusDays(date, 115) },
+        batch,
+      );
+
     const cost = OPENING_UNITS * (item.purchasePrice ?? 0);
-    await saveRecord(books, 'openingStock', {
-      date,
-      itemId,
-      godownId,
-      batchId,
-      qty: OPENING_UNITS * 1000,
-      cost,
-    });
+    const stock = { date, itemId, godownId, batchId: batch, qty: OPENING_UNITS * 1000, cost };
+    await saveRecord(books, 'openingStock', stock, openingStockId(itemId, godownId, batch));
   }
 }
 

@@ -4,14 +4,15 @@ import { listOf } from './bulk';
 import type { Books } from './books';
 import type { Tables } from './tables';
 import type { DataOf, Table, Version } from '../records';
-import type { Selectable } from 'kysely';
 
 /** A record's data together with its id. */
 export type Saved<Data> = Data & { id: string };
 
 // Stored JSON was checked on its way in, so reading trusts it.
 
-export function versionFromRow(row: Selectable<Tables['records']>): Version {
+export function versionFromRow<T extends Table>(
+  row: Omit<Tables['records'], 'table'> & { table: T },
+): Version<T> {
   return {
     table: row.table,
     id: row.id,

@@ -7,7 +7,7 @@ import { useText } from '@/providers/text';
 import { confirm } from '../feedback/Dialog';
 
 /** Asks before a screen with unsaved changes is left. Call the result once they are saved. */
-export function useLeaveGuard(changed: boolean): () => void {
+export function useLeaveGuard(changed: boolean, onDiscard?: () => void): () => void {
   const t = useText();
   const navigation = useNavigation();
   const saved = useRef(false);
@@ -23,7 +23,10 @@ export function useLeaveGuard(changed: boolean): () => void {
   }
 
   usePreventRemove(changed, async ({ data }) => {
-    if (saved.current || (await askToLeave())) navigation.dispatch(data.action);
+    if (saved.current) return navigation.dispatch(data.action);
+    if (!(await askToLeave())) return;
+    onDiscard?.();
+    navigation.dispatch(data.action);
   });
 
   return () => {

@@ -1,4 +1,5 @@
 import account from './account.json';
+import backup from './backup.json';
 import banking from './banking.json';
 import catalogues from './catalogues.json';
 import common from './common.json';
@@ -24,6 +25,7 @@ import sync from './sync.json';
 
 export default {
   account,
+  backup,
   banking,
   catalogues,
   common,

@@ -1,0 +1,1 @@
+export { BusinessSetupScreen as default } from '@/features/account/screens/BusinessSetupScreen';

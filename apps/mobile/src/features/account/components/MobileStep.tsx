@@ -1,0 +1,76 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { type ReactNode, useState } from 'react';
+import { useForm } from 'react-hook-form';
+
+import { Button, Column, Row, Screen, Select, TextField } from '@/components';
+import { useServices } from '@/providers/services';
+import { useSessionState } from '@/providers/session';
+import { useText } from '@/providers/text';
+import { mobileFormSchema } from '@bahi/core/business';
+
+import { useAttempt } from '../hooks/useAttempt';
+import { Failure } from './Failure';
+import { Intro } from './Intro';
+
+const INDIA = '+91';
+
+interface MobileStepProps {
+  onCodeSent: (phone: string) => void;
+  onChangeLanguage: () => void;
+}
+
+export function MobileStep({ onCodeSent, onChangeLanguage }: MobileStepProps): ReactNode {
+  const t = useText();
+  const { session } = useServices();
+  const lastPhone = useSessionState((state) => state.phone) ?? '';
+  const whySignedOut = useSessionState((state) => state.problem);
+  const [country, setCountry] = useState(INDIA);
+  const form = useForm({
+    resolver: zodResolver(mobileFormSchema),
+    defaultValues: { phone: lastPhone.replace(INDIA, '') },
+  });
+  const { attempt, failure } = useAttempt();
+
+  const sendCode = form.handleSubmit(({ phone }) =>
+    attempt(async () => {
+      await session.requestCode(phone);
+      onCodeSent(phone);
+    }),
+  );
+
+  return (
+    <Screen
+      footer={
+        <Button label={t(failure ? 'common.retry' : 'account.signIn.getCode')} onPress={sendCode} />
+      }
+    >
+      <Intro title={t('account.signIn.title')} message={t('account.signIn.message')} />
+      <Row align="flex-start">
+        <Column style={{ minWidth: 96 }}>
+          <Select
+            label={t('account.signIn.country')}
+            options={[{ value: country, label: INDIA, hint: t('account.signIn.india') }]}
+            value={country}
+            onChange={setCountry}
+          />
+        </Column>
+        <Column fill>
+          <TextField
+            control={form.control}
+            name="phone"
+            kind="phone"
+            autoComplete="tel-national"
+            label={t('account.signIn.mobile')}
+          />
+        </Column>
+      </Row>
+      <Failure error={failure ?? whySignedOut} />
+      <Button
+        variant="plain"
+        icon="language-outline"
+        label={t('settings.language')}
+        onPress={onChangeLanguage}
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,61 @@
+import { router } from 'expo-router';
+import { StyleSheet } from 'react-native';
+
+import { Card, IconTile, Tappable, Text } from '@/components';
+import { useIsOwner } from '@/providers/session';
+import { useText } from '@/providers/text';
+import { space } from '@/theme';
+
+import type { ReactNode } from 'react';
+
+const FOR_EVERYONE = [
+  { name: 'sale', icon: 'document-text', tone: 'brand', href: '/edit-document?kind=invoice' },
+  { name: 'cashSale', icon: 'flash', tone: 'brand', href: '/cash-sale' },
+] as const;
+
+const FOR_OWNERS = [
+  ...FOR_EVERYONE,
+  { name: 'purchase', icon: 'cart', tone: 'warning', href: '/edit-document?kind=purchaseBill' },
+  { name: 'expense', icon: 'wallet', tone: 'bad', href: '/expense/new' },
+  {
+    name: 'paymentIn',
+    icon: 'arrow-down-circle',
+    tone: 'good',
+    href: '/edit-payment?direction=in',
+  },
+] as const;
+
+export function QuickButtons(): ReactNode {
+  const t = useText();
+  const buttons = useIsOwner() ? FOR_OWNERS : FOR_EVERYONE;
+
+  return (
+    <Card style={styles.card}>
+      {buttons.map(({ name, icon, tone, href }) => (
+        <Tappable
+          key={name}
+          aria-label={t(`home.quick.${name}`)}
+          onPress={() => router.push(href)}
+          style={styles.button}
+        >
+          <IconTile icon={icon} tone={tone} size={44} />
+          {/* A word to a line makes each button as wide as its longest word, so none is broken. */}
+          <Text variant="label" align="center">
+            {t(`home.quick.${name}`).replaceAll(' ', '\n')}
+          </Text>
+        </Tappable>
+      ))}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    columnGap: 0,
+    paddingHorizontal: space.xs,
+    paddingVertical: space.md,
+  },
+  button: { flexGrow: 1, minWidth: 52, alignItems: 'center', gap: space.xs, paddingHorizontal: 2 },
+});

@@ -1,0 +1,88 @@
+import { type ReactNode, useEffect, useEffectEvent, useState } from 'react';
+import { BackHandler, Keyboard } from 'react-native';
+
+import {
+  Button,
+  Column,
+  IconButton,
+  IconTile,
+  Screen,
+  showError,
+  useBackButton,
+} from '@/components';
+import { useSignOut } from '@/features/account/hooks/useSignOut';
+import { useServices } from '@/providers/services';
+import { useText } from '@/providers/text';
+import { Problem } from '@bahi/core/problems';
+
+import { PinPad } from '../components/PinPad';
+import { useLockMode } from '../hooks/useLockMode';
+import { forgetPin, tryPin } from '../pin';
+
+export function UnlockScreen({ onUnlock }: { onUnlock: () => void }): ReactNode {
+  const t = useText();
+  const services = useServices();
+  const askToSignOut = useSignOut();
+  const { phone, mode, setMode } = useLockMode();
+  const [error, setError] = useState<string>();
+
+  /** Only after signing out: the next person in has to show a code, and may set a new PIN. */
+  async function removeLock(): Promise<void> {
+    setMode('off');
+    await forgetPin(services, phone);
+  }
+
+  async function checkPin(pin: string): Promise<void> {
+    const { isRight, triesLeft } = await tryPin(services, phone, pin);
+    if (isRight) return onUnlock();
+    if (triesLeft > 0) return setError(t('lock.triesLeft', { count: triesLeft }));
+
+    showError(new Problem('lock.tooManyTries'));
+    await services.session.signOut();
+    await removeLock();
+  }
+
+  async function forgotPin(): Promise<void> {
+    if (await askToSignOut()) await removeLock();
+  }
+
+  async function checkBiometric(): Promise<void> {
+    if (
+      await services.biometrics.verify({
+        prompt: t('lock.useBiometric'),
+        cancel: t('common.cancel'),
+      })
+    )
+      onUnlock();
+  }
+
+  const shown = useEffectEvent(() => {
+    Keyboard.dismiss();
+    if (mode === 'biometric') checkBiometric().catch(showError);
+  });
+  useEffect(() => shown(), []);
+  useBackButton(() => BackHandler.exitApp());
+
+  const biometricKey = (
+    <IconButton
+      icon="finger-print"
+      tone="brand"
+      label={t('lock.useBiometric')}
+      onPress={checkBiometric}
+    />
+  );
+  return (
+    <Screen>
+      <Column fill align="center" justify="center" gap="lg">
+        <IconTile icon="lock-closed" size={56} />
+        <PinPad
+          title={t('lock.enterPin')}
+          error={error}
+          onComplete={checkPin}
+          corner={mode === 'biometric' && biometricKey}
+        />
+        <Button variant="plain" label={t('lock.forgot')} onPress={forgotPin} />
+      </Column>
+    </Screen>
+  );
+}

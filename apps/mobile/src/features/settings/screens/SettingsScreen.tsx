@@ -1,0 +1,59 @@
+import Constants from 'expo-constants';
+import { router } from 'expo-router';
+
+import { Menu, MenuRow, Screen, Text } from '@/components';
+import { useSignOut } from '@/features/account/hooks/useSignOut';
+import { useBooks, useIsOwner } from '@/providers/session';
+import { useText } from '@/providers/text';
+import { formatPhone } from '@bahi/core/text';
+
+import { PhoneSettings } from '../components/PhoneSettings';
+
+import type { ReactNode } from 'react';
+
+const BUSINESS_PAGES = [
+  { icon: 'storefront', label: 'account.business.details', href: '/edit-business' },
+  { icon: 'color-palette', label: 'settings.templates', href: '/templates' },
+  { icon: 'list', label: 'settings.numbering', href: '/numbering' },
+  { icon: 'repeat', label: 'settings.recurring', href: '/recurring' },
+  { icon: 'people', label: 'settings.staff', href: '/staff' },
+] as const;
+
+export function SettingsScreen(): ReactNode {
+  const t = useText();
+  const { user } = useBooks();
+  const isOwner = useIsOwner();
+  const signOut = useSignOut();
+
+  return (
+    <Screen title={t('settings.title')}>
+      {isOwner && (
+        <Menu title={t('settings.business')}>
+          {BUSINESS_PAGES.map(({ icon, label, href }) => (
+            <MenuRow key={href} icon={icon} label={t(label)} onPress={() => router.push(href)} />
+          ))}
+        </Menu>
+      )}
+      <PhoneSettings />
+      <Menu title={t('settings.account')}>
+        <MenuRow
+          icon="cloud-done"
+          tone="good"
+          label={t('backup.title')}
+          onPress={() => router.push('/sync')}
+        />
+        <MenuRow
+          icon="log-out"
+          tone="bad"
+          label={t('account.signOut.action')}
+          hint={formatPhone(user.phone)}
+          trailing={null}
+          onPress={signOut}
+        />
+      </Menu>
+      <Text variant="small" tone="secondary" align="center">
+        {t('settings.version', { version: Constants.expoConfig?.version ?? '' })}
+      </Text>
+    </Screen>
+  );
+}

@@ -1,0 +1,19 @@
+import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
+import { launchImageLibraryAsync } from 'expo-image-picker';
+
+/** Sharp at the size it is printed, and under the 1 MB limit even as an uncompressed PNG. */
+const LONGEST_SIDE = 480;
+
+/** The system's photo picker needs no permission. */
+export async function pickPicture(): Promise<string | null> {
+  const photo = (await launchImageLibraryAsync({ mediaTypes: 'images', allowsEditing: true }))
+    .assets?.[0];
+  if (!photo) return null;
+
+  const size = photo.width > photo.height ? { width: LONGEST_SIDE } : { height: LONGEST_SIDE };
+  // PNG keeps a logo's clear background, which JPEG would turn black.
+  const format = photo.mimeType === 'image/png' ? SaveFormat.PNG : SaveFormat.JPEG;
+  const image = await ImageManipulator.manipulate(photo.uri).resize(size).renderAsync();
+  const { base64 } = await image.saveAsync({ format, compress: 0.85, base64: true });
+  return `data:image/${format};base64,${base64}`;
+}
