@@ -1,22 +1,29 @@
-import { type Day, plusDays } from '../dates';
+import { type Day, daysBetween, plusDays } from '../dates';
 import { type TaxSplit, taxSplit } from '../gst';
-import { ONE_UNIT, type Paise, type Quantity } from '../money';
 import {
   type Business,
   type Document,
   DOCUMENT_RULES,
   type DocumentKind,
   type DocumentLine,
-  type Item,
+  type MoneyPart,
   type Party,
   schemeOfParty,
+  TO_GET,
   type Trader,
 } from '../records';
 import { type LineFigures, type PricedDocument, priceDocument } from './pricing';
+import { priceReturn, type Returnable } from './return-pricing';
 
 import type { Saved } from '../books';
+import type { Paise } from '../money';
 
-export type BillLine = Omit<DocumentLine, keyof LineFigures>;
+export interface BillLine extends Omit<DocumentLine, keyof LineFigures> {
+  /** The app picked the batch, and picks again when the quantity outgrows it. */
+  autoBatch?: boolean;
+}
+
+export type PayWay = Omit<MoneyPart, 'amount'>;
 
 /** A document while it is being edited: plain data, changed only by pure functions. */
 export interface Bill extends Omit<
@@ -28,13 +35,38 @@ export interface Bill extends Omit<
   /** Where the goods of new lines come from or go to. */
   godownId: string;
   printedTotal?: Paise;
+  /** How whatever `money` leaves unpaid is paid, on a bill that is paid in full or has no party. */
+  payBy?: PayWay;
+  paidInFull?: boolean;
+  /** On a return against a bill in the books: that bill, and the lines that can still come back. */
+  returnable?: Returnable & { left: BillLine[] };
+  /** The `updatedAt` of the saved version that this was opened from. */
+  openedFrom?: number;
 }
 
-export function isPurchase(bill: { kind: DocumentKind }): boolean {
-  return DOCUMENT_RULES[bill.kind].trade === 'purchase';
+interface OfKind {
+  kind: DocumentKind;
 }
 
-function traderOf({ name, address, phone, gstin, stateCode, scheme }: Trader): Trader {
+export function isPurchase({ kind }: OfKind): boolean {
+  return DOCUMENT_RULES[kind].trade === 'purchase';
+}
+
+/** An invoice, a cash sale or a purchase bill: something that is to be paid for. */
+export function isPayable({ kind }: OfKind): boolean {
+  return DOCUMENT_RULES[kind].returnedBy !== undefined;
+}
+
+/** An invoice or a cash sale. */
+export function isSale(bill: OfKind): boolean {
+  return isPayable(bill) && !isPurchase(bill);
+}
+
+export function takesFromStock({ kind }: OfKind): boolean {
+  return DOCUMENT_RULES[kind].posts?.side === TO_GET;
+}
+
+export function traderOf({ name, address, phone, gstin, stateCode, scheme }: Trader): Trader {
   return { name, address, phone, gstin, stateCode, scheme };
 }
 
@@ -59,49 +91,29 @@ export function emptyBill(business: Business, kind: DocumentKind, id: string, da
 export function withParty(bill: Bill, party: Saved<Party> | null): Bill {
   if (!party)
     return { ...bill, party: null, placeOfSupply: bill.shop.stateCode, dueDate: undefined };
+
+  const creditDays = isPayable(bill) ? party.creditDays : null;
   return {
     ...bill,
     party: { id: party.id, ...traderOf({ ...party, scheme: schemeOfParty(party) }) },
     placeOfSupply: isPurchase(bill) ? bill.shop.stateCode : party.stateCode,
-    dueDate: party.creditDays === null ? undefined : plusDays(bill.date, party.creditDays),
+    dueDate: creditDays === null ? undefined : plusDays(bill.date, creditDays),
   };
 }
 
-/** A line for some of an item, counted in the unit that its price is quoted for. */
-export function lineForItem(
-  bill: Bill,
-  item: Saved<Item>,
-  qty: Quantity = ONE_UNIT,
-): Omit<BillLine, 'key'> {
-  const pack = item.pricedPerAltUnit ? item.altUnit : null;
-  return {
-    itemId: item.id,
-    name: item.name,
-    hsn: item.hsn,
-    qty,
-    unit: pack?.unit ?? item.unit,
-    unitFactor: pack?.factor,
-    rate: (isPurchase(bill) ? item.purchasePrice : item.salePrice) ?? 0,
-    mrp: item.mrp ?? undefined,
-    discount: 0,
-    gstRate: item.gstRate,
-    treatment: item.gstRate === 0 && !item.apparel ? item.zeroTreatment : 'taxable',
-    taxIncluded: !isPurchase(bill) && item.taxIncluded,
-    apparel: item.apparel || undefined,
-    godownId: item.stocked ? bill.godownId : null,
-  };
-}
-
-export function withLine(bill: Bill, line: Omit<BillLine, 'key'>): Bill {
-  const key = Math.max(0, ...bill.lines.map((existing) => existing.key)) + 1;
-  return { ...bill, lines: [...bill.lines, { ...line, key }] };
+/** The due date moves along, so the days of credit stay the same. */
+export function withDate(bill: Bill, date: Day): Bill {
+  const dueDate = bill.dueDate && plusDays(bill.dueDate, daysBetween(bill.date, date));
+  return { ...bill, date, dueDate };
 }
 
 export function taxSplitOf(bill: Bill): TaxSplit {
+  if (bill.returnable) return bill.returnable.original.tax;
   const seller = isPurchase(bill) ? bill.party : bill.shop;
   return seller ? taxSplit(seller, bill.placeOfSupply) : 'none';
 }
 
 export function priceBill(bill: Bill): PricedDocument<BillLine> {
+  if (bill.returnable) return priceReturn(bill.returnable, bill.lines);
   return priceDocument({ ...bill, tax: taxSplitOf(bill) });
 }

@@ -23,6 +23,20 @@ export function seriesOf(business: Business, kind: DocumentKind, year: number): 
   };
 }
 
+export async function highestSequence(
+  books: Books,
+  kind: DocumentKind,
+  year: number,
+): Promise<number> {
+  const known = await books.db
+    .selectFrom('sequences')
+    .select('highest')
+    .where('kind', '=', kind)
+    .where('year', '=', year)
+    .executeTakeFirst();
+  return known?.highest ?? 0;
+}
+
 /** One more than the highest sequence that this device knows or has ever proposed. */
 export async function proposeNumber(
   books: Books,
@@ -31,18 +45,11 @@ export async function proposeNumber(
 ): Promise<DocumentNumber> {
   const year = financialYearOf(date);
   const series = seriesOf(await getBusiness(books), kind, year);
-  const known = await books.db
-    .selectFrom('sequences')
-    .select('highest')
-    .where('kind', '=', kind)
-    .where('year', '=', year)
-    .executeTakeFirst();
-
   const proposal = {
     prefix: expandPrefix(series.prefix, year),
     width: series.width,
     start: series.start,
-    sequence: Math.max(series.start, (known?.highest ?? 0) + 1),
+    sequence: Math.max(series.start, (await highestSequence(books, kind, year)) + 1),
   };
   return {
     ...proposal,

@@ -81,6 +81,15 @@ export function taxOn(
   return { taxable: taxIncluded ? amount - taxOf(taxes) : amount, ...taxes };
 }
 
+export function totalsOf(lines: readonly LineFigures[]): Taxes & { taxableTotal: Paise } {
+  return {
+    taxableTotal: sumOf(lines, (line) => line.taxable),
+    cgst: sumOf(lines, (line) => line.cgst),
+    sgst: sumOf(lines, (line) => line.sgst),
+    igst: sumOf(lines, (line) => line.igst),
+  };
+}
+
 function grandTotalOf(sum: Paise, printedTotal: Paise | undefined): Paise {
   if (printedTotal === undefined) return roundToRupee(sum);
   if (Math.abs(printedTotal - sum) > ONE_RUPEE) throw new Problem('documents.printedTotalTooFar');
@@ -107,15 +116,10 @@ export function priceDocument<Line extends LineToPrice>(
     return { ...line, gstRate, ...taxOn(amount, gstRate, document.tax, line.taxIncluded) };
   });
 
-  const taxableTotal = sumOf(lines, (line) => line.taxable);
-  const taxes = {
-    cgst: sumOf(lines, (line) => line.cgst),
-    sgst: sumOf(lines, (line) => line.sgst),
-    igst: sumOf(lines, (line) => line.igst),
-  };
-  const sum = taxableTotal + taxOf(taxes);
+  const totals = totalsOf(lines);
+  const sum = totals.taxableTotal + taxOf(totals);
   const grandTotal = grandTotalOf(sum, document.printedTotal);
   if (grandTotal > LIMITS.amount) throw new Problem('common.amountOverLimit');
 
-  return { lines, taxableTotal, ...taxes, roundOff: grandTotal - sum, grandTotal };
+  return { lines, ...totals, roundOff: grandTotal - sum, grandTotal };
 }

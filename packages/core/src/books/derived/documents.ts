@@ -1,10 +1,16 @@
 import { sql } from 'kysely';
 
 import { financialYearOf } from '../../dates';
-import { numberText, stageOf, STAGES, type Version } from '../../records';
+import { type DocumentNumber, numberText, stageOf, STAGES, type Version } from '../../records';
 import { chunksOf, insertRows } from '../bulk';
 import { type Database, flag, type Tables } from '../tables';
 import { type Derivation, takeOut, type Write } from './derivation';
+
+function replacedProposal(number: DocumentNumber | null): number | null {
+  if (!number) return null;
+  const proposed = Number.parseInt(number.provisional.slice(number.prefix.length), 10);
+  return Number.isNaN(proposed) || proposed === number.sequence ? null : proposed;
+}
 
 function documentRow(
   source: number,
@@ -20,6 +26,7 @@ function documentRow(
     number: numberText(document.number),
     provisionalNumber: document.number?.provisional ?? '',
     sequence: document.number?.sequence ?? null,
+    proposedSequence: replacedProposal(document.number),
     confirmed: flag(document.number?.confirmed ?? false),
     partyId: document.party?.id ?? null,
     partyName: document.party?.name ?? '',
@@ -28,7 +35,7 @@ function documentRow(
     tax: document.tax,
     claimsCredit: flag(document.claimsCredit ?? false),
     originalId: document.original?.id ?? null,
-    supplierNumber: document.supplierBill?.number ?? null,
+    supplierNumber: document.supplierBill?.number || null,
     taxableTotal: document.taxableTotal,
     cgst: document.cgst,
     sgst: document.sgst,

@@ -24,6 +24,8 @@ export interface DocumentTables {
     number: string;
     provisionalNumber: string;
     sequence: number | null;
+    /** The sequence in the provisional number, when the server gave another. */
+    proposedSequence: number | null;
     confirmed: Flag;
     partyId: string | null;
     partyName: string;

@@ -58,7 +58,7 @@ const moneyPartSchema = z.object({
   amount: field.positivePaise,
 });
 
-const documentFields = z.object({
+export const documentFields = z.object({
   kind: z.enum(DOCUMENT_KINDS),
   state: z.enum(['draft', 'issued', 'cancelled']),
   number: documentNumberSchema.nullable(),
@@ -122,15 +122,15 @@ export function baseQuantity(line: { qty: Quantity; unitFactor?: Quantity }): Qu
 
 function addsUp(document: Document): boolean {
   const { lines } = document;
-  // A return's round-off also takes up what the earlier returns of its bill left over.
-  const roundOffLimit = DOCUMENT_RULES[document.kind].isReturn ? 3 * ONE_RUPEE : 2 * ONE_RUPEE;
+  // A return's round-off also makes up for the rounding of however many came before it.
+  const followsItsBill = DOCUMENT_RULES[document.kind].isReturn && !!document.original?.id;
   return (
     document.taxableTotal === sumOf(lines, (line) => line.taxable) &&
     document.cgst === sumOf(lines, (line) => line.cgst) &&
     document.sgst === sumOf(lines, (line) => line.sgst) &&
     document.igst === sumOf(lines, (line) => line.igst) &&
     document.grandTotal === document.taxableTotal + taxOf(document) + document.roundOff &&
-    Math.abs(document.roundOff) < roundOffLimit
+    (followsItsBill || Math.abs(document.roundOff) < 2 * ONE_RUPEE)
   );
 }
 

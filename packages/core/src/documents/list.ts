@@ -1,0 +1,131 @@
+import { sql } from 'kysely';
+
+import { type Books, FIRST_PAGE, listOf, type Page } from '../books';
+import { type Day, today } from '../dates';
+import { DOCUMENT_KINDS, DOCUMENT_RULES, type DocumentKind } from '../records';
+import { isPayable } from './bill';
+import { type BillRow, readRows, type Sql, type Way, withIdIn } from './rows';
+import { idsNumbered, kindsNumbered, partiesNamed } from './search';
+
+export const BILL_FILTERS = [
+  'all',
+  'unpaid',
+  'overdue',
+  'paid',
+  'open',
+  'converted',
+  'draft',
+  'cancelled',
+] as const;
+
+export type BillFilter = (typeof BILL_FILTERS)[number];
+
+export interface BillQuery {
+  /** A number, or part of a party's name or phone. */
+  search?: string;
+  kinds?: readonly DocumentKind[];
+  filter?: BillFilter;
+  partyId?: string;
+}
+
+function canMatch(kind: DocumentKind, filter: BillFilter): boolean {
+  if (filter === 'open' || filter === 'converted') return !!DOCUMENT_RULES[kind].convertsTo;
+  if (filter === 'unpaid' || filter === 'overdue' || filter === 'paid') return isPayable({ kind });
+  return true;
+}
+
+/** The filters that mean something for these kinds: an estimate is never overdue. */
+export function filtersFor(kinds: readonly DocumentKind[]): BillFilter[] {
+  return BILL_FILTERS.filter((filter) => kinds.some((kind) => canMatch(kind, filter)));
+}
+
+function filterConditions(filter: BillFilter, day: Day): Sql[] {
+  const converted = sql`exists (select 1 from conversions where fromId = bill.id)`;
+  const issued = sql`state = 'issued'`;
+  const conditions: Record<BillFilter, Sql[]> = {
+    all: [],
+    unpaid: [sql`due > 0`],
+    overdue: [sql`due > 0`, sql`dueDate < ${day}`],
+    paid: [issued, sql`coalesce(due, 0) = 0`],
+    open: [sql`not ${converted}`, issued],
+    converted: [converted, issued],
+    draft: [sql`state = 'draft'`],
+    cancelled: [sql`state in ('cancelled', 'deleted')`],
+  };
+  return conditions[filter];
+}
+
+interface Selection {
+  filter: BillFilter;
+  kinds: readonly DocumentKind[];
+  partyIds?: string[];
+  onlyIds?: string[];
+  exceptIds?: string[];
+}
+
+/** With more parties than this, their bills are so common that another index is the shorter way. */
+const FEW_PARTIES = 20;
+
+function wayFor({ filter, kinds, partyIds, onlyIds }: Selection): Way {
+  if (onlyIds) return 'lookUp';
+  if (filter === 'draft') return 'draftDocuments';
+  if (filter === 'cancelled') return 'cancelledDocuments';
+  if (partyIds && partyIds.length <= FEW_PARTIES) return 'documentsByParty';
+  if (filter === 'unpaid' || filter === 'overdue') return 'dueDebtsByDate';
+  if (kinds.length < DOCUMENT_KINDS.length) return 'documentsByKind';
+  return partyIds ? 'documentsByParty' : 'documentsByDate';
+}
+
+function select(books: Books, selection: Selection, page: Page): Promise<BillRow[]> {
+  const { filter, partyIds, onlyIds, exceptIds } = selection;
+  const kinds = selection.kinds.filter((kind) => canMatch(kind, filter));
+  const conditions = [
+    sql`kind in ${listOf(kinds)}`,
+    ...filterConditions(filter, today(books.clock)),
+  ];
+  if (partyIds)
+    conditions.push(sql`bill.partyId is not null and bill.partyId in ${listOf(partyIds)}`);
+  if (onlyIds) conditions.push(withIdIn(onlyIds));
+  if (exceptIds) conditions.push(sql`bill.id not in ${listOf(exceptIds)}`);
+  return readRows(books, wayFor({ ...selection, kinds }), conditions, page);
+}
+
+/** Documents with the number that was typed come first, and then those of matching parties. */
+async function searchIn(
+  books: Books,
+  selection: Selection,
+  search: string,
+  page: Page,
+): Promise<BillRow[]> {
+  const ids = await idsNumbered(books, search);
+  const named = await partiesNamed(books, search);
+  if (ids.length === 0 && named.length === 0) {
+    const numbered = await kindsNumbered(books, search);
+    const kinds = selection.kinds.filter((kind) => numbered.includes(kind));
+    return select(books, { ...selection, kinds }, page);
+  }
+
+  const byNumber = await select(
+    books,
+    { ...selection, onlyIds: ids },
+    { offset: 0, limit: ids.length },
+  );
+  const first = byNumber.slice(page.offset, page.offset + page.limit);
+  const partyIds = named.filter((id) => selection.partyIds?.includes(id) ?? true);
+  const rest = {
+    offset: Math.max(0, page.offset - byNumber.length),
+    limit: page.limit - first.length,
+  };
+  return [...first, ...(await select(books, { ...selection, partyIds, exceptIds: ids }, rest))];
+}
+
+/** A page of documents, newest first. */
+export function listBills(
+  books: Books,
+  { search = '', kinds = DOCUMENT_KINDS, filter = 'all', partyId }: BillQuery = {},
+  page: Page = FIRST_PAGE,
+): Promise<BillRow[]> {
+  const selection = { filter, kinds, partyIds: partyId ? [partyId] : undefined };
+  if (search.trim() === '') return select(books, selection, page);
+  return searchIn(books, selection, search.trim(), page);
+}
