@@ -15,7 +15,7 @@ export function useSessionState<Part>(select: (state: SessionState) => Part): Pa
   return useStore(useServices().session.state, select);
 }
 
-function useOpenBusiness(): OpenBusiness {
+export function useOpenBusiness(): OpenBusiness {
   const business = use(OpenBusinessContext);
   if (!business) throw new Error('No business is open outside the signed-in routes');
   return business;

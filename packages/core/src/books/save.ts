@@ -8,7 +8,7 @@ import {
   type Version,
 } from '../records';
 import { type Books, inTransaction } from './books';
-import { chunksOf } from './bulk';
+import { insertRows } from './bulk';
 import { guardFiledPeriods } from './filed-periods';
 import { readVersions } from './read';
 import { guardRole } from './role-guard';
@@ -42,10 +42,9 @@ function guardStage({ before, after }: LocalChange): void {
   if (stageOf(after) < stageOf(before)) throw new Problem('common.changedElsewhere');
 }
 
-async function queue(db: Database, written: Written[]): Promise<void> {
-  for (const chunk of chunksOf(written.map(({ source }) => ({ source })))) {
-    await db.insertInto('outbox').orIgnore().values(chunk).execute();
-  }
+function queue(db: Database, written: Written[]): Promise<void> {
+  const rows = written.map(({ source }) => ({ source }));
+  return insertRows(db, 'outbox', rows, 'on conflict do nothing');
 }
 
 function saveEdits(books: Books, edits: readonly AnyEdit[]): Promise<void> {

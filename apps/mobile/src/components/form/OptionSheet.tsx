@@ -1,6 +1,6 @@
 import { type ReactNode, useState } from 'react';
 
-import { searchKey, searchWords } from '@bahi/core/text';
+import { nameSpellings, searchWords } from '@bahi/core/text';
 
 import { Sheet } from '../layout/Sheet';
 import { Column } from '../layout/Stacks';
@@ -25,7 +25,7 @@ function SearchableOptions<Value>({
   const [search, setSearch] = useState('');
   const words = searchWords(search);
   const matches = options.filter(({ label, hint = '' }) =>
-    words.every((word) => searchKey(`${label} ${hint}`).includes(word)),
+    words.every((word) => nameSpellings(`${label} ${hint}`).includes(word)),
   );
   return (
     <PickerList
