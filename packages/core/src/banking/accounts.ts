@@ -11,7 +11,7 @@ import {
 } from '../books';
 import { starterAccountId } from '../business';
 import { today } from '../dates';
-import { moneyText, type Paise, typedMoneyOrZero } from '../money';
+import { moneyText, type Paise, sumOf, typedMoneyOrZero } from '../money';
 import { Problem } from '../problems';
 import { field, type MoneyAccount, type PaymentMode } from '../records';
 
@@ -103,4 +103,8 @@ export function setAccountArchived(books: Books, id: string, archived: boolean):
     if (archived) await guardArchiving(books, account);
     await saveRecord(books, 'moneyAccount', { ...account, archived }, id);
   });
+}
+
+export function totalHeld(accounts: readonly AccountRow[]): Paise {
+  return sumOf(accounts, (account) => account.balance);
 }

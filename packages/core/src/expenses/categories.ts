@@ -1,7 +1,8 @@
 import { z } from 'zod';
 
-import { type Books, listRecords, type Saved, saveAutomaticRecords } from '../books';
+import { type Books, listRecords, type Saved, saveAutomaticRecords, saveRecord } from '../books';
 import { moneyText, typedMoneyOrBlank } from '../money';
+import { Problem } from '../problems';
 import { type ExpenseCategory, field, idFromCause } from '../records';
 
 import type { Labels } from '../text';
@@ -33,7 +34,7 @@ function readyMade(books: Books, key: ReadyMade, t: CategoryLabels): Saved<Expen
   };
 }
 
-export function isSameName(a: { name: string }, b: { name: string }): boolean {
+function isSameName(a: { name: string }, b: { name: string }): boolean {
   return a.name.toLowerCase() === b.name.toLowerCase();
 }
 
@@ -80,4 +81,18 @@ export function categoryFormValues(category?: ExpenseCategory): CategoryFormValu
     monthlyBudget: category?.monthlyBudget ? moneyText(category.monthlyBudget) : '',
     archived: category?.archived ?? false,
   };
+}
+
+/** Saves a category, a new one unless an id is given, and returns its id. */
+export async function saveCategory(
+  books: Books,
+  category: ExpenseCategory & { id?: string },
+  t: CategoryLabels,
+): Promise<string> {
+  const known = await listCategories(books, t, { withArchived: true });
+  const namesakes = known.filter((other) => isSameName(other, category));
+  if (namesakes.length > 0 && !namesakes.some((other) => other.id === category.id)) {
+    throw new Problem('expenses.nameTaken');
+  }
+  return saveRecord(books, 'expenseCategory', category, category.id);
 }

@@ -1,1 +1,3 @@
 export * from './categories';
+export * from './expense-form';
+export * from './month';

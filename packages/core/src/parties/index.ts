@@ -1,2 +1,7 @@
+export * from './book';
+export * from './entries';
+export * from './khata';
 export * from './list';
 export * from './party-form';
+export * from './reminders';
+export * from './statement';

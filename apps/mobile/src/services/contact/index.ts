@@ -1,6 +1,7 @@
 // On iOS the legacy picker hands over the one contact with no permission at all. The newer
 // `Contact.presentPicker` gives only an id, and reading that needs the whole address book.
 import { presentContactPickerAsync, requestPermissionsAsync } from 'expo-contacts/legacy';
+import { openURL } from 'expo-linking';
 import { Platform } from 'react-native';
 
 import { Problem } from '@bahi/core/problems';
@@ -24,4 +25,6 @@ async function pick(): Promise<PickedContact | null> {
   };
 }
 
-export const contactServices: ContactServices = { contacts: { pick } };
+export const contactServices: ContactServices = {
+  contacts: { pick, call: (phone) => openURL(`tel:${phone}`) },
+};

@@ -1,4 +1,4 @@
-import { searchKey } from '../../text';
+import { nameSpellings } from '../../text';
 import { insertRows } from '../bulk';
 import { type Database, flag } from '../tables';
 import { takeOut, type Write } from './derivation';
@@ -13,7 +13,7 @@ export async function deriveParties(db: Database, { written, replaced }: Write):
       type,
       name,
       phone,
-      searchKey: searchKey(`${name} ${phone}`),
+      searchKey: nameSpellings(`${name} ${phone}`),
       archived: flag(archived),
     };
   });

@@ -1,25 +1,31 @@
 import { z } from 'zod';
 
 import * as field from '../fields';
-import { credit, debit, type Posting, TO_GET } from '../posting';
+import { credit, debit, type Posting, TO_GET, TO_GIVE } from '../posting';
 
-/** "You gave": goods or cash handed to a party with no bill. "You got" is a payment in. */
+/** Goods on credit or money lent, with no bill. Money that settles a debt is a payment instead. */
 export const khataEntrySchema = z.object({
+  direction: z.enum(['gave', 'got']).default('gave'),
   partyId: field.id,
   date: field.day,
   dueDate: field.day,
   amount: field.positivePaise,
-  /** The account that lent the cash, or null when goods were given. */
+  /** The account that the money left or came into, or null for goods. */
   accountId: field.id.nullable().default(null),
   note: field.shortText.default(''),
 });
 
 export type KhataEntry = z.infer<typeof khataEntrySchema>;
 
-export function postKhataEntry({ partyId, amount, accountId, dueDate }: KhataEntry): Posting {
-  const given = accountId ? credit('money', amount, accountId) : credit('unbilledSales', amount);
+export function postKhataEntry(entry: KhataEntry): Posting {
+  const { direction, partyId, amount, accountId, dueDate } = entry;
+  const side = direction === 'gave' ? TO_GET : TO_GIVE;
+  const goods = direction === 'gave' ? 'unbilledSales' : 'purchases';
   return {
-    entries: [debit('party', amount, partyId), given],
-    debt: { partyId, side: TO_GET, amount, dueDate },
+    entries: [
+      debit('party', side * amount, partyId),
+      accountId ? credit('money', side * amount, accountId) : credit(goods, side * amount),
+    ],
+    debt: { partyId, side, amount, dueDate },
   };
 }

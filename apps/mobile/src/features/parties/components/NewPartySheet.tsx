@@ -7,6 +7,7 @@ import { useText } from '@/providers/text';
 import { partyFormSchema, type PartyFormValues, saveParty } from '@bahi/core/parties';
 
 import { ContactFields } from './ContactFields';
+import { GstFields } from './GstFields';
 
 import type { Saved } from '@bahi/core/books';
 import type { Party } from '@bahi/core/records';
@@ -32,6 +33,7 @@ export function NewPartySheet({ values, onSaved, onClose }: NewPartySheetProps):
       footer={<Button label={t('common.save')} onPress={submit} />}
     >
       <ContactFields form={form} />
+      <GstFields form={form} />
     </Sheet>
   );
 }

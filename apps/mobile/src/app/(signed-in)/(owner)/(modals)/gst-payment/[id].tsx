@@ -1,0 +1,1 @@
+export { GstPaymentScreen as default } from '@/features/banking/screens/GstPaymentScreen';

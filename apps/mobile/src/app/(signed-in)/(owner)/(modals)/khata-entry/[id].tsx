@@ -1,0 +1,1 @@
+export { KhataEntryScreen as default } from '@/features/payments/screens/KhataEntryScreen';

@@ -1,0 +1,1 @@
+export { MoneyEntryScreen as default } from '@/features/banking/screens/MoneyEntryScreen';

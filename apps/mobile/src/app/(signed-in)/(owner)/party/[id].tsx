@@ -1,0 +1,1 @@
+export { KhataScreen as default } from '@/features/parties/screens/KhataScreen';

@@ -1,0 +1,1 @@
+export { ToCollectScreen as default } from '@/features/parties/screens/ToCollectScreen';

@@ -1,0 +1,45 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useForm } from 'react-hook-form';
+
+import { Button, Sheet, TextField, ToggleField } from '@/components';
+import { useBooksAction } from '@/providers/queries';
+import { useText } from '@/providers/text';
+import { categoryFormSchema, categoryFormValues, saveCategory } from '@bahi/core/expenses';
+
+import type { Saved } from '@bahi/core/books';
+import type { ExpenseCategory } from '@bahi/core/records';
+import type { ReactNode } from 'react';
+
+interface CategorySheetProps {
+  /** Absent for a new one. */
+  category?: Saved<ExpenseCategory>;
+  onSaved?: (id: string) => void;
+  onClose: () => void;
+}
+
+export function CategorySheet({ category, onSaved, onClose }: CategorySheetProps): ReactNode {
+  const t = useText();
+  const { control, handleSubmit } = useForm({
+    resolver: zodResolver(categoryFormSchema),
+    defaultValues: categoryFormValues(category),
+  });
+  const save = useBooksAction(saveCategory);
+
+  const submit = handleSubmit(async (details) => {
+    const id = await save({ ...details, id: category?.id }, t);
+    onSaved?.(id);
+    onClose();
+  });
+
+  return (
+    <Sheet
+      title={category?.name ?? t('expenses.newCategory')}
+      onClose={onClose}
+      footer={<Button label={t('common.save')} onPress={submit} />}
+    >
+      <TextField control={control} name="name" label={t('common.name')} />
+      <TextField control={control} name="monthlyBudget" kind="money" label={t('expenses.budget')} />
+      {category && <ToggleField control={control} name="archived" label={t('common.archive')} />}
+    </Sheet>
+  );
+}

@@ -1,0 +1,12 @@
+import { moneyText, typedMoney } from '../money';
+import { type KhataEntry, khataEntrySchema } from '../records';
+
+import type { z } from 'zod';
+
+export const khataEntryFormSchema = khataEntrySchema.extend({ amount: typedMoney });
+
+export type KhataEntryFormValues = z.input<typeof khataEntryFormSchema>;
+
+export function khataEntryFormValues(entry: KhataEntry): KhataEntryFormValues {
+  return { ...entry, amount: moneyText(entry.amount) };
+}

@@ -1,0 +1,164 @@
+import { type Books, getRecord, type Saved } from '../books';
+import { getBusiness } from '../business';
+import { formatDay } from '../dates';
+import { formatMoney } from '../money';
+import { entryHeading, type EntryKey, withEntries } from '../parties';
+import { formatPhone, type Html, html, type Labels } from '../text';
+
+import type { Business, Party, Payment } from '../records';
+
+export type ReceiptLabels = Labels<
+  | EntryKey
+  | `common.${'date' | 'note'}`
+  | `payments.${'party' | 'receipt'}.${Payment['direction']}`
+  | `payments.${'mode' | 'reference' | 'waived' | 'bills'}`
+>;
+
+export interface ReceiptLine {
+  label: string;
+  value: string;
+}
+
+/** A payment in words, as the screen, the message and the PDF all show it. */
+export interface PaymentReceipt {
+  payment: Saved<Payment>;
+  shop: Business;
+  party: Saved<Party>;
+  title: string;
+  amount: string;
+  facts: ReceiptLine[];
+  billsTitle: string;
+  bills: ReceiptLine[];
+}
+
+export async function getPaymentReceipt(
+  books: Books,
+  id: string,
+  t: ReceiptLabels,
+): Promise<PaymentReceipt> {
+  const payment = await getRecord(books, 'payment', id);
+  const party = await getRecord(books, 'party', payment.partyId);
+  const settled = await withEntries(
+    books,
+    payment.allocations.map(({ debtId, amount }) => ({ id: debtId, amount })),
+  );
+  const facts = [
+    { label: t(`payments.party.${payment.direction}`), value: party.name },
+    { label: t('common.date'), value: formatDay(payment.date) },
+    { label: t('payments.mode'), value: t(`common.modes.${payment.mode}`) },
+    { label: t('payments.reference'), value: payment.reference },
+    { label: t('payments.waived'), value: payment.waived > 0 ? formatMoney(payment.waived) : '' },
+    { label: t('common.note'), value: payment.note },
+  ];
+
+  return {
+    payment,
+    shop: await getBusiness(books),
+    party,
+    title: t(`payments.receipt.${payment.direction}`),
+    amount: formatMoney(payment.amount),
+    facts: facts.filter((fact) => fact.value !== ''),
+    billsTitle: t('payments.bills'),
+    bills: settled.map((bill) => ({
+      label: entryHeading(bill, t),
+      value: formatMoney(bill.amount),
+    })),
+  };
+}
+
+function linesAsText(lines: ReceiptLine[]): string {
+  return lines.map(({ label, value }) => `${label}: ${value}`).join('\n');
+}
+
+export function paymentReceiptText({ shop, title, amount, facts }: PaymentReceipt): string {
+  return `${shop.name}\n${linesAsText([{ label: title, value: amount }, ...facts])}`;
+}
+
+function linesAsRows(lines: ReceiptLine[]): Html[] {
+  return lines.map(
+    ({ label, value }) =>
+      html`<tr>
+        <td>${label}</td>
+        <th>${value}</th>
+      </tr>`,
+  );
+}
+
+export function paymentReceiptHtml(receipt: PaymentReceipt): string {
+  const { shop, title, amount, facts, billsTitle, bills } = receipt;
+  const contact = [shop.address, formatPhone(shop.phone), shop.gstin].filter(Boolean).join(' · ');
+  const page = html`<!doctype html>
+    <html>
+      <head>
+        <meta charset="utf-8" />
+        <meta name="viewport" content="width=device-width, initial-scale=1" />
+        <title>${title}</title>
+        <style>
+          @page {
+            size: A4;
+            margin: 18mm;
+          }
+          body {
+            margin: 0;
+            font: 11pt/1.5 sans-serif;
+            color: #0c1220;
+            overflow-wrap: anywhere;
+          }
+          header {
+            padding-bottom: 10pt;
+            border-bottom: 2pt solid #1563c7;
+          }
+          h1,
+          p {
+            margin: 0;
+          }
+          h1 {
+            font-size: 18pt;
+          }
+          h2 {
+            margin: 18pt 0 0;
+            font-size: 12pt;
+            color: #1563c7;
+          }
+          .amount {
+            margin-bottom: 8pt;
+            font-size: 26pt;
+            font-weight: 700;
+          }
+          table {
+            width: 100%;
+            border-collapse: collapse;
+          }
+          td,
+          th {
+            padding: 6pt 0;
+            border-bottom: 0.5pt solid #c8d0d8;
+            vertical-align: top;
+          }
+          td {
+            width: 50%;
+            color: #334463;
+          }
+          th {
+            text-align: right;
+          }
+        </style>
+      </head>
+      <body>
+        <header>
+          <h1>${shop.name}</h1>
+          <p>${contact}</p>
+        </header>
+        <h2>${title}</h2>
+        <p class="amount">${amount}</p>
+        <table>
+          ${linesAsRows(facts)}
+        </table>
+        ${bills.length > 0 && html`<h2>${billsTitle}</h2>`}
+        <table>
+          ${linesAsRows(bills)}
+        </table>
+      </body>
+    </html>`;
+  return page.markup;
+}
