@@ -27,12 +27,14 @@ export function memorySecrets(): SecretStore {
 
 /** Closing it leaves the data for the next connection, as closing a file would. */
 export function connectionTo(file: Sqlite.Database): SqliteConnection {
+  const statements = new Map<string, Sqlite.Statement>();
   let isClosed = false;
   return {
     async run<Row>(sql: string, parameters: SqlValue[]) {
       if (isClosed) throw new Error('The database is closed');
-      const statement = file.prepare<SqlValue[], Row>(sql);
-      if (statement.reader) return statement.all(...parameters);
+      const statement = statements.get(sql) ?? file.prepare(sql);
+      statements.set(sql, statement);
+      if (statement.reader) return statement.all(...parameters) as Row[];
       statement.run(...parameters);
       return [];
     },

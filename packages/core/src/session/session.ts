@@ -1,6 +1,6 @@
 import { createStore } from 'zustand/vanilla';
 
-import { type Books, findRecord } from '../books';
+import { type Books, findRecord, takeTurns } from '../books';
 import { getBusiness } from '../business';
 import { sumOf } from '../money';
 import { Problem } from '../problems';
@@ -19,7 +19,6 @@ import { mergeMemberships, notebookOf } from './notes';
 import { createShelf, type Shelved } from './shelf';
 import { openOtherBusinesses, showChosenBusiness, showRestore } from './show';
 import { signedInAs } from './signed-in';
-import { takeTurns } from './turns';
 import { forgetLogin, type Login, readLogin, saveLogin } from './vault';
 
 import type { Session, SessionServices, SessionState } from './types';

@@ -43,11 +43,21 @@ export async function noteCopySent(
 
   const { trade, posts } = DOCUMENT_RULES[document.kind];
   if (trade !== 'sale' || !posts || !document.party?.gstin) return;
-  await books.db.insertInto('provisionalCopies').orIgnore().values({ id: document.id }).execute();
+  await books.db
+    .insertInto('provisionalCopies')
+    .orIgnore()
+    .values({ id: document.id, settled: 0 })
+    .execute();
 }
 
 export async function dismissCopyToSend({ db }: Books, id: string): Promise<void> {
-  await db.deleteFrom('provisionalCopies').where('id', '=', id).execute();
+  await db.updateTable('provisionalCopies').set({ settled: 1 }).where('id', '=', id).execute();
+}
+
+/** If so, every later copy says "first issued as". */
+export async function wentOutProvisional({ db }: Books, id: string): Promise<boolean> {
+  const rows = await db.selectFrom('provisionalCopies').select('id').where('id', '=', id).execute();
+  return rows.length > 0;
 }
 
 /** Bills whose GSTIN buyer holds a provisional number, and whose number is now confirmed. */
@@ -55,7 +65,7 @@ export function listCopiesToSend({ db }: Books): Promise<CopyToSend[]> {
   return db
     .selectFrom('documents')
     .select(['id', 'number', 'provisionalNumber', 'partyName'])
-    .where('id', 'in', db.selectFrom('provisionalCopies').select('id'))
+    .where('id', 'in', db.selectFrom('provisionalCopies').select('id').where('settled', '=', 0))
     .where('confirmed', '=', 1)
     .where('state', '=', 'issued')
     .orderBy('id')

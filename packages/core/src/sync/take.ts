@@ -1,7 +1,6 @@
 import { type Books, flag, saveAutomaticRecords, storeVersions } from '../books';
 import {
   clashBetween,
-  confirmedNumberOf,
   type DocumentNumber,
   idFromCause,
   isSameVersion,
@@ -37,9 +36,9 @@ export function numberOnly(held: Version, number: DocumentNumber | null): Replac
   return { held, next: withNumber(held, number) };
 }
 
+/** The data is compared too, because a document or its outline gets its number under the old stamp. */
 function changesSomething({ held, next }: Replacement): boolean {
-  const sameNumber = confirmedNumberOf(held)?.sequence === confirmedNumberOf(next)?.sequence;
-  return !sameNumber || !isSameVersion(held, next);
+  return !isSameVersion(held, next) || JSON.stringify(held.data) !== JSON.stringify(next.data);
 }
 
 /** The server keeps these too, but it could be restored from a backup before anyone pulls them. */

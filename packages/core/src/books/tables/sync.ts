@@ -28,7 +28,11 @@ export interface SyncTables {
   };
   media: { key: string; base64: string; sent: Flag };
   /** Bills that a GSTIN buyer got from this device under a provisional number. */
-  provisionalCopies: { id: string };
+  provisionalCopies: {
+    id: string;
+    /** The confirmed copy has gone too, or is not wanted. */
+    settled: Flag;
+  };
   /** On a biller's device: how high a party's balance in these books may go within its limit. */
   creditCeilings: { partyId: string; ceiling: Paise };
   /** What each standing return takes back of its bill's lines, in base units. */

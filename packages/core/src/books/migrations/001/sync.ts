@@ -9,7 +9,7 @@ export const SYNC_TABLES = [
   )`,
 
   'create table media (key text primary key, sent integer not null, base64 text not null)',
-  'create table provisionalCopies (id text primary key) without rowid',
+  'create table provisionalCopies (id text primary key, settled integer not null) without rowid',
   'create table creditCeilings (partyId text primary key, ceiling integer not null) without rowid',
 
   `create table returnedLines (
