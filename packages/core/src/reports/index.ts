@@ -1,3 +1,17 @@
+export * from './export/files';
+export type { ExportJob, ExportProgress } from './export/read-tables';
+export * from './export/workbook';
+export * from './filing/filing';
+export { type Check, type CheckKind, type Finding, findingTexts } from './filing/finding';
+export { hsnFormSchema, supplyHsn } from './filing/hsn';
+export * from './fold';
+export * from './gstr1/periods';
+export type { Gstr1Summary } from './gstr1/summary';
 export * from './html';
+export type { ReportLabels } from './labels';
 export * from './names';
+export * from './party-statement';
+export * from './presets';
+export * from './registry';
+export type { Chart, ChartPoint, Headline, Report } from './report';
 export * from './table';

@@ -13,7 +13,7 @@ export interface ReportColumn {
   title: string;
   type: CellType;
   /** Where it goes when a narrow screen folds the row into two lines. Without one it is left out. */
-  place?: 'title' | 'detail' | 'figure';
+  place?: 'title' | 'detail' | 'figure' | 'unit';
 }
 
 /** What a row opens: the record behind it, or the report that breaks it down. */
@@ -47,9 +47,14 @@ export function isNumeric(type: CellType): boolean {
   return type !== 'text' && type !== 'date';
 }
 
+/** A date column may also hold a word, such as "Total". */
+export function isDayCell(cell: string, type: CellType): boolean {
+  return type === 'date' && /^\d{4}-\d\d-\d\d$/.test(cell);
+}
+
 export function cellText(cell: Cell | undefined, type: CellType): string {
   if (cell === null || cell === undefined) return '';
-  if (typeof cell === 'string') return type === 'date' ? formatDay(cell) : cell;
+  if (typeof cell === 'string') return isDayCell(cell, type) ? formatDay(cell) : cell;
   if (type === 'money') return formatAmount(cell);
   if (type === 'quantity') return formatQuantity(cell);
   if (type === 'percent') return formatPercent(cell);

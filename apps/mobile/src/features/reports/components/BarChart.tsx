@@ -1,0 +1,41 @@
+import { StyleSheet, View } from 'react-native';
+
+import { Column, Row, Text } from '@/components';
+import { layout, radius, space, useTheme } from '@/theme';
+import { formatRupees } from '@bahi/core/money';
+
+import type { ChartPoint } from '@bahi/core/reports';
+import type { ReactNode } from 'react';
+
+/** A few named amounts side by side, drawn on a HeroCard. */
+export function BarChart({ points }: { points: ChartPoint[] }): ReactNode {
+  const { colors } = useTheme();
+  const highest = Math.max(1, ...points.map((point) => point.amount));
+  const paint = [styles.bar, { backgroundColor: colors.onHero }];
+
+  return (
+    <Column gap="sm">
+      {points.map(({ label, amount }, index) => (
+        <Column key={index} gap="xs" accessible aria-label={`${label}: ${formatRupees(amount)}`}>
+          <Row>
+            <Text variant="small" tone="onHero" numberOfLines={1} style={layout.fill}>
+              {label}
+            </Text>
+            <Text variant="smallStrong" tone="onHero">
+              {formatRupees(amount)}
+            </Text>
+          </Row>
+          <View>
+            <View style={[paint, StyleSheet.absoluteFill, styles.track]} />
+            <View style={[paint, { width: `${(100 * Math.max(0, amount)) / highest}%` }]} />
+          </View>
+        </Column>
+      ))}
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: { height: space.xs, borderRadius: radius.round },
+  track: { opacity: 0.25 },
+});

@@ -1,0 +1,47 @@
+import { IconButton, Row, Segments, Text } from '@/components';
+import { useToday } from '@/providers/session';
+import { useText } from '@/providers/text';
+import { layout } from '@/theme';
+import { monthOf, type Period } from '@bahi/core/dates';
+import { periodAfter, periodBefore, RETURN_SPANS, returnPeriod, spanOf } from '@bahi/core/reports';
+import { monthName } from '@bahi/i18n';
+
+import type { ReactNode } from 'react';
+
+interface ReturnPeriodPickerProps {
+  period: Period;
+  onChange: (period: Period) => void;
+}
+
+export function ReturnPeriodPicker({ period, onChange }: ReturnPeriodPickerProps): ReactNode {
+  const t = useText();
+  const today = useToday();
+  const spans = RETURN_SPANS.map((value) => ({ value, label: t(`reports.gstr1.${value}`) }));
+  const months = new Set([period.from, period.to].map((day) => monthName(t, monthOf(day))));
+
+  return (
+    <>
+      <Segments
+        options={spans}
+        value={spanOf(period)}
+        onChange={(span) => onChange(returnPeriod(span, period.to < today ? period.to : today))}
+      />
+      <Row gap="none">
+        <IconButton
+          icon="chevron-back"
+          label={t('reports.gstr1.earlier')}
+          onPress={() => onChange(periodBefore(period))}
+        />
+        <Text variant="strong" align="center" style={layout.fill}>
+          {[...months].join(' – ')}
+        </Text>
+        <IconButton
+          icon="chevron-forward"
+          label={t('reports.gstr1.later')}
+          disabled={period.to >= today}
+          onPress={() => onChange(periodAfter(period))}
+        />
+      </Row>
+    </>
+  );
+}

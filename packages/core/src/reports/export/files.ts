@@ -1,0 +1,158 @@
+import { type ExportJob, readTables, type RowLimit, step } from './read-tables';
+import { type Sheet, tableSheet, writeWorkbook } from './workbook';
+import { type Books, inTransaction } from '../../books';
+import { getBusiness } from '../../business';
+import { checked, Problem } from '../../problems';
+import { safeFileName } from '../../text';
+import { BLOCKING_CHECKS, refuseIfBlocked } from '../filing/blockers';
+import { gstr1Uploads } from '../gstr1/json';
+import { returnPeriodSchema, returnPeriodsIn } from '../gstr1/periods';
+import { type Gstr1, readGstr1 } from '../gstr1/return';
+import { gstr1Workbooks } from '../gstr1/sheets';
+import { reportHtml } from '../html';
+import { filesGstr1, reportsFor } from '../names';
+import { type ReportChoice, REPORTS } from '../registry';
+
+import type { Period } from '../../dates';
+
+// Each export reads inside one transaction, so a sync cannot change the books between its pages.
+
+export interface ExportFile {
+  name: string;
+  mimeType: string;
+  content: Uint8Array | string;
+}
+
+const PDF_LIMIT: RowLimit = { rows: 5000, problem: 'reports.tooLongForPdf' };
+const WORKBOOK_LIMIT: RowLimit = { rows: 200_000, problem: 'reports.tooLongForExcel' };
+
+function datesInName({ from, to }: Period): string {
+  return from === to ? to : `${from} to ${to}`;
+}
+
+function reportFileName({ name, period }: ReportChoice, { t }: ExportJob): string {
+  return `${t(`reports.titles.${name}`)} ${REPORTS[name].asOn ? period.to : datesInName(period)}`;
+}
+
+function returnFileName({ gstin, period }: Gstr1, index = 0, parts = 1): string {
+  const name = `GSTR1 ${gstin} ${datesInName(period)}`;
+  return parts > 1 ? `${name} part ${index + 1} of ${parts}` : name;
+}
+
+async function workbookFile(name: string, sheets: Sheet[]): Promise<ExportFile> {
+  return {
+    name: safeFileName(name, 'xlsx'),
+    mimeType: 'application/vnd.openxmlformats-officedocument.spreadsheetml.sheet',
+    content: await writeWorkbook(sheets),
+  };
+}
+
+async function zipFile(name: string, files: ExportFile[]): Promise<ExportFile> {
+  const { strToU8, zipSync } = await import('fflate');
+  const entries = files.map(({ name, content }) => [
+    name,
+    typeof content === 'string' ? strToU8(content) : content,
+  ]);
+  return {
+    name: safeFileName(name, 'zip'),
+    mimeType: 'application/zip',
+    content: zipSync(Object.fromEntries(entries)),
+  };
+}
+
+function uploadFiles(gstr1: Gstr1): ExportFile[] {
+  return gstr1Uploads(gstr1).map((content, index, parts) => ({
+    name: safeFileName(returnFileName(gstr1, index, parts.length), 'json'),
+    mimeType: 'application/json',
+    content,
+  }));
+}
+
+/** Null when nothing was issued, since the portal refuses a file with no section. */
+async function fileableGstr1(books: Books, period: Period, job: ExportJob): Promise<Gstr1 | null> {
+  await step(job);
+  for (const check of BLOCKING_CHECKS) refuseIfBlocked(await check(books, period));
+  const gstr1 = await readGstr1(books, period);
+  await step(job);
+  return gstr1.issued.length > 0 ? gstr1 : null;
+}
+
+/** A return that had to be split comes as one zip of its parts. */
+async function exportGstr1(
+  books: Books,
+  period: Period,
+  job: ExportJob,
+  filesOf: (gstr1: Gstr1) => ExportFile[] | Promise<ExportFile[]>,
+): Promise<ExportFile> {
+  if (!filesGstr1((await getBusiness(books)).scheme)) throw new Problem('reports.notForThisShop');
+  const gstr1 = await inTransaction(books, (books) =>
+    fileableGstr1(books, checked(returnPeriodSchema, period), job),
+  );
+  if (!gstr1) throw new Problem('reports.nothingToFile');
+
+  const files = await filesOf(gstr1);
+  return files[0] && files.length === 1 ? files[0] : zipFile(returnFileName(gstr1), files);
+}
+
+export function exportGstr1Json(books: Books, period: Period, job: ExportJob): Promise<ExportFile> {
+  return exportGstr1(books, period, job, uploadFiles);
+}
+
+export function exportGstr1Workbook(
+  books: Books,
+  period: Period,
+  job: ExportJob,
+): Promise<ExportFile> {
+  return exportGstr1(books, period, job, (gstr1) => {
+    const parts = gstr1Workbooks(gstr1);
+    return Promise.all(
+      parts.map((sheets, index) =>
+        workbookFile(returnFileName(gstr1, index, parts.length), sheets),
+      ),
+    );
+  });
+}
+
+/** The page for the app's PDF maker, and a name for it without an extension. */
+export async function exportReportPage(
+  books: Books,
+  choice: ReportChoice,
+  job: ExportJob,
+): Promise<{ name: string; html: string }> {
+  const tables = await inTransaction(books, (books) => readTables(books, [choice], PDF_LIMIT, job));
+  return { name: reportFileName(choice, job), html: tables.map(reportHtml).join('') };
+}
+
+export async function exportReportWorkbook(
+  books: Books,
+  choice: ReportChoice,
+  job: ExportJob,
+): Promise<ExportFile> {
+  const tables = await inTransaction(books, (books) =>
+    readTables(books, [choice], WORKBOOK_LIMIT, job),
+  );
+  return workbookFile(reportFileName(choice, job), tables.map(tableSheet));
+}
+
+/** One zip: a workbook with a sheet for every report, and the GSTR-1 of each return in the period. */
+export async function exportForAccountant(
+  books: Books,
+  period: Period,
+  job: ExportJob,
+): Promise<ExportFile> {
+  const { name, scheme } = await getBusiness(books);
+  const choices = reportsFor(scheme).map((name) => ({ name, period }));
+  const returns = filesGstr1(scheme) ? returnPeriodsIn(period) : [];
+
+  const uploads: ExportFile[] = [];
+  const tables = await inTransaction(books, async (books) => {
+    for (const returnPeriod of returns) {
+      const gstr1 = await fileableGstr1(books, returnPeriod, job);
+      if (gstr1) uploads.push(...uploadFiles(gstr1));
+    }
+    return readTables(books, choices, WORKBOOK_LIMIT, job);
+  });
+
+  const workbook = await workbookFile(`Books ${datesInName(period)}`, tables.map(tableSheet));
+  return zipFile(`${datesInName(period)} ${name}`, [workbook, ...uploads]);
+}

@@ -1,0 +1,37 @@
+import { formatMoney } from '../money';
+import { type Cell, cellText, isNumeric, type ReportColumn } from './table';
+
+/** A row laid out for a narrow screen. */
+export interface FoldedRow {
+  title: string;
+  details: string[];
+  /** A figure is labelled where the table has more than one kind, such as debit and credit. */
+  figures: { label?: string; text: string }[];
+}
+
+function textOf(cell: Cell, { type }: ReportColumn, unit: Cell | undefined): string {
+  const text = cellText(cell, type);
+  if (typeof cell !== 'number') return text;
+  if (type === 'money') return formatMoney(cell);
+  return type === 'quantity' && unit ? `${text} ${unit}` : text;
+}
+
+export function foldRow(columns: ReportColumn[], cells: Cell[]): FoldedRow {
+  const folded: FoldedRow = { title: '', details: [], figures: [] };
+  const labelsFigures = columns.filter((column) => column.place === 'figure').length > 1;
+  const unit = cells[columns.findIndex((column) => column.place === 'unit')];
+
+  columns.forEach((column, index) => {
+    const cell = cells[index] ?? null;
+    const text = textOf(cell, column, unit);
+    if (text === '') return;
+    if (column.place === 'title') folded.title = text;
+    if (column.place === 'figure') {
+      folded.figures.push({ label: labelsFigures ? column.title : undefined, text });
+    }
+    if (column.place === 'detail' && cell !== 0) {
+      folded.details.push(isNumeric(column.type) ? `${column.title} ${text}` : text);
+    }
+  });
+  return folded;
+}
