@@ -39,6 +39,8 @@ const config: ExpoConfig = {
     ],
   },
   plugins: [
+    // Listed first so that it runs last, after the libraries have added theirs.
+    './plugins/least-permissions',
     ['expo-router', { sitemap: false }],
     [
       'expo-splash-screen',
@@ -65,6 +67,13 @@ const config: ExpoConfig = {
       { faceIDPermission: 'Pakki Bahi unlocks your books with Face ID.' },
     ],
     ['expo-notifications', { icon: './assets/monochrome-icon.png', color: BRAND_BLUE }],
+    [
+      'react-native-ble-plx',
+      {
+        neverForLocation: true,
+        bluetoothAlwaysPermission: 'Pakki Bahi uses Bluetooth to print receipts.',
+      },
+    ],
     'expo-background-task',
     'expo-localization',
     'expo-secure-store',

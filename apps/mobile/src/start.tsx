@@ -1,6 +1,7 @@
 import { registerRootComponent } from 'expo';
 import { ExpoRoot, SplashScreen } from 'expo-router';
 
+import { catchUpInBackground } from './features/recurring/catch-up';
 import { ServicesContext } from './providers/services';
 
 import type { Services } from './services/types';
@@ -20,5 +21,6 @@ export function startApp(services: Services): void {
 
   void SplashScreen.preventAutoHideAsync();
   void services.session.start();
+  services.runInBackground(() => catchUpInBackground(services.session));
   registerRootComponent(App);
 }

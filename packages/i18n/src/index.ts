@@ -3,3 +3,4 @@ export * from './months';
 export * from './problems';
 export * from './setup';
 export * from './text';
+export * from './records';

@@ -1,11 +1,13 @@
 import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
-import { type NativeStackNavigationOptions, router, Stack, useFocusEffect } from 'expo-router';
-import { type PropsWithChildren, type ReactNode, useCallback } from 'react';
+import { type NativeStackNavigationOptions, Stack } from 'expo-router';
 
 import { BusinessProvider } from '@/providers/BusinessProvider';
 import { useIsOwner, useSessionState } from '@/providers/session';
 
+import { BackToHome } from './BackToHome';
 import { CrashGuard } from './CrashGuard';
+
+import type { PropsWithChildren, ReactNode } from 'react';
 
 // A route's folder says how it opens and who may see it: `(modals)` and `(owner)`.
 
@@ -18,11 +20,6 @@ function optionsFor(routeName: string): NativeStackNavigationOptions {
     animationDuration: 250,
     gestureEnabled: false,
   };
-}
-
-function BackToHome(): ReactNode {
-  useFocusEffect(useCallback(() => router.dismissTo('/'), []));
-  return null;
 }
 
 function RoleGuard({ routeName, children }: PropsWithChildren<{ routeName: string }>): ReactNode {

@@ -1,6 +1,9 @@
 import { Tabs } from 'expo-router/js-tabs';
 import { useWindowDimensions } from 'react-native';
 
+import { useRecurringDrafts } from '@/features/recurring/hooks/useRecurringDrafts';
+import { useLowStockAlert } from '@/features/stock/hooks/useLowStockAlert';
+
 import { CrashGuard } from './CrashGuard';
 import { TabBar } from './TabBar';
 
@@ -10,6 +13,9 @@ const TABLET_WIDTH = 768;
 
 export function TabsLayout(): ReactNode {
   const sidebar = useWindowDimensions().width >= TABLET_WIDTH;
+  useRecurringDrafts();
+  useLowStockAlert();
+
   return (
     <Tabs
       screenOptions={{ headerShown: false, tabBarPosition: sidebar ? 'left' : 'bottom' }}

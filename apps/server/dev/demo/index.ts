@@ -1,6 +1,6 @@
 import { type Books, inTransaction } from '@bahi/core/books';
 
-import { giveOnKhata, tidyStock, writeOrders } from './odd-jobs';
+import { giveOnKhata, supplyHostel, tidyStock, writeOrders } from './odd-jobs';
 import { emptyDrawer, payRunningCosts } from './running-costs';
 import { setUpShop } from './set-up';
 import { restock, sellAtCounter, sellOnCredit, settleUp } from './trade';
@@ -32,6 +32,7 @@ export function tradeDemoShop(books: Books): Promise<void> {
 
     const lately = onDay(DAYS_OF_TRADE - 2);
     await writeOrders(lately);
+    await supplyHostel(lately);
     await giveOnKhata(lately);
     await tidyStock(lately);
   });

@@ -1,7 +1,8 @@
 import { type Books, listRecords, saveRecord } from '@bahi/core/books';
 import { getBusiness } from '@bahi/core/business';
-import { today } from '@bahi/core/dates';
-import { issueBill } from '@bahi/core/documents';
+import { plusDays, today } from '@bahi/core/dates';
+import { issueBill, startReturn, withReturned } from '@bahi/core/documents';
+import { saveRecurring } from '@bahi/core/recurring';
 
 import { basket, inTurn, partyInTurn } from './trade';
 
@@ -66,4 +67,16 @@ export async function tidyStock(books: Books): Promise<void> {
       { itemId: idOf('चीनी'), qty: 750 },
     ],
   });
+}
+
+/** The hostel mess takes the same goods every week. This time it sent one back. */
+export async function supplyHostel(books: Books): Promise<void> {
+  const hostel = await partyInTurn(books, 'customer', 5);
+  const invoice = await issueBill(books, await basket(books, 'invoice', hostel, 1));
+  await saveRecurring(books, invoice.id, {
+    frequency: 'weekly',
+    nextDate: plusDays(invoice.date, 2),
+    endDate: null,
+  });
+  await issueBill(books, withReturned(await startReturn(books, invoice.id), 1, 1000));
 }

@@ -1,4 +1,6 @@
-import { type Books, getRecord, saveRecord } from '@bahi/core/books';
+import { readFileSync } from 'node:fs';
+
+import { type Books, getRecord, saveMedia, saveRecord } from '@bahi/core/books';
 import { createBusiness, getBusiness, starterAccountId } from '@bahi/core/business';
 import { plusDays, today } from '@bahi/core/dates';
 import { batchId, openingStockId } from '@bahi/core/items';
@@ -39,6 +41,10 @@ async function stockShelves(books: Books): Promise<void> {
   }
 }
 
+function savePicture(books: Books, file: string): Promise<string> {
+  return saveMedia(books, { base64: readFileSync(new URL(file, import.meta.url), 'base64') });
+}
+
 export async function setUpShop(books: Books): Promise<void> {
   await createBusiness(
     books,
@@ -50,6 +56,8 @@ export async function setUpShop(books: Books): Promise<void> {
       address: '12 Laxmi Road, Pune 411030',
       phone: '9800000001',
       shopType: 'kirana',
+      logoKey: await savePicture(books, 'logo.png'),
+      signatureKey: await savePicture(books, 'signature.png'),
       upiId: 'annapurna@examplebank',
       bankDetails: 'Example Bank, Laxmi Road\nA/c 000012345678, IFSC EXMP0000123',
       terms: 'Goods once opened are not taken back.',

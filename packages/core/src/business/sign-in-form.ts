@@ -3,7 +3,7 @@ import { z } from 'zod';
 import { latinDigits, parseMobileNumber } from '../text';
 
 export const mobileFormSchema = z.object({
-  phone: z.string().transform(parseMobileNumber).pipe(z.string('account.notAMobile')),
+  phone: z.string().transform(parseMobileNumber).pipe(z.string('sync.notAMobile')),
 });
 
 export const CODE_LENGTH = 6;
@@ -13,5 +13,5 @@ export const codeFormSchema = z.object({
     .string()
     .trim()
     .overwrite(latinDigits)
-    .regex(/^\d{6}$/, 'account.notACode'),
+    .regex(/^\d{6}$/, 'sync.notACode'),
 });

@@ -74,7 +74,11 @@ function unvoiced(sound: string): string {
 
 /** The other ways in which an Indian word gets written in Latin letters. */
 const RESPELLINGS: ((word: string) => string)[] = [
-  (word) => word.replace(/ī/g, 'ee').replace(/ū/g, 'oo').replace(/ph/g, 'f'), // cheeni, doodh
+  (word) =>
+    word
+      .replace(/ī(?!$)/g, 'ee')
+      .replace(/ū/g, 'oo')
+      .replace(/ph/g, 'f'), // cheeni, doodh
   (word) => word.replace(/([aāeēiīoōuū][^aāeēiīoōuū]h?)a(?=[^aāeēiīoōuū]h?[āeēiīoōuū])/g, '$1'), // kamla
   (word) => word.replace(/^[gjḍdb]h|([gjḍdb]h)\1|jh/g, (sounds) => unvoiced(sounds.slice(0, 2))), // paal, arisi
   (word) => word.replace(/^v/, 'b'), // biswas
@@ -90,7 +94,7 @@ export function nameSpellings(name: string): string {
   if (!INDIAN_LETTER.test(name)) return levelled(name);
 
   // A spoken final vowel is put back, so that "krishna" finds कृष्ण as "krishn" does.
-  let spellings = [romanised(name).replace(/([^\saāeēiīoōuū])(?=\s|$)/g, '$1a')];
+  let spellings = [romanised(name).replace(/([^\saāeēiīoōuūṁ])(?=\s|$)/g, '$1a')];
   for (const respell of RESPELLINGS) {
     spellings = spellings.flatMap((spelling) => [spelling, spelling.replace(/\S+/g, respell)]);
   }

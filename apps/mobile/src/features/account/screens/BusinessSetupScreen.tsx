@@ -15,6 +15,7 @@ import {
 } from '@bahi/core/business';
 
 import { BusinessFields } from '../components/BusinessFields';
+import { Failure } from '../components/Failure';
 import { CATALOGUE_WANTED } from '../hooks/useCatalogueOffer';
 import { useSignOut } from '../hooks/useSignOut';
 
@@ -25,6 +26,7 @@ export function BusinessSetupScreen(): ReactNode {
   const signOut = useSignOut();
   const phone = useSessionState((state) => state.phone) ?? '';
   const isFirst = useSessionState((state) => state.business === null);
+  const whyNoBusiness = useSessionState((state) => state.problem);
   const [wantsCatalogue, setWantsCatalogue] = useState(false);
   const form = useForm({
     resolver: zodResolver(businessFormSchema),
@@ -60,6 +62,7 @@ export function BusinessSetupScreen(): ReactNode {
       onSave={create}
       onSaved={() => showToast(t('common.saved'))}
     >
+      <Failure error={whyNoBusiness} />
       <BusinessFields form={form} />
       <Toggle
         label={t('account.business.catalogue')}

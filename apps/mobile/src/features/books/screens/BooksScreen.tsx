@@ -1,4 +1,4 @@
-import { router, useLocalSearchParams } from 'expo-router';
+import { router, useFocusEffect, useLocalSearchParams } from 'expo-router';
 import { z } from 'zod';
 
 import { Screen, TopTabs } from '@/components';
@@ -9,7 +9,7 @@ import { ReportsTab } from '@/features/reports/components/ReportsTab';
 import { useIsOwner } from '@/providers/session';
 import { useText } from '@/providers/text';
 
-import type { ReactNode } from 'react';
+import { type ReactNode, useCallback } from 'react';
 
 const TABS = ['bills', 'cashAndBank', 'expenses', 'reports'] as const;
 const tabParam = z.enum(TABS).catch('bills');
@@ -18,6 +18,14 @@ export function BooksScreen(): ReactNode {
   const t = useText();
   const isOwner = useIsOwner();
   const tab = tabParam.parse(useLocalSearchParams().tab);
+
+  useFocusEffect(
+    useCallback(() => {
+      if (isOwner || tab === 'bills') return;
+      router.setParams({ tab: 'bills' });
+      router.navigate('/');
+    }, [isOwner, tab]),
+  );
 
   if (!isOwner) {
     return (

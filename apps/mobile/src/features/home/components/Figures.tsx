@@ -1,10 +1,11 @@
 import { router } from 'expo-router';
 
 import { FigureCard, HeroCard, Loaded, Pair } from '@/components';
+import { SalesTrend } from '@/features/reports/components/SalesTrend';
 import { useText } from '@/providers/text';
 import { formatRupees } from '@bahi/core/money';
 
-import { useOverview } from '../hooks/useOverview';
+import { useOverview } from '../hooks/useHome';
 
 import type { ReactNode } from 'react';
 
@@ -21,7 +22,10 @@ export function Figures(): ReactNode {
             label={t('home.salesToday')}
             value={formatRupees(salesToday)}
             caption={t('home.bills', { count: billsToday })}
-          />
+            onPress={() => router.push('/day-close')}
+          >
+            <SalesTrend />
+          </HeroCard>
           <Pair>
             <FigureCard
               icon="arrow-down"

@@ -1,14 +1,21 @@
 import { Screen } from '@/components';
 import { useCatalogueOffer } from '@/features/account/hooks/useCatalogueOffer';
+import { UnfinishedBills } from '@/features/documents/components/UnfinishedBills';
+import { DraftsWaiting } from '@/features/recurring/components/DraftsWaiting';
+import { AttentionNotices } from '@/features/sync/components/AttentionNotices';
 import { PendingBanner } from '@/features/sync/components/PendingBanner';
 import { useIsOwner } from '@/providers/session';
 
 import { Figures } from '../components/Figures';
 import { HomeHeader } from '../components/HomeHeader';
+import { LowStockNotice } from '../components/LowStockNotice';
 import { QuickButtons } from '../components/QuickButtons';
+import { RecentBills } from '../components/RecentBills';
+import { RecentCustomers } from '../components/RecentCustomers';
 
 import type { ReactNode } from 'react';
 
+/** Notices come and go, so they sit below the quick buttons, which then never move under a thumb. */
 export function HomeScreen(): ReactNode {
   const isOwner = useIsOwner();
   useCatalogueOffer();
@@ -18,6 +25,16 @@ export function HomeScreen(): ReactNode {
       {isOwner && <Figures />}
       <QuickButtons />
       <PendingBanner />
+      <AttentionNotices />
+      <UnfinishedBills />
+      {isOwner && (
+        <>
+          <DraftsWaiting />
+          <LowStockNotice />
+          <RecentCustomers />
+        </>
+      )}
+      <RecentBills />
     </Screen>
   );
 }

@@ -45,7 +45,7 @@ export function PhoneSettings(): ReactNode {
         />
         <MenuRow
           icon="print"
-          label={t('settings.printer')}
+          label={t('printing.printer.title')}
           onPress={() => router.push('/printer')}
         />
         <MenuRow

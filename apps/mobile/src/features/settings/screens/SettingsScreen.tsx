@@ -13,9 +13,9 @@ import type { ReactNode } from 'react';
 
 const BUSINESS_PAGES = [
   { icon: 'storefront', label: 'account.business.details', href: '/edit-business' },
-  { icon: 'color-palette', label: 'settings.templates', href: '/templates' },
-  { icon: 'list', label: 'settings.numbering', href: '/numbering' },
-  { icon: 'repeat', label: 'settings.recurring', href: '/recurring' },
+  { icon: 'color-palette', label: 'printing.templates.title', href: '/templates' },
+  { icon: 'list', label: 'documents.numbering.title', href: '/numbering' },
+  { icon: 'repeat', label: 'recurring.title', href: '/recurring' },
   { icon: 'people', label: 'settings.staff', href: '/staff' },
 ] as const;
 

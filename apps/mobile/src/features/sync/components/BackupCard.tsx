@@ -1,0 +1,43 @@
+import { Button, Card, Column, IconTile, Notice, Row, Text } from '@/components';
+import { useSync, useSyncStatus } from '@/providers/session';
+import { i18n, useText } from '@/providers/text';
+import { formatInstant } from '@bahi/core/dates';
+import { describeError } from '@bahi/i18n';
+
+import type { ReactNode } from 'react';
+
+export function BackupCard(): ReactNode {
+  const t = useText();
+  const sync = useSync();
+  const { pending, problem, lastSyncedAt, numbersHeld } = useSyncStatus();
+
+  return (
+    <Card>
+      <Row>
+        {pending > 0 ? (
+          <IconTile icon="cloud-upload" tone="warning" size={48} />
+        ) : (
+          <IconTile icon="cloud-done" tone="good" size={48} />
+        )}
+        <Column gap="none" fill>
+          <Text variant="strong">
+            {pending > 0 ? t('backup.pending', { count: pending }) : t('backup.allSent')}
+          </Text>
+          <Text variant="small" tone="secondary">
+            {lastSyncedAt === null
+              ? t('backup.never')
+              : t('backup.lastBackup', { time: formatInstant(lastSyncedAt) })}
+          </Text>
+        </Column>
+      </Row>
+      {problem && <Notice tone="warning" message={describeError(i18n, problem)} />}
+      {numbersHeld && <Notice message={t('backup.numbersHeld')} />}
+      <Button
+        variant="tinted"
+        icon="sync"
+        label={t('backup.syncNow')}
+        onPress={() => sync.syncNow()}
+      />
+    </Card>
+  );
+}

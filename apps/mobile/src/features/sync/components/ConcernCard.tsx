@@ -1,0 +1,62 @@
+import { Button, Card, confirm, Notice, Text } from '@/components';
+import { useBooksAction } from '@/providers/queries';
+import { i18n, useText } from '@/providers/text';
+import { formatQuantity } from '@bahi/core/money';
+import { type Choice, type Concern, settleConcern } from '@bahi/core/sync';
+import { describeCode } from '@bahi/i18n';
+
+import { RecordCard } from './RecordCard';
+
+import type { ReactNode } from 'react';
+
+export function ConcernCard({ concern }: { concern: Concern }): ReactNode {
+  const t = useText();
+  const settle = useBooksAction(settleConcern);
+  const { kind, subject, others, reason, excess = [] } = concern;
+  const wasReplaced = others.some((other) => other.id === subject.id);
+
+  async function choose(choice: Choice): Promise<void> {
+    const question = {
+      title: t('sync.choices.discard'),
+      message: t('backup.discardWarning'),
+      confirmLabel: t('common.delete'),
+      danger: true,
+    };
+    if (choice === 'discard' && !(await confirm(question))) return;
+    await settle(concern, choice);
+  }
+
+  return (
+    <Card>
+      <Text variant="strong" tone="warning">
+        {t(`sync.concerns.${kind}`)}
+      </Text>
+      {reason && <Text variant="small">{describeCode(i18n, reason)}</Text>}
+      {excess.map(({ name, qty }, index) => (
+        <Notice
+          key={index}
+          tone="warning"
+          message={t('backup.excess', { name, qty: formatQuantity(qty) })}
+        />
+      ))}
+      <RecordCard record={subject} opens={!wasReplaced} />
+      {others.length > 0 && (
+        <Text variant="label" tone="secondary">
+          {t('backup.inTheBooks')}
+        </Text>
+      )}
+      {others.map((other) => (
+        <RecordCard key={other.id} record={other} />
+      ))}
+      {concern.choices.map((choice) => (
+        <Button
+          key={choice}
+          variant="tinted"
+          tone={choice === 'discard' ? 'bad' : 'brand'}
+          label={t(`sync.choices.${choice}`)}
+          onPress={() => choose(choice)}
+        />
+      ))}
+    </Card>
+  );
+}
