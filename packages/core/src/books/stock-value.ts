@@ -32,10 +32,15 @@ function valueOf(onHand: Quantity, [qty, cost, qtySoFar, costSoFar]: Reach): Pai
 
 /**
  * What was on hand at the end of a day, and its worth: first in, first out, so at the cost of the
- * newest lots that cover it. Negative stock is worth nothing.
+ * newest lots that cover it. Negative stock is worth nothing. All items, unless one is named.
  */
-export async function stockValuesOn(books: Books, day: Day): Promise<StockValue[]> {
+export async function stockValuesOn(
+  books: Books,
+  day: Day,
+  onlyItemId?: string,
+): Promise<StockValue[]> {
   const monthEnd = monthPeriod(monthOf(day)).to;
+  const wanted = onlyItemId ? sql`itemId = ${onlyItemId}` : sql`true`;
   const lotsOfItem = sql`
     select lots.qty - coalesce(returned.qty, 0) as qty, lots.cost - coalesce(returned.cost, 0) as cost,
       date, recordId, lots.lineKey
@@ -52,7 +57,7 @@ export async function stockValuesOn(books: Books, day: Day): Promise<StockValue[
         select moves.itemId, -moves.qty
         from stockMonths cross join stockMoves as moves using (itemId)
         where month = ${monthOf(day)} and date > ${day} and date <= ${monthEnd}
-      ) group by itemId
+      ) where ${wanted} group by itemId
     ),
     returned as materialized (
       select purchaseId, lineKey, sum(qty) as qty, sum(cost) as cost

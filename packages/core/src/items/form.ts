@@ -13,6 +13,8 @@ import { inBaseUnit, priceUnit } from './units';
 
 import type { ItemEntry } from './save';
 
+export const ZERO_TREATMENTS = itemFields.shape.zeroTreatment.unwrap().options;
+
 const formFields = z.object({
   name: field.name,
   barcode: field.shortText,
@@ -30,7 +32,7 @@ const formFields = z.object({
   mrp: typedMoneyOrBlank,
   /** Null until it is chosen. */
   gstRate: z.number().nullable().pipe(z.number('common.notAGstRate')).pipe(field.gstRate),
-  zeroTreatment: itemFields.shape.zeroTreatment.unwrap(),
+  zeroTreatment: z.enum(ZERO_TREATMENTS),
   apparel: z.boolean(),
   reorderLevel: typedQuantityOrBlank,
   batchTracked: z.boolean(),

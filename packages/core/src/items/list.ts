@@ -44,7 +44,7 @@ export interface ListedItem {
   item: Saved<Item>;
   qty: Quantity;
   level: StockLevel | null;
-  /** Empty in a shop with one godown. */
+  /** The fullest first. Empty in a shop with one godown. */
   godowns: GodownStock[];
   /** Batches in stock that have expired or soon will, the earliest first. */
   expiring: ExpiringBatch[];
@@ -82,11 +82,11 @@ async function stockByGodown(books: Books, itemIds: string[]): Promise<OfItem<Go
     .where('itemId', 'in', listOf(itemIds))
     .groupBy(['itemId', 'godownId'])
     .execute();
-  return godowns.flatMap(({ id, name }) =>
-    levels
-      .filter((level) => level.godownId === id && level.qty !== 0)
-      .map(({ itemId, qty }) => ({ itemId, name, qty })),
-  );
+  const names = new Map(godowns.map(({ id, name }) => [id, name]));
+  return levels
+    .filter((level) => level.qty !== 0)
+    .sort((a, b) => b.qty - a.qty)
+    .map(({ itemId, godownId, qty }) => ({ itemId, name: names.get(godownId) ?? '', qty }));
 }
 
 const CONDITIONS: Record<ItemFilter, RawBuilder<SqlBool>> = {

@@ -7,14 +7,15 @@ import { searchKey, searchWords } from '../text';
 /** Fewer letters than this are near to too many names. */
 const SHORTEST_MISSPELLING = 4;
 
-function holdsEveryWord(search: string): RawBuilder<SqlBool> {
+export function holdsEveryWord(search: string): RawBuilder<SqlBool> {
   const words = searchWords(search).map((word) => sql`instr(items.searchKey, ${word}) > 0`);
   const byName = words.length > 0 ? sql.join(words, sql` and `) : sql`instr(items.name, ${search})`;
   return sql`(${byName} or items.barcodeKey = ${barcodeKey(search)}
     or items.category = ${search} collate nocase)`;
 }
 
-async function nearSpellings(books: Books, search: string): Promise<number[]> {
+/** The keys of the items spelt nearly so, the nearest first. */
+export async function nearSpellings(books: Books, search: string): Promise<number[]> {
   const key = searchKey(search);
   if (key.length < SHORTEST_MISSPELLING || !/[a-z]/.test(key)) return [];
 

@@ -1,6 +1,6 @@
 import { monthOf } from '../../dates';
 import { barcodeKey } from '../../records';
-import { searchKey } from '../../text';
+import { nameSpellings } from '../../text';
 import { insertRows } from '../bulk';
 import { type Database, flag, type Tables } from '../tables';
 import { type Derivation, takeOut, type Write } from './derivation';
@@ -14,7 +14,7 @@ async function deriveItems(db: Database, { written, replaced }: Write): Promise<
       source,
       id: version.id,
       name: item.name,
-      searchKey: searchKey(item.name),
+      searchKey: nameSpellings(item.name),
       barcodeKey: barcodeKey(item.barcode),
       category: item.category,
       hsn: item.hsn,

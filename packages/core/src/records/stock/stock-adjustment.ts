@@ -4,14 +4,10 @@ import * as field from '../fields';
 
 import type { Posting } from '../posting';
 
-export const ADJUSTMENT_REASONS = [
-  'count',
-  'expired',
-  'damaged',
-  'lost',
-  'ownUse',
-  'gift',
-] as const;
+export const WRITE_OFF_REASONS = ['expired', 'damaged', 'lost', 'ownUse', 'gift'] as const;
+export const ADJUSTMENT_REASONS = ['count', ...WRITE_OFF_REASONS] as const;
+
+export type WriteOffReason = (typeof WRITE_OFF_REASONS)[number];
 
 /** The difference found by a count, or a write-off. */
 export const stockAdjustmentSchema = z.object({

@@ -4,15 +4,20 @@ import * as field from '../fields';
 
 import type { Posting } from '../posting';
 
-export const stockTransferSchema = z.object({
-  date: field.day,
-  itemId: field.id,
-  batchId: field.id.nullable().default(null),
-  fromGodownId: field.id,
-  toGodownId: field.id,
-  qty: field.positiveQuantity,
-  note: field.shortText.default(''),
-});
+export const stockTransferSchema = z
+  .object({
+    date: field.day,
+    itemId: field.id,
+    batchId: field.id.nullable().default(null),
+    fromGodownId: field.id,
+    toGodownId: field.id,
+    qty: field.positiveQuantity,
+    note: field.shortText.default(''),
+  })
+  .refine((transfer) => transfer.fromGodownId !== transfer.toGodownId, {
+    path: ['toGodownId'],
+    error: 'stock.sameGodown',
+  });
 
 export type StockTransfer = z.infer<typeof stockTransferSchema>;
 

@@ -1,0 +1,1 @@
+export { ChangeStockScreen as default } from '@/features/stock/screens/ChangeStockScreen';

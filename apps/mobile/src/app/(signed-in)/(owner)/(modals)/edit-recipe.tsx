@@ -1,0 +1,1 @@
+export { RecipeFormScreen as default } from '@/features/stock/screens/RecipeFormScreen';

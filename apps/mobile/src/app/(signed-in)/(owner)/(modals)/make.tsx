@@ -1,0 +1,1 @@
+export { MakeScreen as default } from '@/features/stock/screens/MakeScreen';

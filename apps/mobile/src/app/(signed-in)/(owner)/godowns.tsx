@@ -1,0 +1,1 @@
+export { GodownsScreen as default } from '@/features/stock/screens/GodownsScreen';

@@ -1,0 +1,1 @@
+export { ManufactureScreen as default } from '@/features/stock/screens/ManufactureScreen';

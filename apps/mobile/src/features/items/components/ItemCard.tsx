@@ -1,0 +1,46 @@
+import { router } from 'expo-router';
+
+import { Divider, FigureRow, ListCard, Text } from '@/components';
+import { useText } from '@/providers/text';
+import { expiryText, type ListedItem, stockText } from '@bahi/core/items';
+import { formatQuantity } from '@bahi/core/money';
+
+import { priceText } from './price-text';
+import { StockPill } from './StockPill';
+
+import type { ReactNode } from 'react';
+
+export function ItemCard({ listed }: { listed: ListedItem }): ReactNode {
+  const t = useText();
+  const { item, qty, level, godowns, expiring } = listed;
+
+  return (
+    <ListCard
+      title={item.name}
+      subtitle={priceText(item, item.salePrice, t)}
+      value={item.stocked ? stockText(item, qty) : undefined}
+      valueTone={qty < 0 ? 'bad' : undefined}
+      trailing={<StockPill level={level} />}
+      onPress={() => router.push(`/item/${item.id}`)}
+    >
+      {(godowns.length > 0 || expiring.length > 0) && <Divider />}
+      {godowns.length > 0 && (
+        <Text variant="small" tone="secondary">
+          {godowns.map((godown) => `${godown.name}: ${formatQuantity(godown.qty)}`).join(' · ')}
+        </Text>
+      )}
+      {expiring.map((batch) => (
+        <FigureRow
+          key={batch.id}
+          label={`${batch.code}: ${formatQuantity(batch.qty)}`}
+          value={
+            batch.expired
+              ? t('items.expired')
+              : t('stock.expires', { expiry: expiryText(batch.expiry) })
+          }
+          tone={batch.expired ? 'bad' : 'warning'}
+        />
+      ))}
+    </ListCard>
+  );
+}

@@ -1,0 +1,49 @@
+import { useWatch } from 'react-hook-form';
+
+import { ChipsField, Pair, SelectField, TextField } from '@/components';
+import { useText } from '@/providers/text';
+
+import { unitOptions } from './UnitField';
+
+import type { ItemFormProps } from './item-form';
+import type { ReactNode } from 'react';
+
+export function SecondUnitFields({ control }: ItemFormProps): ReactNode {
+  const t = useText();
+  const [unit, altUnit] = useWatch({ control, name: ['unit', 'altUnit'] });
+  const hasOne = altUnit !== '';
+
+  return (
+    <>
+      <Pair>
+        <SelectField
+          control={control}
+          name="altUnit"
+          label={t('items.fields.altUnit')}
+          hint={hasOne ? undefined : t('items.hints.altUnit')}
+          options={[{ value: '', label: t('items.none') }, ...unitOptions(altUnit)]}
+        />
+        {hasOne && (
+          <TextField
+            control={control}
+            name="altFactor"
+            kind="quantity"
+            label={t('items.fields.altFactor', { unit: altUnit })}
+            suffix={unit}
+          />
+        )}
+      </Pair>
+      {hasOne && (
+        <ChipsField
+          control={control}
+          name="pricedPerAltUnit"
+          label={t('items.fields.pricedPer')}
+          options={[
+            { value: false, label: unit },
+            { value: true, label: altUnit },
+          ]}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,171 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useLocalSearchParams } from 'expo-router';
+import { type ReactNode, useState } from 'react';
+import { useForm, useWatch } from 'react-hook-form';
+import { z } from 'zod';
+
+import {
+  Button,
+  ChipsField,
+  FormScreen,
+  LoadedScreen,
+  Pair,
+  Section,
+  showError,
+  TextField,
+  ToggleField,
+} from '@/components';
+import { useAlertPermission } from '@/features/stock/hooks/useAlertPermission';
+import { useBooksAction } from '@/providers/queries';
+import { useEditedId } from '@/features/parties/hooks/useRouteId';
+import { useText } from '@/providers/text';
+import {
+  type ItemEntry,
+  itemFormSchema,
+  itemFormValues,
+  newItemFormValues,
+  saveItem,
+} from '@bahi/core/items';
+
+import { FindingFields } from '../components/FindingFields';
+import { GstRateField } from '../components/GstRateField';
+import { NewBatchFields } from '../components/NewBatchFields';
+import { SecondUnitFields } from '../components/SecondUnitFields';
+import { TaxDetailFields } from '../components/TaxDetailFields';
+import { UnitField } from '../components/UnitField';
+import { type ItemToEdit, useItemToEdit } from '../hooks/useItems';
+
+import type { ItemFormProps } from '../components/item-form';
+
+type StockFieldsProps = ItemFormProps & { takesOpening: boolean };
+
+function StockFields({ control, takesOpening }: StockFieldsProps): ReactNode {
+  const t = useText();
+  const [unit, altUnit, perAltUnit] = useWatch({
+    control,
+    name: ['unit', 'altUnit', 'pricedPerAltUnit'],
+  });
+  return (
+    <Pair>
+      {takesOpening && (
+        <TextField
+          control={control}
+          name="openingQty"
+          kind="quantity"
+          label={t('items.fields.opening')}
+          hint={t('items.hints.opening')}
+          suffix={(perAltUnit && altUnit) || unit}
+        />
+      )}
+      <TextField
+        control={control}
+        name="reorderLevel"
+        kind="quantity"
+        label={t('items.fields.reorderLevel')}
+        hint={t('items.hints.reorderLevel')}
+        suffix={unit}
+      />
+    </Pair>
+  );
+}
+
+function BatchFields({ control, takesOpening }: StockFieldsProps): ReactNode {
+  const t = useText();
+  const [tracked, openingQty] = useWatch({ control, name: ['batchTracked', 'openingQty'] });
+  return (
+    <>
+      <ToggleField control={control} name="batchTracked" label={t('items.fields.batchTracked')} />
+      {takesOpening && tracked && openingQty !== '' && (
+        <NewBatchFields control={control} codeName="openingBatch" expiryName="openingExpiry" />
+      )}
+    </>
+  );
+}
+
+function ItemForm({ item, moved, business, categories }: ItemToEdit): ReactNode {
+  const t = useText();
+  const saveEntry = useBooksAction(saveItem);
+  const alertPermission = useAlertPermission();
+  const [showsMore, setShowsMore] = useState(item !== null);
+  const form = useForm({
+    resolver: zodResolver(itemFormSchema),
+    defaultValues: item ? itemFormValues(item) : newItemFormValues(business),
+  });
+  const { control } = form;
+  const stocked = useWatch({ control, name: 'stocked' });
+  const chargesGst = business.scheme === 'regular';
+  const kinds = [
+    { value: true, label: t('items.goods') },
+    { value: false, label: t('items.service') },
+  ];
+
+  async function save(entry: ItemEntry): Promise<void> {
+    const saved = await saveEntry(entry, item?.id);
+    // Whoever sets a reorder level has just asked to be alerted.
+    if (saved.reorderLevel !== null) alertPermission.askOnce().catch(showError);
+  }
+
+  return (
+    <FormScreen title={t(item ? 'items.edit' : 'items.add')} form={form} onSave={save}>
+      <TextField
+        control={control}
+        name="name"
+        kind="name"
+        label={t('items.fields.name')}
+        autoFocus={!item}
+      />
+      <ChipsField control={control} name="stocked" label={t('items.fields.kind')} options={kinds} />
+      <Pair>
+        <TextField
+          control={control}
+          name="salePrice"
+          kind="money"
+          label={t('items.fields.salePrice')}
+        />
+        <UnitField control={control} />
+      </Pair>
+      <Pair>
+        <TextField
+          control={control}
+          name="purchasePrice"
+          kind="money"
+          label={t('items.fields.purchasePrice')}
+          hint={chargesGst ? t('items.hints.purchasePrice') : undefined}
+        />
+        {chargesGst && <GstRateField control={control} />}
+      </Pair>
+      {chargesGst && (
+        <ToggleField control={control} name="taxIncluded" label={t('items.fields.taxIncluded')} />
+      )}
+      {stocked && <StockFields control={control} takesOpening={!moved} />}
+
+      {showsMore ? (
+        <Section title={t('common.moreDetails')}>
+          <Pair>
+            <TextField control={control} name="mrp" kind="money" label={t('items.fields.mrp')} />
+            <TextField control={control} name="hsn" kind="digits" label={t('items.fields.hsn')} />
+          </Pair>
+          <FindingFields form={form} categories={categories} />
+          <SecondUnitFields control={control} />
+          {stocked && <BatchFields control={control} takesOpening={!moved} />}
+          {/* A shop that charges no GST still pays it on purchases. */}
+          {chargesGst ? <TaxDetailFields control={control} /> : <GstRateField control={control} />}
+        </Section>
+      ) : (
+        <Button
+          variant="plain"
+          icon="chevron-down"
+          label={t('common.moreDetails')}
+          onPress={() => setShowsMore(true)}
+        />
+      )}
+    </FormScreen>
+  );
+}
+
+export function ItemFormScreen(): ReactNode {
+  const id = useEditedId();
+  return (
+    <LoadedScreen query={useItemToEdit(id)}>{(loaded) => <ItemForm {...loaded} />}</LoadedScreen>
+  );
+}

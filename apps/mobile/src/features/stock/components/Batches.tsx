@@ -1,0 +1,43 @@
+import { type ReactNode, useState } from 'react';
+
+import { ListCard, Pill, Section } from '@/components';
+import { useIsOwner } from '@/providers/session';
+import { useText } from '@/providers/text';
+import { expiryText, stockText } from '@bahi/core/items';
+import { formatRupees } from '@bahi/core/money';
+
+import { BatchSheet } from './BatchSheet';
+
+import type { ItemStock, StockedBatch } from '@bahi/core/stock';
+
+/** The batches of an item that hold stock. */
+export function Batches({ stock }: { stock: ItemStock }): ReactNode {
+  const t = useText();
+  const isOwner = useIsOwner();
+  const [editing, setEditing] = useState<StockedBatch | null>(null);
+  const batches = stock.batches.filter((batch) => batch.qty !== 0);
+  if (batches.length === 0) return null;
+
+  function describe({ expiry, mrp }: StockedBatch): string {
+    const expires = expiry && t('stock.expires', { expiry: expiryText(expiry) });
+    const price = mrp !== null && `${t('items.fields.mrp')} ${formatRupees(mrp)}`;
+    return [expires, price].filter(Boolean).join(' · ');
+  }
+
+  return (
+    <Section title={t('stock.batches')}>
+      {batches.map((batch) => (
+        <ListCard
+          key={batch.id}
+          leading={null}
+          title={batch.code}
+          subtitle={describe(batch)}
+          value={stockText(stock.item, batch.qty)}
+          trailing={batch.expired && <Pill tone="bad" label={t('items.expired')} />}
+          onPress={isOwner ? () => setEditing(batch) : undefined}
+        />
+      ))}
+      {editing && <BatchSheet batch={editing} onClose={() => setEditing(null)} />}
+    </Section>
+  );
+}

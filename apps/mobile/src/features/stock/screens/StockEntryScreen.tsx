@@ -1,0 +1,98 @@
+import { router, useLocalSearchParams } from 'expo-router';
+import { type ReactNode, useState } from 'react';
+import { z } from 'zod';
+
+import {
+  Button,
+  Card,
+  confirm,
+  FigureRow,
+  IconButton,
+  ListCard,
+  LoadedScreen,
+  Screen,
+  showToast,
+} from '@/components';
+import { goBack } from '@/navigation/go-back';
+import { useBooksAction } from '@/providers/queries';
+import { useRouteId } from '@/features/parties/hooks/useRouteId';
+import { useText } from '@/providers/text';
+import { formatDay } from '@bahi/core/dates';
+import { formatRupees } from '@bahi/core/money';
+import { changeText, movementTitle, type StockEntry, undoStockEntry } from '@bahi/core/stock';
+
+import { OpeningSheet } from '../components/OpeningSheet';
+import { toneOfChange } from '../components/tone-of-change';
+import { useStockEntry } from '../hooks/useStock';
+
+function Entry({ entry }: { entry: StockEntry }): ReactNode {
+  const t = useText();
+  const undoEntry = useBooksAction(undoStockEntry);
+  const [editing, setEditing] = useState(false);
+  const opening = entry.table === 'openingStock' ? entry.lines[0] : undefined;
+
+  async function undo(): Promise<void> {
+    const agreed = await confirm({
+      title: t('stock.undo.title'),
+      message: t('stock.undo.message'),
+      confirmLabel: t('stock.undo.action'),
+      danger: true,
+    });
+    if (!agreed) return;
+    await undoEntry(entry.id);
+    showToast(t('stock.undo.done'));
+    goBack();
+  }
+
+  return (
+    <Screen
+      title={movementTitle(entry, t)}
+      actions={
+        opening && (
+          <IconButton
+            icon="create-outline"
+            label={t('common.edit')}
+            onPress={() => setEditing(true)}
+          />
+        )
+      }
+      footer={
+        <Button
+          variant="tinted"
+          tone="bad"
+          icon="arrow-undo-outline"
+          label={t('stock.undo.action')}
+          onPress={undo}
+        />
+      }
+    >
+      <Card>
+        <FigureRow label={t('common.date')} value={formatDay(entry.date)} />
+        {entry.cost !== null && (
+          <FigureRow label={t('stock.cost')} value={formatRupees(entry.cost)} />
+        )}
+        {entry.note !== '' && <FigureRow label={t('common.note')} value={entry.note} />}
+      </Card>
+      {entry.lines.map(({ item, godown, batch, qty }, position) => (
+        <ListCard
+          key={position}
+          title={item.name}
+          subtitle={[godown, batch].filter(Boolean).join(' · ')}
+          value={`${changeText(qty)} ${item.unit}`}
+          valueTone={toneOfChange(qty)}
+          onPress={() => router.push(`/item/${item.id}`)}
+        />
+      ))}
+      {editing && opening && (
+        <OpeningSheet entry={entry} line={opening} onClose={() => setEditing(false)} />
+      )}
+    </Screen>
+  );
+}
+
+export function StockEntryScreen(): ReactNode {
+  const id = useRouteId();
+  return (
+    <LoadedScreen query={useStockEntry(id)}>{(entry) => <Entry entry={entry} />}</LoadedScreen>
+  );
+}
