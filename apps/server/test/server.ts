@@ -57,12 +57,13 @@ export async function buildTestServer(options: TestServerOptions = {}) {
     },
 
     /** As if the server were stopped, restored and started again. */
-    async restore(backup: string) {
+    async restore(backup: string, { diskLost = false } = {}) {
       const folder = scratchFolder();
       await restore(backup, folder);
-      const { accounts, ...restored } = await openStorage(filesIn(folder));
-      await closeStorage({ ...services, accounts });
-      Object.assign(services, restored);
+      const restored = await openStorage(filesIn(folder));
+      const [kept, dropped] = diskLost ? [restored, services] : [services, restored];
+      await closeStorage({ ...services, accounts: dropped.accounts });
+      Object.assign(services, { ...restored, accounts: kept.accounts });
     },
 
     async close() {

@@ -1,3 +1,7 @@
+import { mkdtempSync, rmSync } from 'node:fs';
+import { tmpdir } from 'node:os';
+import path from 'node:path';
+
 import { onTestFinished } from 'vitest';
 
 import { getRecord } from '@bahi/core/books';
@@ -13,6 +17,12 @@ import { OWNER_PHONE, shopOver, STARTER_NAMES, TEST_BUSINESS } from '@bahi/core/
 import { startTestServer, type TestServer, type TestServerOptions } from './server';
 
 export const BILLER_PHONE = '+919800000002';
+
+export function folderForTest() {
+  const folder = mkdtempSync(path.join(tmpdir(), 'bahi-test-'));
+  onTestFinished(() => rmSync(folder, { recursive: true }));
+  return folder;
+}
 
 /** A real server that lasts for one test, with a clock that the test can move. */
 export async function serverForTest(options: TestServerOptions = {}) {

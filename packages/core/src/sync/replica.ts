@@ -9,6 +9,8 @@ import {
   versionFromRow,
 } from '../books';
 
+import type { Version } from '../records';
+
 export type Replica = Tables['replica'];
 
 /** These hold a person's own work, or what must never be proposed again, and nobody else's data. */
@@ -68,17 +70,25 @@ async function emptyTables({ db }: Books): Promise<void> {
   await db.deleteFrom('media').where('sent', '=', 1).execute();
 }
 
+/** What is queued, and what was refused, which may be allowed under the next role. */
+async function readUnsent({ db }: Books): Promise<Version[]> {
+  const queued = db.selectFrom('outbox').select('source');
+  const refused = db.selectFrom('refusals').select('recordId').where('replaced', '=', 0);
+  const rows = await db
+    .selectFrom('records')
+    .selectAll()
+    .where((eb) => eb('key', 'in', queued).or('id', 'in', refused))
+    .orderBy('key')
+    .execute();
+  return rows.map((row) => versionFromRow(row));
+}
+
 /** Takes all but unsent work out of the file, ready to be pulled again under the given role. */
 export async function keepOnlyUnsent(books: Books, role: Role): Promise<void> {
   await inTransaction(books, async (books) => {
-    const unsent = await books.db
-      .selectFrom('records')
-      .selectAll()
-      .where('key', 'in', books.db.selectFrom('outbox').select('source'))
-      .orderBy('key')
-      .execute();
+    const unsent = await readUnsent(books);
     await emptyTables(books);
-    await storeVersions(books, unsent.map(versionFromRow));
+    await storeVersions(books, unsent);
     await queueRecords(books);
     await updateReplica(books, { id: books.newId(), role, complete: 0 });
   });

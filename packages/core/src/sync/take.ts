@@ -1,4 +1,4 @@
-import { type Books, flag, saveAutomaticRecords, storeVersions } from '../books';
+import { type Books, flag, listOf, saveAutomaticRecords, storeVersions } from '../books';
 import {
   clashBetween,
   type DocumentNumber,
@@ -58,6 +58,12 @@ async function keepLosers(books: Books, replacements: Replacement[]): Promise<vo
   }
 }
 
+/** From now on, throwing away a refused version must leave the record in the books alone. */
+async function markRefusalsReplaced({ db }: Books, replacements: Replacement[]): Promise<void> {
+  const ids = listOf(replacements.map(({ held }) => held.id));
+  await db.updateTable('refusals').set({ replaced: 1 }).where('recordId', 'in', ids).execute();
+}
+
 /** Stores what the server said, and returns whether that changed anything. */
 export async function takeReplacements(
   books: Books,
@@ -71,5 +77,6 @@ export async function takeReplacements(
     changes.map(({ next }) => next),
   );
   await keepLosers(books, changes);
+  await markRefusalsReplaced(books, changes);
   return true;
 }

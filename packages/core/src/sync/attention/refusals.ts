@@ -11,8 +11,16 @@ function choicesFor(version: Version, isReplaced: boolean): Choice[] {
   return RECORD_RULES[version.table].permanent ? ['retry'] : ['retry', 'discard'];
 }
 
+/** A refused record that has been put right and queued again is left out until it is answered. */
 export async function listRefusals(books: Books): Promise<Concern[]> {
-  const rows = await books.db.selectFrom('refusals').selectAll().orderBy('recordId').execute();
+  const rows = await books.db
+    .selectFrom('refusals')
+    .leftJoin('records', 'records.id', 'refusals.recordId')
+    .leftJoin('outbox', 'outbox.source', 'records.key')
+    .selectAll('refusals')
+    .where((eb) => eb('replaced', '=', 1).or('outbox.source', 'is', null))
+    .orderBy('recordId')
+    .execute();
   const concerns: Concern[] = [];
   for (const row of rows) {
     const version: Version = JSON.parse(row.version);
