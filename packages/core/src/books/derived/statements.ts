@@ -52,7 +52,14 @@ async function deriveStatementLines(db: Database, { written }: Write): Promise<v
     return { source, id, accountId, date, description, amount, state };
   });
   const claims = lines.flatMap(({ source, accountId, matches }) =>
-    matches.map((match, position) => ({ source, position, accountId, ...match })),
+    matches.map(({ recordId, date, amount }, position) => ({
+      source,
+      position,
+      accountId,
+      recordId,
+      date,
+      amount,
+    })),
   );
 
   const sources = lines.map((line) => line.source);

@@ -7,7 +7,7 @@ export interface StatementTables {
     state: StatementLineState;
   };
   /** The postings that each line claims. The claims of a line that is open again stay here. */
-  statementMatches: StatementLine['matches'][number] & {
+  statementMatches: Omit<StatementLine['matches'][number], 'isCharges'> & {
     source: number;
     position: number;
     accountId: string;

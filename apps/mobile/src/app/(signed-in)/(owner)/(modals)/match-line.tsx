@@ -1,0 +1,1 @@
+export { MatchLineScreen as default } from '@/features/reconciliation/screens/MatchLineScreen';

@@ -1,0 +1,95 @@
+import { useLocalSearchParams } from 'expo-router';
+import { type ReactNode, useState } from 'react';
+
+import { Button, Card, FigureRow, LoadedScreen, Screen, Segments, showToast } from '@/components';
+import { goBack } from '@/navigation/go-back';
+import { useBooksAction } from '@/providers/queries';
+import { useText } from '@/providers/text';
+import { formatRupees } from '@bahi/core/money';
+import {
+  LOOK_BACK_DAYS,
+  type MatchChoices,
+  matchLine,
+  sumMatch,
+  tickedPostings,
+  withToggled,
+} from '@bahi/core/reconciliation';
+
+import { BankLineRow } from '../components/BankLineRow';
+import { PostingChecklist } from '../components/PostingChecklist';
+import { useMatchChoices } from '../hooks/useReconciliation';
+
+function MatchFooter({
+  choices,
+  ticked,
+}: {
+  choices: MatchChoices;
+  ticked: ReadonlySet<string>;
+}): ReactNode {
+  const t = useText();
+  const match = useBooksAction(matchLine);
+  const postings = tickedPostings(choices, ticked);
+  const { total, charges, missing } = sumMatch(choices.line, postings);
+
+  async function save(): Promise<void> {
+    await match(choices.line.id, postings, t);
+    showToast(t('reconciliation.states.matched'));
+    goBack();
+  }
+
+  return (
+    <>
+      <FigureRow strong label={t('reconciliation.chosen')} value={formatRupees(total)} />
+      {charges > 0 && (
+        <FigureRow
+          tone="warning"
+          label={t('expenses.readyMade.bankCharges')}
+          value={formatRupees(charges)}
+        />
+      )}
+      {missing > 0 && postings.length > 0 && (
+        <FigureRow tone="bad" label={t('reconciliation.missing')} value={formatRupees(missing)} />
+      )}
+      <Button label={t('reconciliation.match')} disabled={missing > 0} onPress={save} />
+    </>
+  );
+}
+
+export function MatchLineScreen(): ReactNode {
+  const t = useText();
+  const lineId = String(useLocalSearchParams().id);
+  const [daysBack, setDaysBack] = useState<number>(LOOK_BACK_DAYS[0]);
+  const [ticked, setTicked] = useState<ReadonlySet<string>>(new Set());
+  const query = useMatchChoices(lineId, daysBack);
+  const reaches = LOOK_BACK_DAYS.map((days: number) => ({
+    value: days,
+    label: t('items.withinDays', { days }),
+  }));
+
+  return (
+    <LoadedScreen query={query}>
+      {(choices) => (
+        <Screen
+          title={t('reconciliation.findEntries')}
+          exit="close"
+          scroll={false}
+          top={
+            <>
+              <Card>
+                <BankLineRow line={choices.line} />
+              </Card>
+              <Segments options={reaches} value={daysBack} onChange={setDaysBack} />
+            </>
+          }
+          footer={<MatchFooter choices={choices} ticked={ticked} />}
+        >
+          <PostingChecklist
+            days={choices.days}
+            ticked={ticked}
+            onToggle={(postings) => setTicked(withToggled(ticked, postings))}
+          />
+        </Screen>
+      )}
+    </LoadedScreen>
+  );
+}

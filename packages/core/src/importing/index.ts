@@ -1,0 +1,12 @@
+export * from './labels';
+export type { OnProgress } from './progress';
+export * from './sheets/export';
+export * from './sheets/import';
+export * from './sheets/questions';
+export * from './sheets/sheet';
+export { withStatementField } from './statement/mapping';
+export * from './statement/preview';
+export * from './statement/statement';
+export { type Columns, fieldAt } from './table/headings';
+export { type BadRow, checkFileSize } from './table/row';
+export { listColumns, type Table, type TableColumn } from './table/table';
