@@ -1,3 +1,19 @@
+import { View } from 'react-native';
+
+/** A test shows the camera a code with `fireEvent(screen.getByTestId('viewfinder'), 'code', code)`. */
+function Viewfinder(props) {
+  return <View testID="viewfinder" {...props} />;
+}
+
 export function fakeCounterServices() {
-  return {};
+  return {
+    scanner: {
+      askPermission: jest.fn(async () => true),
+      hasPermission: jest.fn(async () => true),
+      openSystemSettings: jest.fn(async () => undefined),
+      Viewfinder,
+    },
+    haptics: { tick: jest.fn(), buzz: jest.fn() },
+    runInBackground: jest.fn(),
+  };
 }

@@ -1,3 +1,7 @@
+import { runInBackground } from './background';
+import { haptics } from './haptics';
+import { scanner } from './scanner';
+
 import type { CounterServices } from './types';
 
-export const counterServices: CounterServices = {};
+export const counterServices: CounterServices = { scanner, haptics, runInBackground };

@@ -1,0 +1,45 @@
+import type { Tour } from '../tour.mts';
+
+export async function walk({ t, open, tap, type, shot }: Tour) {
+  await open('/cash-sale');
+  await shot('empty');
+  await tap('Cola 750 ml');
+  await tap(t('counter.hold'));
+  for (const name of ['Wheat Atta 5 kg', 'Cow Ghee 500 ml', 'Toor Dal (loose)']) await tap(name);
+  await tap('1 kg');
+  await shot('measure');
+  await tap('250 g');
+  await shot('cart');
+  await tap(t('counter.held', { bills: 1 }));
+  await shot('held');
+  await tap(t('common.close'));
+
+  await tap(t('counter.payOther'));
+  await type(t('counter.pay.cashGiven'), '1000');
+  await shot('change');
+  await tap(t('common.modes.upi'));
+  await shot('upi');
+  await tap(t('counter.pay.split'));
+  await type(t('counter.pay.cashGiven'), '100');
+  await type(t('common.modes.upi'), '500');
+  await shot('split');
+  await tap(t('common.close'));
+
+  await tap(t('items.scan'));
+  await type(t('counter.scan.type'), '8901234567890');
+  await tap(t('common.add'));
+  await shot('scan');
+  await tap(t('counter.scan.unknownAdd', { code: '8901234567890' }));
+  await shot('new-item');
+  await tap(t('common.close'));
+  await tap(t('counter.showItems'));
+
+  await type(t('items.search'), 'zebra');
+  await shot('no-match');
+  await type(t('items.search'), '');
+
+  await tap(t('counter.payOther'));
+  await type(t('counter.pay.cashGiven'), '1000');
+  await tap(t('counter.pay.save'));
+  await shot('sold');
+}

@@ -1,0 +1,11 @@
+import type { Tour } from '../tour.mts';
+
+export async function walk({ t, open, tap, shot }: Tour) {
+  await open('/recurring');
+  await shot('list');
+  await tap(t('recurring.chooseInvoice'));
+  await shot('choose-invoice');
+  await tap(t('common.close'));
+  await tap(t('recurring.frequencies.monthly'));
+  await shot('set-up');
+}

@@ -1,0 +1,1 @@
+export { RecurringSetupScreen as default } from '@/features/recurring/screens/RecurringSetupScreen';

@@ -1,0 +1,1 @@
+export { CashSaleScreen as default } from '@/features/counter/screens/CashSaleScreen';

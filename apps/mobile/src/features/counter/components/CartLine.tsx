@@ -1,0 +1,72 @@
+import { StyleSheet } from 'react-native';
+import { useStore } from 'zustand';
+
+import { Row, showError, Stepper, Tappable, Text } from '@/components';
+import { useText } from '@/providers/text';
+import { layout, space, TOUCH_SIZE } from '@/theme';
+import { countText, lineTotal, stepInCart, type Till } from '@bahi/core/counter';
+import { stockText } from '@bahi/core/items';
+import { formatRupees } from '@bahi/core/money';
+
+import { useStockBehind } from '../hooks/useStockBehind';
+
+import type { BillLine } from '@bahi/core/documents';
+import type { ReactNode } from 'react';
+
+interface CartLineProps {
+  till: Till;
+  lineKey: number;
+  onOpen: (line: BillLine) => void;
+}
+
+function ShortStock({ till, line }: { till: Till; line: BillLine }): ReactNode {
+  const t = useText();
+  const cartId = useStore(till.state, ({ cart }) => cart.id);
+  const stock = useStockBehind(cartId, line);
+  if (stock === null || line.qty <= stock) return null;
+  return (
+    <Text variant="label" tone="warning" numberOfLines={1}>
+      {t('counter.picker.inStock', { stock: stockText(line, stock) })}
+    </Text>
+  );
+}
+
+/** Watches its own line of the cart, so that a step draws no other. */
+export function CartLine({ till, lineKey, onOpen }: CartLineProps): ReactNode {
+  const line = useStore(till.state, ({ cart }) => cart.lines.find(({ key }) => key === lineKey));
+  const total = useStore(till.state, ({ priced }) => {
+    const figures = priced.lines.find(({ key }) => key === lineKey);
+    return figures ? lineTotal(figures) : 0;
+  });
+  if (!line) return null;
+
+  // Not awaited, or the button would ignore a quick second tap.
+  function step(by: 1 | -1): void {
+    till.change((cart) => stepInCart(cart, lineKey, by)).catch(showError);
+  }
+
+  return (
+    <Row gap="sm" style={styles.line}>
+      <Tappable onPress={() => onOpen(line)} style={[layout.fill, styles.name]}>
+        <Text variant="smallStrong" numberOfLines={1}>
+          {line.name}
+        </Text>
+        <Text variant="small" tone="secondary" numberOfLines={1}>
+          {line.batch ? `${formatRupees(total)} · ${line.batch.code}` : formatRupees(total)}
+        </Text>
+        <ShortStock key={line.itemId} till={till} line={line} />
+      </Tappable>
+      <Stepper
+        name={line.name}
+        text={countText(line)}
+        onStep={step}
+        onPressText={() => onOpen(line)}
+      />
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  line: { paddingVertical: space.xs },
+  name: { minHeight: TOUCH_SIZE, justifyContent: 'center' },
+});

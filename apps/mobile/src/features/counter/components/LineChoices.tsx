@@ -1,0 +1,51 @@
+import { Chips, Select } from '@/components';
+import { useText } from '@/providers/text';
+import { type Bill, type BillLine, inBatch, inUnit } from '@bahi/core/documents';
+import { expiryText, stockText, unitsOf } from '@bahi/core/items';
+
+import { useLineChoices } from '../hooks/useLineChoices';
+
+import type { ReactNode } from 'react';
+
+interface LineChoicesProps {
+  cart: Bill;
+  line: BillLine;
+  onChange: (line: BillLine) => void;
+}
+
+/** A line's unit and batch, for an item that has a choice of them. */
+export function LineChoices({ cart, line, onChange }: LineChoicesProps): ReactNode {
+  const t = useText();
+  const { item, batches = [] } = useLineChoices(cart, line).data ?? {};
+  if (!item) return null;
+
+  function chooseBatch(id: string): void {
+    const batch = batches.find((each) => each.id === id);
+    if (item && batch) onChange({ ...inBatch(line, item, batch), autoBatch: undefined });
+  }
+
+  return (
+    <>
+      {item.altUnit && (
+        <Chips
+          label={t('items.fields.unit')}
+          options={unitsOf(item).map(({ unit }) => ({ value: unit, label: unit }))}
+          value={line.unit}
+          onChange={(unit) => onChange(inUnit(line, item, unit))}
+        />
+      )}
+      {item.batchTracked && batches.length > 0 && (
+        <Select
+          label={t('items.fields.batch')}
+          options={batches.map(({ id, code, expiry, qty }) => ({
+            value: id,
+            label: expiry ? `${code} · ${expiryText(expiry)}` : code,
+            hint: t('counter.picker.inStock', { stock: stockText(item, qty) }),
+          }))}
+          value={line.batch?.id}
+          onChange={chooseBatch}
+        />
+      )}
+    </>
+  );
+}

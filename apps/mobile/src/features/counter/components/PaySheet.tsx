@@ -1,0 +1,105 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useForm, useWatch } from 'react-hook-form';
+
+import { Button, Chip, Pair, Row, Segments, Sheet, TextField } from '@/components';
+import { useText } from '@/providers/text';
+import {
+  likelyCash,
+  TENDER_WAYS,
+  type TenderWay,
+  reckon,
+  type Tender,
+  tenderFormSchema,
+  tenderFormValues,
+  type Till,
+} from '@bahi/core/counter';
+import { formatRupees, moneyText, type Paise } from '@bahi/core/money';
+
+import { CustomerField } from './CustomerField';
+import { Outcome } from './Outcome';
+import { UpiRequest } from './UpiRequest';
+import { useSell } from '../hooks/useSell';
+
+import type { ReactNode } from 'react';
+
+const WAY_LABELS = {
+  cash: 'common.modes.cash',
+  upi: 'common.modes.upi',
+  card: 'common.modes.card',
+  udhaar: 'counter.pay.udhaar',
+  split: 'counter.pay.split',
+} as const satisfies Record<TenderWay, string>;
+
+interface PaySheetProps {
+  till: Till;
+  total: Paise;
+  onClose: () => void;
+}
+
+export function PaySheet({ till, total, onClose }: PaySheetProps): ReactNode {
+  const t = useText();
+  const sell = useSell(till);
+  const schema = tenderFormSchema(total);
+  const { control, handleSubmit, reset, setValue } = useForm({
+    resolver: zodResolver(schema),
+    defaultValues: tenderFormValues('cash'),
+  });
+  const typed = useWatch({ control });
+  const tender = schema.safeParse(typed).data;
+  const { change = 0, udhaar = 0 } = tender ? reckon(total, tender) : {};
+
+  async function save(given: Tender): Promise<void> {
+    if (await sell(total, given)) onClose();
+  }
+
+  const footer = (
+    <>
+      {change > 0 && <Outcome tone="good" label={t('counter.pay.change')} amount={change} />}
+      {udhaar > 0 && <Outcome tone="warning" label={t('counter.pay.udhaar')} amount={udhaar} />}
+      <Button label={t('counter.pay.save')} onPress={handleSubmit(save)} />
+    </>
+  );
+
+  return (
+    <Sheet
+      title={t('counter.pay.title', { amount: formatRupees(total) })}
+      onClose={onClose}
+      footer={footer}
+    >
+      <Segments
+        options={TENDER_WAYS.map((way) => ({ value: way, label: t(WAY_LABELS[way]) }))}
+        value={typed.way}
+        onChange={(way) => reset(tenderFormValues(way))}
+      />
+      {(typed.way === 'cash' || typed.way === 'split') && (
+        <TextField
+          control={control}
+          name="cash"
+          kind="money"
+          label={t('counter.pay.cashGiven')}
+          placeholder={typed.way === 'cash' ? moneyText(total) : undefined}
+        />
+      )}
+      {typed.way === 'cash' && (
+        <Row gap="sm" wrap>
+          {likelyCash(total).map((amount) => (
+            <Chip
+              key={amount}
+              label={formatRupees(amount)}
+              selected={tender?.cash === amount}
+              onPress={() => setValue('cash', moneyText(amount), { shouldValidate: true })}
+            />
+          ))}
+        </Row>
+      )}
+      {typed.way === 'split' && (
+        <Pair>
+          <TextField control={control} name="upi" kind="money" label={t('common.modes.upi')} />
+          <TextField control={control} name="card" kind="money" label={t('common.modes.card')} />
+        </Pair>
+      )}
+      {tender && tender.upi > 0 && <UpiRequest amount={tender.upi} />}
+      <CustomerField till={till} needed={udhaar > 0} />
+    </Sheet>
+  );
+}

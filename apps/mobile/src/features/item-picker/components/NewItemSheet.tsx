@@ -1,0 +1,92 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useForm } from 'react-hook-form';
+
+import { Button, Pair, Sheet, TextField, ToggleField } from '@/components';
+import { useBooksAction } from '@/providers/queries';
+import { useIsOwner } from '@/providers/session';
+import { useText } from '@/providers/text';
+import { type ItemEntry, itemFormSchema, newItemFormValues, saveItem } from '@bahi/core/items';
+import { GstRateField } from '@/features/items/components/GstRateField';
+import { UnitField } from '@/features/items/components/UnitField';
+
+import { useBusiness } from '@/features/account/hooks/useBusiness';
+
+import type { Saved } from '@bahi/core/books';
+import { type Business, type Item, itemSchema } from '@bahi/core/records';
+import type { ReactNode } from 'react';
+
+interface NewItemSheetProps {
+  name?: string;
+  barcode?: string;
+  onAdded: (item: Saved<Item>) => unknown;
+  /** Takes what a biller describes, who may sell it but can save no item. */
+  onUnlisted?: (item: Item) => unknown;
+  onClose: () => void;
+}
+
+function NewItemForm({
+  business,
+  name = '',
+  barcode = '',
+  onAdded,
+  onUnlisted,
+  onClose,
+}: NewItemSheetProps & { business: Business }): ReactNode {
+  const t = useText();
+  const isOwner = useIsOwner();
+  const save = useBooksAction(saveItem);
+  const { control, handleSubmit, setError } = useForm({
+    resolver: zodResolver(itemFormSchema),
+    defaultValues: newItemFormValues(business, { name, barcode, taxIncluded: true }),
+  });
+
+  async function add(item: ItemEntry): Promise<void> {
+    if (!isOwner && onUnlisted) {
+      if (item.salePrice === null) return setError('salePrice', { message: 'common.required' });
+      onClose();
+      await onUnlisted(itemSchema.parse(item));
+      return;
+    }
+    const saved = await save(item);
+    onClose();
+    await onAdded(saved);
+  }
+
+  return (
+    <Sheet
+      title={t('items.add')}
+      onClose={onClose}
+      footer={<Button label={t('counter.picker.addToBill')} onPress={handleSubmit(add)} />}
+    >
+      <TextField
+        control={control}
+        name="name"
+        kind="name"
+        label={t('items.fields.name')}
+        autoFocus={name === ''}
+      />
+      <Pair>
+        <TextField
+          control={control}
+          name="salePrice"
+          kind="money"
+          label={t('items.fields.salePrice')}
+          autoFocus={name !== ''}
+        />
+        <UnitField control={control} />
+      </Pair>
+      {business.scheme === 'regular' && (
+        <>
+          <GstRateField control={control} />
+          <ToggleField control={control} name="taxIncluded" label={t('items.fields.taxIncluded')} />
+        </>
+      )}
+    </Sheet>
+  );
+}
+
+/** Adds an item without leaving the bill, and closes itself. */
+export function NewItemSheet(props: NewItemSheetProps): ReactNode {
+  const business = useBusiness().data;
+  return business && <NewItemForm business={business} {...props} />;
+}
