@@ -1,5 +1,5 @@
 import { type Books, findRecords, listOf, type Saved } from '../books';
-import { baseQuantity, type Batch, type Item } from '../records';
+import { baseQuantity, type Batch, DOCUMENT_RULES, type Item } from '../records';
 import { type Bill, type BillLine, isSale, takesFromStock } from './bill';
 import { asLinePrice, forBaseQuantity } from './line-units';
 import { highestLineKey, itemIdsOf, type NewLine } from './lines';
@@ -138,4 +138,11 @@ export async function withBatches(books: Books, bill: Bill): Promise<Bill> {
 
   const unchanged = lines.every((line, index) => line === bill.lines[index]);
   return unchanged ? bill : { ...bill, lines: joinAlike(lines) };
+}
+
+/** Whether a person must name the batch, as on a purchase. A sale picks its own. */
+export function asksForBatch(bill: Bill, item: Item): boolean {
+  return (
+    item.batchTracked && !!DOCUMENT_RULES[bill.kind].posts && !isSale(bill) && !bill.returnable
+  );
 }

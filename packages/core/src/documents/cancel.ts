@@ -1,11 +1,19 @@
-import { type Books, deleteRecord, getRecord, inTransaction, saveRecord } from '../books';
+import {
+  type Books,
+  deleteRecord,
+  getRecord,
+  inTransaction,
+  type Saved,
+  saveRecord,
+} from '../books';
 import { formatRupees } from '../money';
 import { Problem } from '../problems';
-import { moneyWith } from '../records';
+import { type Document, moneyWith } from '../records';
 import { guardNoPayments, guardNotConverted } from './guards';
 import { returnsAgainst } from './returns';
 
-async function guardNothingRestsOn(books: Books, id: string): Promise<void> {
+/** Refuses while payments, returns or a converted bill rest on the document. */
+export async function guardCancel(books: Books, id: string): Promise<void> {
   await guardNoPayments(books, id);
   if ((await returnsAgainst(books, id)).length > 0) throw new Problem('documents.hasReturns');
   await guardNotConverted(books, id);
@@ -16,20 +24,22 @@ export function cancelDocument(books: Books, id: string): Promise<void> {
   return inTransaction(books, async (books) => {
     const document = await getRecord(books, 'document', id);
     if (document.state === 'cancelled') return;
-    await guardNothingRestsOn(books, id);
+    await guardCancel(books, id);
     await saveRecord(books, 'document', { ...document, state: 'cancelled' }, id);
   });
+}
+
+export async function guardDelete(books: Books, document: Saved<Document>): Promise<void> {
+  if (document.state !== 'issued') return;
+  await guardCancel(books, document.id);
+  const money = moneyWith(document);
+  if (money > 0) throw new Problem('documents.holdsMoney', { amount: formatRupees(money) });
 }
 
 /** A draft goes without trace. An issued document leaves its number, listed as cancelled. */
 export function deleteDocument(books: Books, id: string): Promise<void> {
   return inTransaction(books, async (books) => {
-    const document = await getRecord(books, 'document', id);
-    if (document.state === 'issued') {
-      await guardNothingRestsOn(books, id);
-      const money = moneyWith(document);
-      if (money > 0) throw new Problem('documents.holdsMoney', { amount: formatRupees(money) });
-    }
+    await guardDelete(books, await getRecord(books, 'document', id));
     await deleteRecord(books, id);
   });
 }

@@ -14,20 +14,34 @@ export interface BillTotals extends PricedDocument<BillLine> {
   advance: Paise;
 }
 
-/** A bill half written may not add up, so the editor shows either its totals or why not. */
-export type LiveFigures =
-  { totals: BillTotals; problem?: never } | { totals?: never; problem: Problem };
+export interface LiveFigures {
+  /** Missing while the bill cannot be priced, as when its discount is more than its lines. */
+  totals?: BillTotals;
+  /** What must be put right before it can be saved. */
+  problem?: Problem;
+}
 
+function totalsWithMoney(bill: Bill): BillTotals {
+  const priced = priceBill(bill);
+  const paid = moneyWith({ money: moneyOf(bill, priced.grandTotal) });
+  return {
+    billDiscount: bill.billDiscount,
+    ...priced,
+    paid,
+    unpaid: Math.max(0, priced.grandTotal - paid),
+    advance: Math.max(0, paid - priced.grandTotal),
+  };
+}
+
+/** What the editor shows of a bill that may be half written. */
 export function liveFigures(bill: Bill): LiveFigures {
+  const figures: LiveFigures = {};
   try {
-    const priced = priceBill(bill);
-    guardBill(bill, priced.grandTotal);
-    const paid = moneyWith({ money: moneyOf(bill, priced.grandTotal) });
-    const unpaid = Math.max(0, priced.grandTotal - paid);
-    const advance = Math.max(0, paid - priced.grandTotal);
-    return { totals: { billDiscount: bill.billDiscount, ...priced, paid, unpaid, advance } };
+    figures.totals = totalsWithMoney(bill);
+    guardBill(bill, figures.totals.grandTotal);
   } catch (error) {
-    if (error instanceof Problem) return { problem: error };
-    throw error;
+    if (!(error instanceof Problem)) throw error;
+    figures.problem = error;
   }
+  return figures;
 }

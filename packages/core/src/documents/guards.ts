@@ -1,4 +1,4 @@
-import { type Books, findRecords, getRecord, type Saved } from '../books';
+import { type Books, findRecord, findRecords, getRecord, type Saved } from '../books';
 import { financialYearLabel, financialYearOf } from '../dates';
 import { Problem } from '../problems';
 import {
@@ -34,13 +34,14 @@ export function guardBill(bill: Bill, total: Paise): void {
 }
 
 /** Goods that were billed before their item was tracked stay in no batch, also when they return. */
-export async function guardBatches(
-  books: Books,
-  bill: Bill,
-  issued: Document | null,
-): Promise<void> {
-  const excused = new Set(itemIdsOf(issued?.lines.filter((line) => !line.batch) ?? []));
-  const item = (await itemsLackingBatch(books, bill)).find(({ id }) => !excused.has(id));
+export async function guardBatches(books: Books, bill: Bill): Promise<void> {
+  const lacking = await itemsLackingBatch(books, bill);
+  if (lacking.length === 0) return;
+
+  const saved = await findRecord(books, 'document', bill.id);
+  const billed = saved?.state === 'issued' ? saved.lines : [];
+  const excused = new Set(itemIdsOf(billed.filter((line) => !line.batch)));
+  const item = lacking.find(({ id }) => !excused.has(id));
   if (item) throw new Problem('documents.batchNeeded', { name: item.name });
 }
 

@@ -61,7 +61,7 @@ export function issueBill(books: Books, written: Bill): Promise<Saved<Document>>
     guardBill(bill, document.grandTotal);
     if (issued) await guardEdit(books, issued, document);
     else if (bill.sourceId) await convertible(books, bill.sourceId);
-    await guardBatches(books, bill, issued);
+    await guardBatches(books, bill);
     await guardCreditLimit(books, document);
 
     await saveRecords(books, [

@@ -4,8 +4,8 @@ import { type Books, findRecords, listOf } from '../books';
 import { DOCUMENT_KINDS, type DocumentLine } from '../records';
 import { type Bill, isPayable, isPurchase } from './bill';
 import { rateUnit } from './line-units';
-import { itemIdsOf, type NewLine } from './lines';
 
+import type { NewLine } from './lines';
 import type { Day } from '../dates';
 
 export interface LastRate {
@@ -16,10 +16,14 @@ export interface LastRate {
 /** Going no further back keeps this as quick for the busiest party as for a new one. */
 const BILLS_LOOKED_AT = 300;
 
-/** For each item on a bill, its line on the party's latest other bill that had it. */
-export async function lastRates(books: Books, bill: Bill): Promise<Map<string, LastRate>> {
+/** For each of these items, its line on the party's latest other bill that had it. */
+export async function lastRates(
+  books: Books,
+  bill: Bill,
+  itemIds: string[],
+): Promise<Map<string, LastRate>> {
   const rates = new Map<string, LastRate>();
-  if (!bill.party) return rates;
+  if (!bill.party || itemIds.length === 0) return rates;
 
   const kinds = DOCUMENT_KINDS.filter(
     (kind) => isPayable({ kind }) && isPurchase({ kind }) === isPurchase(bill),
@@ -31,7 +35,7 @@ export async function lastRates(books: Books, bill: Bill): Promise<Map<string, L
       where partyId = ${bill.party.id} and kind in ${listOf(kinds)} and id <> ${bill.id}
       order by date desc, id desc limit ${BILLS_LOOKED_AT}
     ) as recent cross join documentLines using (source)
-    where +itemId in ${listOf(itemIdsOf(bill.lines))}
+    where +itemId in ${listOf(itemIds)}
     group by itemId`.execute(books.db);
 
   const documents = await findRecords(

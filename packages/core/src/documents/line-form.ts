@@ -5,6 +5,7 @@ import {
   moneyText,
   parseMoney,
   percentText,
+  type Quantity,
   quantityText,
   typedMoneyOrBlank,
   typedMoneyOrZero,
@@ -50,10 +51,9 @@ export function lineFormValues(line: NewLine): LineFormValues {
   };
 }
 
-/** A rate chosen by hand also ends the rule that takes the rate of clothes from their price. */
 function withGstRate(line: NewLine, gstRate: NewLine['gstRate']): NewLine {
   if (gstRate === line.gstRate) return line;
-  return { ...line, gstRate, treatment: gstRate === 0 ? 'exempt' : 'taxable', apparel: undefined };
+  return { ...line, gstRate, treatment: gstRate === 0 ? 'exempt' : 'taxable' };
 }
 
 function enteredLine(line: NewLine, { batchCode, expiry, ...entry }: LineEntry): NewLine {
@@ -69,9 +69,15 @@ function enteredLine(line: NewLine, { batchCode, expiry, ...entry }: LineEntry):
   };
 }
 
+export interface LineRules {
+  needsBatch?: boolean;
+  /** On a return: the base units that can still come back. */
+  atMost?: Quantity;
+}
+
 export function lineFormSchema(
   line: NewLine,
-  needsBatch = false,
+  { needsBatch = false, atMost = Infinity }: LineRules = {},
 ): z.ZodType<NewLine, LineFormValues> {
   return lineFields
     .refine(({ batchCode }) => batchCode !== '' || !needsBatch, {
@@ -82,6 +88,10 @@ export function lineFormSchema(
     .refine((entered) => baseQuantity(entered) > 0, {
       path: ['qty'],
       error: 'common.mustBeAboveZero',
+    })
+    .refine((entered) => baseQuantity(entered) <= atMost, {
+      path: ['qty'],
+      error: 'documents.tooManyBack',
     });
 }
 

@@ -1,6 +1,6 @@
 import { sql } from 'kysely';
 
-import { type Books, FIRST_PAGE, listOf, type Page } from '../books';
+import { type Books, FIRST_PAGE, listOf, type Page, type Role } from '../books';
 import { type Day, today } from '../dates';
 import { DOCUMENT_KINDS, DOCUMENT_RULES, type DocumentKind } from '../records';
 import { isPayable } from './bill';
@@ -28,15 +28,20 @@ export interface BillQuery {
   partyId?: string;
 }
 
+const PAYMENT_FILTERS: BillFilter[] = ['unpaid', 'overdue', 'paid'];
+
 function canMatch(kind: DocumentKind, filter: BillFilter): boolean {
   if (filter === 'open' || filter === 'converted') return !!DOCUMENT_RULES[kind].convertsTo;
-  if (filter === 'unpaid' || filter === 'overdue' || filter === 'paid') return isPayable({ kind });
+  if (PAYMENT_FILTERS.includes(filter)) return isPayable({ kind });
   return true;
 }
 
-/** The filters that mean something for these kinds: an estimate is never overdue. */
-export function filtersFor(kinds: readonly DocumentKind[]): BillFilter[] {
-  return BILL_FILTERS.filter((filter) => kinds.some((kind) => canMatch(kind, filter)));
+/** The filters that mean something: an estimate is never overdue, and a biller sees no payments. */
+export function filtersFor(kinds: readonly DocumentKind[], role: Role): BillFilter[] {
+  const known = BILL_FILTERS.filter(
+    (filter) => role === 'owner' || !PAYMENT_FILTERS.includes(filter),
+  );
+  return known.filter((filter) => kinds.some((kind) => canMatch(kind, filter)));
 }
 
 function filterConditions(filter: BillFilter, day: Day): Sql[] {

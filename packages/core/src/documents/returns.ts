@@ -34,7 +34,10 @@ export async function withReturnable(books: Books, bill: Bill): Promise<Bill> {
   const returns = (await returnsAgainst(books, billId)).filter(({ id }) => id !== bill.id);
   return {
     ...bill,
-    party: bill.party?.id === original.party?.id ? bill.party : original.party,
+    party: original.party && {
+      ...original.party,
+      address: bill.party?.address || original.party.address,
+    },
     placeOfSupply: original.placeOfSupply,
     claimsCredit: original.claimsCredit,
     original: { id: billId, ...knownAs(original) },

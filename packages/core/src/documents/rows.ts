@@ -65,5 +65,9 @@ export async function readRows(
     order by bill.date desc, bill.id desc`.execute(books.db);
 
   const day = today(books.clock);
-  return rows.map((row) => ({ ...row, status: statusOf(row, day) }));
+  return rows.map((row) => {
+    // A biller is sent no payments, and must not be told that a bill since paid is overdue.
+    if (books.user.role === 'biller' && row.due > 0) return { ...row, due: 0, status: 'onCredit' };
+    return { ...row, status: statusOf(row, day) };
+  });
 }

@@ -28,6 +28,8 @@ export interface Standing extends BillRow {
   linked: BillRow[];
   payments: PaymentOnBill[];
   actions: DocumentAction[];
+  /** The one of them that it is waiting for. */
+  nextStep: DocumentAction | undefined;
 }
 
 function rowsOf(books: Books, ids: string[]): Promise<BillRow[]> {
@@ -67,10 +69,13 @@ export async function standingOf(books: Books, document: Saved<Document>): Promi
   const returns = await returnsAgainst(books, document.id);
   const ties = [document.sourceId, document.original?.id, row.convertedToId];
   const linkedIds = [...ties.flatMap((id) => id ?? []), ...returns.map(({ id }) => id)];
+  const actions = actionsOn(books, document, row, returns);
+  const awaited: DocumentAction[] = row.status === 'draft' ? ['edit'] : ['pay', 'convert'];
   return {
     ...row,
     linked: await rowsOf(books, linkedIds),
     payments: await paymentsOn(books, document.id),
-    actions: actionsOn(books, document, row, returns),
+    actions,
+    nextStep: actions.find((action) => awaited.includes(action)),
   };
 }

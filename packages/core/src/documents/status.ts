@@ -13,6 +13,7 @@ export type BillStatus =
   | 'partlyPaid'
   | 'overdue'
   | 'paid'
+  | 'onCredit'
   | 'returned'
   | 'cancelled';
 

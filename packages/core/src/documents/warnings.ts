@@ -7,13 +7,13 @@ import { baseQuantity, DOCUMENT_RULES, taxOf } from '../records';
 import { isExpiredOn } from './batches';
 import { type Bill, type BillLine, isPurchase, isSale, priceBill, takesFromStock } from './bill';
 import { guardCreditLimit, overCreditLimit } from './credit';
-import { guardBill } from './guards';
+import { guardBatches, guardBill } from './guards';
 import { itemIdsOf } from './lines';
 import { moneyOf } from './money';
 import { lineAmount, type PricedDocument } from './pricing';
 import { shelfOf, shelvesWithout, takeFrom } from './shelves';
 
-import type { ProblemDetails } from '../problems';
+import { Problem, type ProblemDetails } from '../problems';
 
 /** Something to confirm before saving. Its words are `documents.warnings.<reason>`. */
 export interface BillWarning {
@@ -64,11 +64,15 @@ function goesToCustomer(bill: Bill): boolean {
   return !isPurchase(bill) && !DOCUMENT_RULES[bill.kind].isReturn;
 }
 
-function expiredBatches(bill: Bill): BillWarning[] {
+async function expiredBatches(books: Books, bill: Bill): Promise<BillWarning[]> {
   if (!goesToCustomer(bill)) return [];
-  return bill.lines.flatMap(({ name, batch }) => {
+  const batchIds = bill.lines.flatMap((line) => line.batch?.id ?? []);
+  const known = await findRecords(books, 'batch', batchIds);
+
+  return bill.lines.flatMap((line) => {
+    const batch = known.get(line.batch?.id ?? '') ?? line.batch;
     if (!batch?.expiry || !isExpiredOn(bill.date, batch)) return [];
-    const details = { name, batch: batch.code, date: formatDay(batch.expiry) };
+    const details = { name: line.name, batch: batch.code, date: formatDay(batch.expiry) };
     return { reason: 'expiredBatch', details };
   });
 }
@@ -132,12 +136,14 @@ function doubtfulCreditNote(bill: Bill, priced: Priced): BillWarning[] {
 
 /** What a person should confirm before this bill is saved. Throws for what they may not override. */
 export async function billWarnings(books: Books, bill: Bill): Promise<BillWarning[]> {
+  if (bill.lines.length === 0) throw new Problem('common.noLines');
   const priced = priceBill(bill);
   guardBill(bill, priced.grandTotal);
+  await guardBatches(books, bill);
   return [
     ...(await creditLimit(books, bill, priced)),
     ...(await repeatedBill(books, bill)),
-    ...expiredBatches(bill),
+    ...(await expiredBatches(books, bill)),
     ...noAddress(bill, priced),
     ...doubtfulCreditNote(bill, priced),
     ...aboveMrp(bill, priced),

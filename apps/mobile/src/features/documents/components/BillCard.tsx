@@ -1,0 +1,39 @@
+import { IconTile, ListCard, Text } from '@/components';
+import { useText } from '@/providers/text';
+import { formatDay } from '@bahi/core/dates';
+import { formatRupees } from '@bahi/core/money';
+
+import { openDocument } from '../links';
+import { KIND_ICONS } from './kind-icons';
+import { StatusPill } from './StatusPill';
+
+import type { BillRow } from '@bahi/core/documents';
+import type { ReactNode } from 'react';
+
+export function BillCard({ bill }: { bill: BillRow }): ReactNode {
+  const t = useText();
+  const kind = t(`common.kinds.${bill.kind}`);
+  const showsInitials = bill.kind === 'invoice' && bill.partyName !== '';
+  const isPartlyDue = bill.due > 0 && bill.due < bill.total;
+
+  return (
+    <ListCard
+      title={bill.partyName || kind}
+      subtitle={`${bill.number || kind}\n${formatDay(bill.date)}`}
+      leading={showsInitials ? undefined : <IconTile icon={KIND_ICONS[bill.kind]} size={44} />}
+      value={formatRupees(bill.total)}
+      valueTone={bill.status === 'cancelled' ? 'neutral' : undefined}
+      trailing={
+        <>
+          <StatusPill status={bill.status} />
+          {isPartlyDue && (
+            <Text variant="label" tone="secondary" align="right">
+              {t('documents.list.due', { amount: formatRupees(bill.due) })}
+            </Text>
+          )}
+        </>
+      }
+      onPress={() => openDocument(bill)}
+    />
+  );
+}

@@ -1,0 +1,122 @@
+import { router } from 'expo-router';
+import { type ReactNode, useState } from 'react';
+import { StyleSheet } from 'react-native';
+
+import {
+  ActionSheet,
+  Button,
+  Card,
+  Column,
+  IconButton,
+  Loaded,
+  Menu,
+  MenuRow,
+  Row,
+  Text,
+} from '@/components';
+import { useText } from '@/providers/text';
+import { space } from '@/theme';
+import { formatDay } from '@bahi/core/dates';
+import { formatRupees } from '@bahi/core/money';
+
+import { useStanding } from '../hooks/useBills';
+import { useDocumentActions } from '../hooks/useDocumentActions';
+import { openDocument } from '../links';
+import { dotted } from '../wording';
+import { KIND_ICONS } from './kind-icons';
+import { StatusPill } from './StatusPill';
+
+import type { Saved } from '@bahi/core/books';
+import type { Standing } from '@bahi/core/documents';
+import type { Document } from '@bahi/core/records';
+
+interface StandingProps {
+  document: Saved<Document>;
+  standing: Standing;
+}
+
+function StandingCard({ document, standing }: StandingProps): ReactNode {
+  const t = useText();
+  const actions = useDocumentActions(document);
+  const [showsMore, setShowsMore] = useState(false);
+  const { status, due, dueDate, nextStep } = standing;
+  const others = standing.actions.filter((action) => action !== nextStep);
+  const inMenu = others.filter((action) => action !== 'edit');
+
+  return (
+    <Card style={styles.card}>
+      <Row gap="sm">
+        <Column gap="xs" align="flex-start" fill>
+          <StatusPill status={status} />
+          {due > 0 && dueDate && (
+            <Text variant="smallStrong">
+              {t('documents.dueBy', { amount: formatRupees(due), date: formatDay(dueDate) })}
+            </Text>
+          )}
+        </Column>
+        {others.includes('edit') && <IconButton {...actions.edit} tone="neutral" />}
+        {inMenu.length > 0 && (
+          <IconButton
+            icon="ellipsis-horizontal"
+            tone="neutral"
+            label={t('common.more')}
+            onPress={() => setShowsMore(true)}
+          />
+        )}
+      </Row>
+      {nextStep && <Button variant="tinted" {...actions[nextStep]} />}
+      {showsMore && (
+        <ActionSheet
+          title={standing.number || t(`common.kinds.${document.kind}`)}
+          actions={inMenu.map((action) => actions[action])}
+          onClose={() => setShowsMore(false)}
+        />
+      )}
+    </Card>
+  );
+}
+
+function Ties({ standing: { linked, payments } }: Pick<StandingProps, 'standing'>): ReactNode {
+  const t = useText();
+  if (linked.length + payments.length === 0) return null;
+
+  return (
+    <Menu>
+      {linked.map((bill) => (
+        <MenuRow
+          key={bill.id}
+          icon={KIND_ICONS[bill.kind]}
+          label={`${t(`common.kinds.${bill.kind}`)} ${bill.number}`}
+          hint={dotted(formatDay(bill.date), formatRupees(bill.total))}
+          onPress={() => openDocument(bill)}
+        />
+      ))}
+      {payments.map((payment) => (
+        <MenuRow
+          key={payment.id}
+          icon="cash-outline"
+          tone="good"
+          label={t('documents.payment')}
+          hint={dotted(formatDay(payment.date), formatRupees(payment.amount))}
+          onPress={() => router.push(`/payment/${payment.id}`)}
+        />
+      ))}
+    </Menu>
+  );
+}
+
+/** A document's status, its ties, and all that can be done with it besides printing and sharing. */
+export function DocumentActions({ document }: Pick<StandingProps, 'document'>): ReactNode {
+  return (
+    <Loaded query={useStanding(document)}>
+      {(standing) => (
+        <Column>
+          <StandingCard document={document} standing={standing} />
+          <Ties standing={standing} />
+        </Column>
+      )}
+    </Loaded>
+  );
+}
+
+const styles = StyleSheet.create({ card: { padding: space.md } });

@@ -1,0 +1,82 @@
+import { memo, type ReactNode } from 'react';
+
+import { Text } from '@/components';
+import { useText } from '@/providers/text';
+import {
+  type BillLine,
+  isExpiredOn,
+  isSameRate,
+  type LastRate,
+  withStep,
+} from '@bahi/core/documents';
+import { formatPercent, type Percent } from '@bahi/core/money';
+
+import { LineCard } from './LineCard';
+import { dotted, expiryWords, lastRateText, rateText } from '../../wording';
+
+import type { Editing } from '../../hooks/useEditedBill';
+import type { Day } from '@bahi/core/dates';
+
+interface GoodsLineProps extends Pick<Editing, 'change'> {
+  line: BillLine;
+  date: Day;
+  /** The rate that is charged, which is zero on a bill with no tax. */
+  gstRate: Percent;
+  godown: string | undefined;
+  lastRate: LastRate | undefined;
+  lacksBatch: boolean;
+  onOpen: (line: BillLine) => unknown;
+}
+
+/** A tap on one stepper draws that line again, and none of the others. */
+export const GoodsLine = memo(function GoodsLine({
+  line,
+  date,
+  gstRate,
+  godown,
+  lastRate,
+  lacksBatch,
+  change,
+  onOpen,
+}: GoodsLineProps): ReactNode {
+  const t = useText();
+  const { batch } = line;
+  const gst = t(line.taxIncluded ? 'documents.line.withGst' : 'documents.line.plusGst', {
+    percent: formatPercent(gstRate),
+  });
+  const extras = dotted(gstRate > 0 && gst, godown, line.note);
+
+  return (
+    <LineCard
+      line={line}
+      onStep={(step) => change((bill) => withStep(bill, line.key, step))}
+      onOpen={() => onOpen(line)}
+      footnotes={
+        <>
+          {batch && (
+            <Text variant="small" tone={isExpiredOn(date, batch) ? 'bad' : 'secondary'}>
+              {dotted(batch.code, expiryWords(t, batch, date))}
+            </Text>
+          )}
+          {lacksBatch && (
+            <Text variant="small" tone="bad">
+              {t('documents.line.needsBatch')}
+            </Text>
+          )}
+          {lastRate && !isSameRate(lastRate.line, line) && (
+            <Text variant="small" tone="warning">
+              {lastRateText(t, lastRate)}
+            </Text>
+          )}
+        </>
+      }
+    >
+      <Text variant="small">{rateText(t, line)}</Text>
+      {extras !== '' && (
+        <Text variant="small" tone="secondary">
+          {extras}
+        </Text>
+      )}
+    </LineCard>
+  );
+});

@@ -1,0 +1,46 @@
+import { StyleSheet } from 'react-native';
+
+import { Card, Column, Row, Stepper, Tappable, Text } from '@/components';
+import { layout, space, TOUCH_SIZE } from '@/theme';
+import { type BillLine, lineAmount } from '@bahi/core/documents';
+import { formatQuantity, formatRupees } from '@bahi/core/money';
+
+import type { ReactNode } from 'react';
+
+interface LineCardProps {
+  line: BillLine;
+  onStep: (step: 1 | -1) => void;
+  onOpen: () => unknown;
+  /** Small print beside the stepper. */
+  children: ReactNode;
+  footnotes?: ReactNode;
+}
+
+export function LineCard({ line, onStep, onOpen, children, footnotes }: LineCardProps): ReactNode {
+  // The rate names the unit, unless it is quoted for another.
+  const count = formatQuantity(line.qty) + (line.ratePer ? ` ${line.unit}` : '');
+  return (
+    <Card style={styles.card}>
+      <Tappable aria-label={line.name} hitSlop={space.md} onPress={onOpen}>
+        <Row align="flex-start">
+          <Text variant="strong" numberOfLines={2} style={layout.fill}>
+            {line.name}
+          </Text>
+          {line.qty > 0 && <Text variant="strong">{formatRupees(lineAmount(line))}</Text>}
+        </Row>
+      </Tappable>
+      <Row gap="sm">
+        <Tappable onPress={onOpen} style={[layout.fill, styles.smallPrint]}>
+          <Column gap="none">{children}</Column>
+        </Tappable>
+        <Stepper name={line.name} text={count} onStep={onStep} onPressText={onOpen} />
+      </Row>
+      {footnotes}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { padding: space.md, gap: space.xs, marginBottom: space.sm },
+  smallPrint: { minHeight: TOUCH_SIZE, justifyContent: 'center' },
+});

@@ -1,0 +1,47 @@
+import { type ReactNode, useState } from 'react';
+
+import { Column, PickerButton } from '@/components';
+import { PartyPicker } from '@/features/parties/components/PartyPicker';
+import { useText } from '@/providers/text';
+import { isPurchase, withParty } from '@bahi/core/documents';
+import { stateName } from '@bahi/core/gst';
+import { formatRupees } from '@bahi/core/money';
+
+import { QuickPicks } from './QuickPicks';
+import { usePartyBalance, useRecentParties } from '../../hooks/useEditorQueries';
+import { dotted, partyTypeOf } from '../../wording';
+
+import type { Editing } from '../../hooks/useEditedBill';
+import type { Saved } from '@bahi/core/books';
+import type { Party } from '@bahi/core/records';
+
+export function PartyBlock({ bill, change }: Editing): ReactNode {
+  const t = useText();
+  const { party } = bill;
+  const type = partyTypeOf(bill);
+  const recent = useRecentParties(type);
+  const balance = usePartyBalance(party?.id);
+  const [picking, setPicking] = useState(false);
+
+  function choose(chosen: Saved<Party> | null): void {
+    change((bill) => withParty(bill, chosen));
+  }
+
+  const side = t(balance > 0 ? 'common.toGet' : 'common.toGive');
+  const owed = balance !== 0 && `${side}: ${formatRupees(Math.abs(balance))}`;
+
+  return (
+    <Column gap="xs">
+      <PickerButton
+        label={t(`documents.${type}`)}
+        text={party?.name}
+        placeholder={isPurchase(bill) ? undefined : t('documents.walkIn')}
+        hint={party ? dotted(stateName(party.stateCode), owed) : undefined}
+        onPress={() => setPicking(true)}
+        onClear={() => choose(null)}
+      />
+      {!party && <QuickPicks choices={recent} onPick={choose} />}
+      {picking && <PartyPicker type={type} onPick={choose} onClose={() => setPicking(false)} />}
+    </Column>
+  );
+}

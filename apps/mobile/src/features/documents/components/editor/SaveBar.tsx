@@ -1,0 +1,47 @@
+import { Button, Column, Notice, Row, Text } from '@/components';
+import { i18n, useText } from '@/providers/text';
+import { formatRupees } from '@bahi/core/money';
+import { DOCUMENT_RULES } from '@bahi/core/records';
+import { describeError } from '@bahi/i18n';
+
+import { PayChoice } from './PayChoice';
+
+import type { Editing } from '../../hooks/useEditedBill';
+import type { LiveFigures } from '@bahi/core/documents';
+import type { ReactNode } from 'react';
+
+interface SaveBarProps extends Editing {
+  figures: LiveFigures;
+  onSave: () => Promise<void>;
+}
+
+export function SaveBar({
+  figures: { totals, problem },
+  onSave,
+  ...editing
+}: SaveBarProps): ReactNode {
+  const t = useText();
+  const total = totals ? formatRupees(totals.grandTotal) : '–';
+
+  return (
+    <>
+      {problem && (
+        <Notice tone="bad" icon="alert-circle-outline" message={describeError(i18n, problem)} />
+      )}
+      {DOCUMENT_RULES[editing.bill.kind].posts && totals && (
+        <PayChoice {...editing} total={totals.grandTotal} />
+      )}
+      <Row>
+        <Column gap="none" fill accessible aria-label={`${t('common.total')} ${total}`}>
+          <Text variant="label" tone="secondary">
+            {t('common.total')}
+          </Text>
+          <Text variant="title" numberOfLines={1} adjustsFontSizeToFit>
+            {total}
+          </Text>
+        </Column>
+        <Button fill label={t('common.save')} onPress={onSave} />
+      </Row>
+    </>
+  );
+}

@@ -1,0 +1,30 @@
+import { confirm } from '@/components';
+import { useBooks } from '@/providers/session';
+import { useText } from '@/providers/text';
+import { type Bill, type BillWarning, billWarnings } from '@bahi/core/documents';
+
+import { firstFew } from '../wording';
+
+type ConfirmWarnings = (
+  bill: Bill,
+  options?: { skip: readonly BillWarning['reason'][] },
+) => Promise<boolean>;
+
+/** Shows all of a bill's warnings in one dialog, and resolves to whether it should be saved. */
+export function useConfirmWarnings(): ConfirmWarnings {
+  const t = useText();
+  const books = useBooks();
+
+  return async (bill, options) => {
+    const warnings = (await billWarnings(books, bill))
+      .filter(({ reason }) => !options?.skip.includes(reason))
+      .map(({ reason, details }) => t(`documents.warnings.${reason}`, details));
+    if (warnings.length === 0) return true;
+
+    return confirm({
+      title: t('documents.warnings.title'),
+      message: firstFew(t, warnings),
+      confirmLabel: t('documents.warnings.confirm'),
+    });
+  };
+}

@@ -1,0 +1,61 @@
+import { useBooksQuery } from '@/providers/queries';
+import { balanceOf, listRecords, type Saved } from '@bahi/core/books';
+import {
+  batchChoices,
+  type BatchOnShelf,
+  type Bill,
+  itemIdsOf,
+  itemsLackingBatch,
+  type LastRate,
+  lastRates,
+  type NewLine,
+} from '@bahi/core/documents';
+import { recentParties } from '@bahi/core/parties';
+
+import type { Option } from '@/components';
+import type { Paise } from '@bahi/core/money';
+import type { Party } from '@bahi/core/records';
+
+// These only help with a bill, so the editor goes on without them while they are being read.
+
+export function useRecentParties(type: Party['type']): Saved<Party>[] {
+  return useBooksQuery(['recentParties', type], (books) => recentParties(books, type)).data ?? [];
+}
+
+/** Zero for a biller, whose books do not hold balances. */
+export function usePartyBalance(partyId: string | undefined): Paise {
+  const balance = useBooksQuery(['billPartyBalance', partyId], async (books) =>
+    partyId && books.user.role === 'owner' ? balanceOf(books, 'party', partyId) : 0,
+  );
+  return balance.data ?? 0;
+}
+
+export function useLastRates(
+  bill: Bill,
+  lines: readonly NewLine[],
+): Map<string, LastRate> | undefined {
+  const itemIds = itemIdsOf(lines);
+  return useBooksQuery(['lastRates', bill.id, bill.party?.id, itemIds.join()], (books) =>
+    lastRates(books, bill, itemIds),
+  ).data;
+}
+
+export function useItemIdsLackingBatch(bill: Bill): string[] {
+  const itemIds = itemIdsOf(bill.lines.filter((line) => !line.batch));
+  const items = useBooksQuery(['lackingBatch', bill.id, itemIds.join()], (books) =>
+    itemsLackingBatch(books, bill),
+  );
+  return items.data?.map((item) => item.id) ?? [];
+}
+
+export function useBatchChoices(bill: Bill, line: NewLine): BatchOnShelf[] {
+  const key = ['batchChoices', bill.id, line.itemId, line.godownId, line.batch?.id];
+  return useBooksQuery(key, (books) => batchChoices(books, bill, line)).data ?? [];
+}
+
+/** Empty for a shop with one godown, which never sees the word. */
+export function useGodownOptions(): Option<string>[] {
+  const godowns = useBooksQuery(['billGodowns'], (books) => listRecords(books, 'godown')).data;
+  const inUse = godowns?.filter((godown) => !godown.archived) ?? [];
+  return inUse.length > 1 ? inUse.map(({ id, name }) => ({ value: id, label: name })) : [];
+}
