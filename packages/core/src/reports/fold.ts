@@ -29,9 +29,17 @@ export function foldRow(columns: ReportColumn[], cells: Cell[]): FoldedRow {
     if (column.place === 'figure') {
       folded.figures.push({ label: labelsFigures ? column.title : undefined, text });
     }
-    if (column.place === 'detail' && cell !== 0) {
-      folded.details.push(isNumeric(column.type) ? `${column.title} ${text}` : text);
+    if (column.place === 'detail' && cell !== 0 && text !== folded.title) {
+      folded.details.push(isNumeric(column.type) ? `${column.title}: ${text}` : text);
     }
   });
   return folded;
+}
+
+/** The column titles that go over the folded rows' titles and their unlabelled figures. */
+export function foldedTitles(columns: ReportColumn[]): string[] {
+  const titlesAt = (place: ReportColumn['place']): string[] =>
+    columns.filter((column) => column.place === place).map((column) => column.title);
+  const figures = titlesAt('figure');
+  return [...titlesAt('title'), ...(figures.length === 1 ? figures : [])];
 }

@@ -1,3 +1,4 @@
+import { type PageSize, SHEETS } from '../printing';
 import { html, type Html } from '../text';
 import {
   cellText,
@@ -8,19 +9,15 @@ import {
   rowsWithTotals,
 } from './table';
 
-/** With more columns than this, a table needs smaller type to fit across A4. */
+/** With more columns than this, a table is printed across the page, in smaller type. */
 const ROOMY_COLUMNS = 7;
 
 /** Text up to the length of a bill number or a GSTIN stays on one line. */
 const LONGEST_CODE = 16;
 
 const STYLE = html`<style>
-  @page {
-    size: A4;
-    margin: 14mm 10mm;
-  }
   body {
-    margin: 0;
+    margin: 0 10mm;
     color: #0c1220;
     font:
       9.5pt/1.4 system-ui,
@@ -63,7 +60,7 @@ const STYLE = html`<style>
     font-variant-numeric: tabular-nums;
   }
   table.tight {
-    font-size: 6.5pt;
+    font-size: 8pt;
   }
   tr {
     break-inside: avoid;
@@ -116,14 +113,27 @@ function rowHtml({ cells, style }: ReportRow, columns: ReportColumn[]): Html {
   </tr>`;
 }
 
-/** A whole A4 page for the PDF maker or the print dialog. Column titles repeat on every sheet. */
+/** The size of paper that `reportHtml` lays this table out for. */
+export function reportPaper({ columns }: ReportTable): PageSize {
+  const { width, height } = SHEETS.A4;
+  return columns.length > ROOMY_COLUMNS ? { width: height, height: width } : { width, height };
+}
+
+/** A whole page for the PDF maker. Its side margins are the body's, since iOS ignores the page's. */
 export function reportHtml(table: ReportTable): string {
   const { business, title, subtitles, columns, note } = table;
+  const { width, height } = reportPaper(table);
   return html`<!doctype html>
     <html>
       <head>
         <meta charset="utf-8" />
         <title>${title}</title>
+        <style>
+          @page {
+            size: ${width}pt ${height}pt;
+            margin: 14mm 0;
+          }
+        </style>
         ${STYLE}
       </head>
       <body>

@@ -46,6 +46,7 @@ type LineTitle =
   | 'stockValue'
   | 'netSales'
   | 'netPurchases'
+  | 'withGst'
   | 'beforeGst'
   | 'costOfGoods'
   | 'grossProfit'

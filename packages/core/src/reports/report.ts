@@ -1,14 +1,14 @@
 import { type RawBuilder, sql } from 'kysely';
 
 import { type Books, listOf, type Page } from '../books';
-import { type Paise, sumOf } from '../money';
+import { HUNDRED_PERCENT, type Paise, type Percent, shareOf, sumOf } from '../money';
 
 import type { ReportLabels } from './labels';
 import type { Cell, ReportColumn, ReportRow, ReportTable } from './table';
 import type { Period } from '../dates';
 import type { Business } from '../records';
 
-const BARS_IN_A_RANKING = 5;
+const BARS_IN_A_RANKING = 3;
 
 export interface ReportRequest {
   books: Books;
@@ -28,6 +28,8 @@ export interface Headline {
 export interface ChartPoint {
   label: string;
   amount: Paise;
+  /** In a ranking, where it is shown in place of the amount that the rows already give. */
+  share?: Percent;
 }
 
 export interface Chart {
@@ -91,8 +93,12 @@ export function summedTable(
   return { columns, rows: heldRows(rows), totals };
 }
 
-/** The first few of some amounts that are sorted largest first. One alone needs no chart. */
+/** How much of the whole the first few make up, of amounts that are sorted largest first. */
 export function ranking(points: ChartPoint[]): Chart | undefined {
-  const top = points.slice(0, BARS_IN_A_RANKING).filter((point) => point.amount > 0);
+  const gains = points.filter((point) => point.amount > 0);
+  const whole = sumOf(gains, (point) => point.amount);
+  const top = gains
+    .slice(0, BARS_IN_A_RANKING)
+    .map((point) => ({ ...point, share: shareOf(HUNDRED_PERCENT, point.amount, whole) }));
   return top.length > 1 ? { kind: 'comparison', points: top } : undefined;
 }

@@ -47,11 +47,7 @@ export function creditOfLines(lines: Line[]): Paise {
 export function inChartOrder(lines: Line[]): Line[] {
   return lines
     .filter((line) => line.balance !== 0)
-    .sort(
-      (a, b) =>
-        CHART_ORDER.indexOf(a.account) - CHART_ORDER.indexOf(b.account) ||
-        a.name.localeCompare(b.name),
-    );
+    .sort((a, b) => CHART_ORDER.indexOf(a.account) - CHART_ORDER.indexOf(b.account));
 }
 
 /** The names of the cash and bank accounts and of the expense categories, by id. */
@@ -86,7 +82,7 @@ export async function ledgerLines(
     const soFar = lines.get(key)?.balance ?? 0;
     lines.set(key, lineOf(account, name, soFar + balance, linkOf(total, period)));
   }
-  return inChartOrder([...lines.values()]);
+  return inChartOrder([...lines.values()].sort((a, b) => a.name.localeCompare(b.name)));
 }
 
 /** Selects each party's `partyId` and its `balance` at the end of a day. */

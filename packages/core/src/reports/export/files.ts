@@ -9,11 +9,12 @@ import { gstr1Uploads } from '../gstr1/json';
 import { returnPeriodSchema, returnPeriodsIn } from '../gstr1/periods';
 import { type Gstr1, readGstr1 } from '../gstr1/return';
 import { gstr1Workbooks } from '../gstr1/sheets';
-import { reportHtml } from '../html';
+import { reportHtml, reportPaper } from '../html';
 import { filesGstr1, reportsFor } from '../names';
 import { type ReportChoice, REPORTS } from '../registry';
 
 import type { Period } from '../../dates';
+import type { PageSize } from '../../printing';
 
 // Each export reads inside one transaction, so a sync cannot change the books between its pages.
 
@@ -118,9 +119,12 @@ export async function exportReportPage(
   books: Books,
   choice: ReportChoice,
   job: ExportJob,
-): Promise<{ name: string; html: string }> {
-  const tables = await inTransaction(books, (books) => readTables(books, [choice], PDF_LIMIT, job));
-  return { name: reportFileName(choice, job), html: tables.map(reportHtml).join('') };
+): Promise<{ name: string; html: string; page: PageSize }> {
+  const [table] = await inTransaction(books, (books) =>
+    readTables(books, [choice], PDF_LIMIT, job),
+  );
+  if (!table) throw new Problem('common.notFound');
+  return { name: reportFileName(choice, job), html: reportHtml(table), page: reportPaper(table) };
 }
 
 export async function exportReportWorkbook(

@@ -1,13 +1,13 @@
 import { sql } from 'kysely';
 
 import { POSTING_KINDS } from './blockers';
-import { type Check, checkOf, findBills, findExpenses } from './finding';
 import { totalsHaveMoved, watchedTotals } from './changed-filings';
+import { type Check, checkOf, findBills, findExpenses } from './finding';
 import { UNDER_GST } from '../gst/figures';
 import { numberRuns } from '../gstr1/number-runs';
 
-import type { Period } from '../../dates';
 import type { Books } from '../../books';
+import type { Period } from '../../dates';
 import type { Filing } from '../../records';
 
 export async function takeSnapshot(books: Books, period: Period): Promise<Filing['snapshot']> {

@@ -4,8 +4,8 @@ import { type Check, checkOf, findBills, findExpenses, type Finding } from './fi
 import { type Books, countPending } from '../../books';
 import { financialYearOf, financialYearPeriod, type Period } from '../../dates';
 import { recordsIn } from '../records-in';
-import { itemStockOn } from '../trade/stock';
 import { billsIn } from '../trade/daily';
+import { itemStockOn } from '../trade/stock';
 
 async function checkUnsent(books: Books): Promise<Check> {
   return { ...checkOf('unsent', []), fix: 'sync', count: await countPending(books) };

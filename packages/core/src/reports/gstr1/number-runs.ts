@@ -1,8 +1,8 @@
-import type { DocumentKind } from '../../records';
 import { UNDER_GST } from '../gst/figures';
 
 import type { Books } from '../../books';
 import type { Period } from '../../dates';
+import type { DocumentKind } from '../../records';
 
 /** Numbers of one kind of document that follow each other without a break. */
 export interface NumberRun {

@@ -32,11 +32,12 @@ export function netTradeLabel(t: ReportLabels, trade: Trade): string {
   return t(trade === 'sale' ? 'reports.lines.netSales' : 'reports.lines.netPurchases');
 }
 
-function headlineOf(t: ReportLabels, trade: Trade, sums: BillSums[]): Headline {
+function headlineOf({ business, t }: ReportRequest, trade: Trade, sums: BillSums[]): Headline {
+  const bills = t('reports.bills', { count: sumOf(sums, (sum) => sum.bills) });
   return {
     label: netTradeLabel(t, trade),
     amount: sumOf(sums, (sum) => sum.total),
-    caption: t('reports.bills', { count: sumOf(sums, (sum) => sum.bills) }),
+    caption: business.scheme === 'regular' ? `${t('reports.lines.withGst')} · ${bills}` : bills,
   };
 }
 
@@ -88,7 +89,7 @@ async function readBills(
 export async function byBill(request: ReportRequest, trade: Trade): Promise<ReportBody> {
   const { books, period, t } = request;
   const days = await tradeByDay(books, trade, period);
-  const headline = headlineOf(t, trade, days);
+  const headline = headlineOf(request, trade, days);
   const entries = sql`select source, date from documents where ${billsIn(trade, period)}`;
   return {
     headline,
@@ -106,10 +107,8 @@ export async function byBill(request: ReportRequest, trade: Trade): Promise<Repo
   };
 }
 
-export async function byDay(
-  { books, period, t }: ReportRequest,
-  trade: Trade,
-): Promise<ReportBody> {
+export async function byDay(request: ReportRequest, trade: Trade): Promise<ReportBody> {
+  const { books, period, t } = request;
   const days = await tradeByDay(books, trade, period);
   const report = trade === 'sale' ? 'salesByBill' : 'purchasesByBill';
   const rows = days.map(({ date, bills, returned, total }): ReportRow => ({
@@ -117,16 +116,14 @@ export async function byDay(
     link: { report, period: { from: date, to: date } },
   }));
   return {
-    headline: headlineOf(t, trade, days),
+    headline: headlineOf(request, trade, days),
     chart: chartOf(days, period),
     ...summedTable(t, [column(t('common.date'), 'date', 'title'), ...sumColumns(t)], rows),
   };
 }
 
-export async function byParty(
-  { books, period, t }: ReportRequest,
-  trade: Trade,
-): Promise<ReportBody> {
+export async function byParty(request: ReportRequest, trade: Trade): Promise<ReportBody> {
+  const { books, period, t } = request;
   const { rows: parties } = await sql<BillSums & { id: string | null; name: string }>`
     select id, coalesce(name, ${t('reports.lines.noParty')}) as name, bills, returned, total
     from (select partyId, ${BILL_SUMS} from documents where ${billsIn(trade, period)} group by partyId)
@@ -137,7 +134,7 @@ export async function byParty(
     link: id ? { table: 'party', id } : undefined,
   }));
   return {
-    headline: headlineOf(t, trade, parties),
+    headline: headlineOf(request, trade, parties),
     chart: ranking(parties.map(({ name, total }) => ({ label: name, amount: total }))),
     ...summedTable(
       t,

@@ -18,7 +18,7 @@ export function AccountantCard(): ReactNode {
   const t = useText();
   const today = useToday();
   const exporter = useExport();
-  const [preset, setPreset] = useState<Preset>('lastMonth');
+  const [preset, setPreset] = useState<Exclude<Preset, 'today'>>('lastMonth');
   const options = PRESETS.filter((value) => value !== 'today').map((value) => ({
     value,
     label: t(`reports.presets.${value}`),

@@ -2,7 +2,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { Column, Row, Text } from '@/components';
 import { layout, radius, space, useTheme } from '@/theme';
-import { formatRupees } from '@bahi/core/money';
+import { formatPercent, formatRupees, HUNDRED_PERCENT } from '@bahi/core/money';
 
 import type { ChartPoint } from '@bahi/core/reports';
 import type { ReactNode } from 'react';
@@ -11,23 +11,25 @@ import type { ReactNode } from 'react';
 export function BarChart({ points }: { points: ChartPoint[] }): ReactNode {
   const { colors } = useTheme();
   const highest = Math.max(1, ...points.map((point) => point.amount));
+  const lengthOf = (amount: number, share?: number): number =>
+    share === undefined ? Math.max(0, amount) / highest : share / HUNDRED_PERCENT;
   const paint = [styles.bar, { backgroundColor: colors.onHero }];
 
   return (
     <Column gap="sm">
-      {points.map(({ label, amount }, index) => (
+      {points.map(({ label, amount, share }, index) => (
         <Column key={index} gap="xs" accessible aria-label={`${label}: ${formatRupees(amount)}`}>
           <Row>
             <Text variant="small" tone="onHero" numberOfLines={1} style={layout.fill}>
               {label}
             </Text>
             <Text variant="smallStrong" tone="onHero">
-              {formatRupees(amount)}
+              {share === undefined ? formatRupees(amount) : formatPercent(share)}
             </Text>
           </Row>
           <View>
             <View style={[paint, StyleSheet.absoluteFill, styles.track]} />
-            <View style={[paint, { width: `${(100 * Math.max(0, amount)) / highest}%` }]} />
+            <View style={[paint, { width: `${100 * lengthOf(amount, share)}%` }]} />
           </View>
         </Column>
       ))}

@@ -44,7 +44,7 @@ function Folded({ title, details, figures, strong }: FoldedRow & { strong: boole
           ))}
         </Column>
       </Row>
-      <Row wrap style={styles.details}>
+      <Row wrap gap="none" style={styles.details}>
         {details.map((detail, index) => (
           <Text key={index} variant="small" tone="secondary" style={styles.detail}>
             {detail}
@@ -103,6 +103,6 @@ const styles = StyleSheet.create({
   },
   first: { borderTopWidth: 1, borderTopLeftRadius: radius.card, borderTopRightRadius: radius.card },
   last: { borderBottomLeftRadius: radius.card, borderBottomRightRadius: radius.card },
-  details: { rowGap: 0 },
-  detail: { maxWidth: '100%' },
+  details: { marginRight: -space.md },
+  detail: { maxWidth: '100%', paddingRight: space.md },
 });

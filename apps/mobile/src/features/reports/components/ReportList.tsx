@@ -1,10 +1,11 @@
 import { FlashList } from '@shopify/flash-list';
 import { StyleSheet } from 'react-native';
 
-import { EmptyState, HeroCard, Text } from '@/components';
+import { Column, EmptyState, HeroCard, Row, Text } from '@/components';
 import { useText } from '@/providers/text';
-import { space } from '@/theme';
+import { layout, space } from '@/theme';
 import { formatRupees } from '@bahi/core/money';
+import { foldedTitles } from '@bahi/core/reports';
 
 import { BarChart } from './BarChart';
 import { ColumnChart } from './ColumnChart';
@@ -32,14 +33,25 @@ export function ReportList({
         />
       )}
       ListHeaderComponent={
-        <HeroCard
-          label={headline.label}
-          value={formatRupees(headline.amount)}
-          caption={headline.caption}
-        >
-          {chart?.kind === 'overTime' && <ColumnChart points={chart.points} />}
-          {chart?.kind === 'comparison' && <BarChart points={chart.points} />}
-        </HeroCard>
+        <Column>
+          <HeroCard
+            label={headline.label}
+            value={formatRupees(headline.amount)}
+            caption={headline.caption}
+          >
+            {chart?.kind === 'overTime' && <ColumnChart points={chart.points} />}
+            {chart?.kind === 'comparison' && <BarChart points={chart.points} />}
+          </HeroCard>
+          {rows.length > 0 && (
+            <Row justify="space-between" style={layout.gutter}>
+              {foldedTitles(columns).map((title) => (
+                <Text key={title} variant="label" tone="secondary" style={layout.shrink}>
+                  {title}
+                </Text>
+              ))}
+            </Row>
+          )}
+        </Column>
       }
       ListHeaderComponentStyle={styles.header}
       ListEmptyComponent={
@@ -63,6 +75,6 @@ export function ReportList({
 
 const styles = StyleSheet.create({
   content: { paddingHorizontal: space.lg, paddingTop: space.xs },
-  header: { paddingBottom: space.md },
+  header: { paddingBottom: space.xs },
   note: { paddingHorizontal: space.xs, paddingVertical: space.md },
 });

@@ -1,0 +1,41 @@
+import { reportsFor } from '@bahi/core/reports';
+
+import type { Tour } from '../tour.mts';
+
+export async function walk(tour: Tour) {
+  const { t, page } = tour;
+
+  async function scrollDown() {
+    await page.mouse.move(180, 500);
+    await page.mouse.wheel(0, 3000);
+  }
+
+  await tour.open('/books?tab=reports');
+  await tour.shot('menu');
+  await scrollDown();
+  await tour.shot('menu-end');
+
+  for (const name of reportsFor('regular')) {
+    await tour.open(`/report/${name}`);
+    await tour.shot(name);
+    if (['profitAndLoss', 'trialBalance', 'gstr3b'].includes(name)) {
+      await scrollDown();
+      await tour.shot(`${name}-end`);
+    }
+  }
+
+  await tour.open('/report/salesByBill?from=2020-01-01&to=2020-01-31');
+  await tour.tap(t('reports.chooseDates'));
+  await tour.shot('no-rows');
+
+  await tour.open('/gst-return');
+  await tour.shot('gstr1');
+  await scrollDown();
+  await tour.shot('gstr1-end');
+  await tour.tap(t('reports.gstr1.quarter'));
+  await tour.tap(t('reports.gstr1.later'));
+  await tour.shot('gstr1-quarter');
+  await tour.tap(t('common.share'));
+  await tour.shot('gstr1-share');
+  await tour.tap(t('common.close'));
+}
