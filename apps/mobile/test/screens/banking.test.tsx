@@ -118,7 +118,7 @@ describe('Expenses', () => {
     await type('Amount', '590');
     await tap('New category');
     await type('Name', 'Signboard');
-    await tap('Save');
+    await tap('Add');
     await tap('The amount includes GST');
     await type("Supplier's GSTIN", GSTINS.maharashtra);
     await tap('Claim this GST back');

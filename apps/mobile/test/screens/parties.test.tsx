@@ -95,6 +95,18 @@ test('a customer is added from contacts, and the GSTIN fills in the state', asyn
   ]);
 });
 
+test('a phone number that is already in the books is asked about', async () => {
+  const { phone, shop } = await ownersPhone();
+  await shop.addParty({ phone: '+919812345678' });
+  await phone.launch('/edit-party');
+
+  await type('Name', 'Ganesh bhai');
+  await type('Phone', '98123 45678');
+  await tap('Save');
+
+  await see(/Ganesh Stores is already in your books/);
+});
+
 test('the list adds up both sides, and search narrows it', async () => {
   const { phone, shop } = await ownersPhone();
   await shop.addParty(OWES_900);

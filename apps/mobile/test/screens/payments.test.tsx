@@ -60,7 +60,7 @@ test('a supplier is added without leaving the payment', async () => {
 
   await type('Search', 'Tapi Mills');
   await tap('Add supplier');
-  await tap('Save');
+  await tap('Add');
   await type('Amount', '500');
   await see('₹500 will be kept as an advance.');
   await tap('Save');

@@ -7,12 +7,12 @@ import { type Account, gstPaidInMoney, gstPaymentSchema, postGstPayment } from '
 import { accountForMode } from './accounts';
 import { type ByHead, byHead, crossesHeads, setOff } from './set-off';
 
-export const OUTPUT_TAX: ByHead<Account> = {
+const OUTPUT_TAX: ByHead<Account> = {
   igst: 'outputIgst',
   cgst: 'outputCgst',
   sgst: 'outputSgst',
 };
-export const INPUT_TAX: ByHead<Account> = {
+const INPUT_TAX: ByHead<Account> = {
   igst: 'inputIgst',
   cgst: 'inputCgst',
   sgst: 'inputSgst',

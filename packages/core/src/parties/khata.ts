@@ -13,6 +13,8 @@ export interface Standing {
   party: Saved<Party>;
   /** Positive when the party owes the shop. */
   balance: Paise;
+  /** The part of the balance that is owed on bills and entries, whoever owes it. */
+  due: Paise;
   overdue: Paise;
   /** The part of the balance that was paid ahead of any bill. */
   advance: Paise;
@@ -41,6 +43,7 @@ export async function getStanding(books: Books, partyId: string): Promise<Standi
   return {
     party,
     balance,
+    due,
     overdue,
     advance: Math.abs(balance) - due,
     overLimit: party.creditLimit !== null && balance > party.creditLimit,

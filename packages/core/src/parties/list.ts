@@ -1,14 +1,6 @@
 import { type RawBuilder, type SelectQueryBuilder, sql } from 'kysely';
 
-import {
-  type Books,
-  findRecords,
-  FIRST_PAGE,
-  flag,
-  type Page,
-  type Saved,
-  type Tables,
-} from '../books';
+import { type Books, findRecords, FIRST_PAGE, type Page, type Saved, type Tables } from '../books';
 import { searchWords } from '../text';
 
 import type { Day } from '../dates';
@@ -51,6 +43,14 @@ const lastEntry = sql`(
   where holderId = parties.id order by date desc, source desc limit 1
 )`;
 
+const isArchived = sql<boolean>`archived`;
+
+/** An archived party comes back into sight if a later entry leaves money owed either way. */
+const isInUse = sql<boolean>`(
+  not archived
+  or (select balance <> 0 from balances where account = 'party' and holderId = parties.id)
+)`;
+
 const ORDER_BY: Record<PartyOrder, RawBuilder<unknown>> = {
   recent: sql`${lastEntry} desc, parties.id desc`,
   amount: sql`abs(${balance}) desc, parties.name, parties.id`,
@@ -62,7 +62,7 @@ function matching(
   books: Books,
   { type, search = '', archived = false }: PartyFilter,
 ): SelectQueryBuilder<Tables, 'parties', object> {
-  let query = books.db.selectFrom('parties').where('archived', '=', flag(archived));
+  let query = books.db.selectFrom('parties').where(archived ? isArchived : isInUse);
   if (type) query = query.where('type', '=', type);
   for (const word of searchWords(search)) query = query.where('searchKey', 'like', `%${word}%`);
   return query;

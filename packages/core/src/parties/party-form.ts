@@ -1,3 +1,4 @@
+import { sql } from 'kysely';
 import { z } from 'zod';
 
 import { balanceOf, type Books, getRecord, inTransaction, type Saved, saveRecord } from '../books';
@@ -87,6 +88,21 @@ export async function newPartyFormValues(
   });
 }
 
+/** A party that already has this name, or this phone number however it was written. */
+export function findTwin(
+  books: Books,
+  { name, phone }: Pick<Party, 'name' | 'phone'>,
+): Promise<{ name: string } | undefined> {
+  return books.db
+    .selectFrom('parties')
+    .select('name')
+    .where(
+      sql<boolean>`name = ${name} or (phone <> '' and substr(phone, -10) = ${phone.slice(-10)})`,
+    )
+    .limit(1)
+    .executeTakeFirst();
+}
+
 export async function saveParty(
   books: Books,
   party: InputOf<'party'>,
@@ -95,7 +111,6 @@ export async function saveParty(
   return getRecord(books, 'party', await saveRecord(books, 'party', party, id));
 }
 
-/** Money still owed either way would drop out of sight, so only a settled party is archived. */
 export function setPartyArchived(books: Books, id: string, archived: boolean): Promise<void> {
   return inTransaction(books, async (books) => {
     if (archived && (await balanceOf(books, 'party', id)) !== 0) {

@@ -1,6 +1,6 @@
-import { type Books, getRecord, type Saved } from '../books';
+import { balanceOf, type Books, getRecord, type Saved } from '../books';
 import { getBusiness } from '../business';
-import { formatDay } from '../dates';
+import { formatDay, today } from '../dates';
 import { formatMoney } from '../money';
 import { entryHeading, type EntryKey, withEntries } from '../parties';
 import { formatPhone, type Html, html, type Labels } from '../text';
@@ -11,6 +11,7 @@ export type ReceiptLabels = Labels<
   | EntryKey
   | `common.${'date' | 'note'}`
   | `payments.${'party' | 'receipt'}.${Payment['direction']}`
+  | `payments.receipt.${'dueOn' | 'advanceOn'}`
   | `payments.${'mode' | 'reference' | 'waived' | 'bills'}`
 >;
 
@@ -31,6 +32,20 @@ export interface PaymentReceipt {
   bills: ReceiptLine[];
 }
 
+async function balanceToday(
+  books: Books,
+  party: Saved<Party>,
+  t: ReceiptLabels,
+): Promise<ReceiptLine> {
+  const balance = await balanceOf(books, 'party', party.id);
+  const isAdvance = party.type === 'customer' ? balance < 0 : balance > 0;
+  const date = formatDay(today(books.clock));
+  return {
+    label: t(isAdvance ? 'payments.receipt.advanceOn' : 'payments.receipt.dueOn', { date }),
+    value: formatMoney(Math.abs(balance)),
+  };
+}
+
 export async function getPaymentReceipt(
   books: Books,
   id: string,
@@ -49,6 +64,7 @@ export async function getPaymentReceipt(
     { label: t('payments.reference'), value: payment.reference },
     { label: t('payments.waived'), value: payment.waived > 0 ? formatMoney(payment.waived) : '' },
     { label: t('common.note'), value: payment.note },
+    await balanceToday(books, party, t),
   ];
 
   return {

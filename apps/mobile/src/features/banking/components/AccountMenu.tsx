@@ -13,11 +13,6 @@ export function AccountMenu({ account }: { account: AccountRow }): ReactNode {
   const { id, name, archived } = account;
   const actions: MenuRowProps[] = [
     {
-      icon: 'swap-horizontal',
-      label: t('parties.entries.transfer'),
-      onPress: () => router.push('/transfer/new'),
-    },
-    {
       icon: 'pencil-outline',
       label: t('common.edit'),
       onPress: () => router.push(`/edit-account?id=${id}`),

@@ -1,16 +1,22 @@
 import { router } from 'expo-router';
 import { type ReactNode, useState } from 'react';
 
-import { Card, Divider, FigureRow, Input, Notice, Section } from '@/components';
+import {
+  Card,
+  Column,
+  Divider,
+  FigureRow,
+  Labelled,
+  Row,
+  Section,
+  Text,
+  TextBox,
+} from '@/components';
 import { useText } from '@/providers/text';
 import { checkCount, type Drawer } from '@bahi/core/banking';
 import { formatRupees } from '@bahi/core/money';
 
-const COUNT_LOOKS = {
-  exact: { tone: 'good', icon: 'checkmark-circle-outline' },
-  short: { tone: 'bad', icon: 'alert-circle-outline' },
-  extra: { tone: 'warning', icon: 'alert-circle-outline' },
-} as const;
+const COUNT_TONES = { exact: 'good', short: 'bad', extra: 'warning' } as const;
 
 export function DrawerCard({ drawer }: { drawer: Drawer }): ReactNode {
   const t = useText();
@@ -30,21 +36,27 @@ export function DrawerCard({ drawer }: { drawer: Drawer }): ReactNode {
           label={t('banking.dayClose.expected')}
           value={formatRupees(drawer.expected)}
         />
-        {/* Above the input, where the keyboard cannot cover it. */}
-        {count && (
-          <Notice
-            {...COUNT_LOOKS[count.result]}
-            message={t(`banking.dayClose.counts.${count.result}`, {
-              amount: formatRupees(count.by),
-            })}
-          />
-        )}
-        <Input
-          kind="money"
-          label={t('banking.dayClose.counted')}
-          value={counted}
-          onChangeText={setCounted}
-        />
+        {/* The result is beside the input, where the keyboard cannot cover it. */}
+        <Labelled label={t('banking.dayClose.counted')}>
+          <Row>
+            <Column fill>
+              <TextBox
+                aria-label={t('banking.dayClose.counted')}
+                keyboardType="decimal-pad"
+                before={<Text tone="secondary">₹</Text>}
+                value={counted}
+                onChangeText={setCounted}
+              />
+            </Column>
+            <Column fill>
+              {count && (
+                <Text aria-live="polite" variant="smallStrong" tone={COUNT_TONES[count.result]}>
+                  {t(`banking.dayClose.counts.${count.result}`, { amount: formatRupees(count.by) })}
+                </Text>
+              )}
+            </Column>
+          </Row>
+        </Labelled>
       </Card>
     </Section>
   );

@@ -1,10 +1,9 @@
 import { router } from 'expo-router';
 
 import { Menu, MenuRow, type MenuRowProps } from '@/components';
+import { useBusiness } from '@/features/account/hooks/useBusiness';
 import { useText } from '@/providers/text';
 import { MONEY_PURPOSES, type MoneyPurpose } from '@bahi/core/records';
-
-import { useBusiness } from '@/features/account/hooks/useBusiness';
 
 import type { ReactNode } from 'react';
 

@@ -5,21 +5,19 @@ import { BookColumns, BookRowCard } from '@/features/parties/components/BookRowC
 import { useRouteId } from '@/features/parties/hooks/useRouteId';
 import { useText } from '@/providers/text';
 import { formatRupees } from '@bahi/core/money';
-import { type BookRow, entryHeading, entryRemarks } from '@bahi/core/parties';
 
 import { AccountMenu } from '../components/AccountMenu';
 import { useAccount, useAccountBook } from '../hooks/useAccounts';
 
+import type { BookRow } from '@bahi/core/parties';
 import type { ReactNode } from 'react';
 
 function AccountBookRow({ row }: { row: BookRow }): ReactNode {
   const t = useText();
-  const kind = row.number ?? t(row.title);
   return (
     <BookRowCard
       row={row}
-      title={row.name || entryHeading(row, t)}
-      remarks={row.name ? [kind, ...entryRemarks(row, t)] : entryRemarks(row, t)}
+      title={row.name || t(row.title)}
       balance={t('banking.balanceAfter', { amount: formatRupees(row.balance) })}
       went={{ label: t('banking.moneyOut'), amount: row.credit }}
       came={{ label: t('banking.moneyIn'), amount: row.debit }}

@@ -9,13 +9,20 @@ import { formatPhone } from '@bahi/core/text';
 
 import { DrawerCard } from '../components/DrawerCard';
 import { useDayClose } from '../hooks/useDayClose';
+import { useStaffNames } from '../hooks/useStaffNames';
 
 import type { DayClose } from '@bahi/core/banking';
 
 function TakingsCard({ byMode, byPerson }: Pick<DayClose, 'byMode' | 'byPerson'>): ReactNode {
   const t = useText();
   const { user } = useBooks();
+  const names = useStaffNames();
   if (byMode.length === 0) return null;
+
+  function nameOf(phone: string): string {
+    if (phone === user.phone) return t('banking.dayClose.you');
+    return names.get(phone) || formatPhone(phone);
+  }
 
   return (
     <Card style={{ gap: space.sm }}>
@@ -30,11 +37,7 @@ function TakingsCard({ byMode, byPerson }: Pick<DayClose, 'byMode' | 'byPerson'>
         {t('banking.dayClose.byPerson')}
       </Text>
       {byPerson.map(({ madeBy, amount }) => (
-        <FigureRow
-          key={madeBy}
-          label={madeBy === user.phone ? t('banking.dayClose.you') : formatPhone(madeBy)}
-          value={formatRupees(amount)}
-        />
+        <FigureRow key={madeBy} label={nameOf(madeBy)} value={formatRupees(amount)} />
       ))}
     </Card>
   );

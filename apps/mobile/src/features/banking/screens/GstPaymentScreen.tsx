@@ -14,6 +14,7 @@ import {
   showError,
   TextField,
 } from '@/components';
+import { useBusiness } from '@/features/account/hooks/useBusiness';
 import { useEditedId } from '@/features/parties/hooks/useRouteId';
 import { useBooksAction } from '@/providers/queries';
 import { useBooks, useToday } from '@/providers/session';
@@ -32,7 +33,6 @@ import { formatMoney } from '@bahi/core/money';
 import { AccountField } from '../components/AccountField';
 import { EntryForm } from '../components/EntryForm';
 import { useGstFormValues } from '../hooks/useFormValues';
-import { useBusiness } from '@/features/account/hooks/useBusiness';
 
 import type { Day } from '@bahi/core/dates';
 import type { GstPayment } from '@bahi/core/records';

@@ -35,7 +35,7 @@ export function CategorySheet({ category, onSaved, onClose }: CategorySheetProps
     <Sheet
       title={category?.name ?? t('expenses.newCategory')}
       onClose={onClose}
-      footer={<Button label={t('common.save')} onPress={submit} />}
+      footer={<Button label={t(category ? 'common.save' : 'common.add')} onPress={submit} />}
     >
       <TextField control={control} name="name" label={t('common.name')} />
       <TextField control={control} name="monthlyBudget" kind="money" label={t('expenses.budget')} />

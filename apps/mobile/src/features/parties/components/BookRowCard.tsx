@@ -3,11 +3,12 @@ import { StyleSheet, View } from 'react-native';
 
 import { Card, Column, Row, Text } from '@/components';
 import { recordLink } from '@/navigation/record-link';
+import { useText } from '@/providers/text';
 import { radius, space, useTheme } from '@/theme';
 import { formatDay } from '@bahi/core/dates';
 import { formatRupees, type Paise } from '@bahi/core/money';
+import { type BookRow, entryRemarks } from '@bahi/core/parties';
 
-import type { BookRow } from '@bahi/core/parties';
 import type { ReactNode } from 'react';
 
 // As in a paper khata: what left the shop in a red column, and what came in in a green one.
@@ -62,20 +63,13 @@ function linkTo(row: BookRow): string | null {
 interface BookRowCardProps {
   row: BookRow;
   title: string;
-  remarks: string[];
   balance: string;
   went: Figure;
   came: Figure;
 }
 
-export function BookRowCard({
-  row,
-  title,
-  remarks,
-  balance,
-  went,
-  came,
-}: BookRowCardProps): ReactNode {
+export function BookRowCard({ row, title, balance, went, came }: BookRowCardProps): ReactNode {
+  const t = useText();
   const link = linkTo(row);
   return (
     <Card onPress={link ? () => router.push(link) : undefined} style={styles.card}>
@@ -84,13 +78,13 @@ export function BookRowCard({
           {title}
         </Text>
         <Text variant="label" tone="secondary" numberOfLines={3} style={styles.plain}>
-          {[formatDay(row.date), ...remarks].join(' · ')}
+          {[formatDay(row.date), row.number, ...entryRemarks(row, t)].filter(Boolean).join(' · ')}
         </Text>
         <Text variant="label" tone="secondary">
           {balance}
         </Text>
       </Column>
-      <Amount {...went} tone="bad" />
+      {went.amount > 0 && <Amount {...went} tone="bad" />}
       <Amount {...came} tone="good" />
     </Card>
   );

@@ -18,7 +18,7 @@ export function KhataKeypad({ standing }: { standing: Standing }): ReactNode {
   const t = useText();
   const { line, change, save } = useKhataLine(standing.party);
   const [showsDetails, setShowsDetails] = useState(false);
-  const owed = Math.abs(standing.balance);
+  const { due } = standing;
   const details = [line.date && formatDay(line.date), line.note].filter(Boolean).join(' · ');
 
   return (
@@ -40,11 +40,11 @@ export function KhataKeypad({ standing }: { standing: Standing }): ReactNode {
             </Text>
           )}
         </Column>
-        {line.amount === '' && owed > 0 && (
+        {line.amount === '' && due > 0 && (
           <Column style={{ maxWidth: '60%' }}>
             <Chip
-              label={t('payments.allDue', { amount: formatRupees(owed) })}
-              onPress={() => change({ amount: moneyText(owed) })}
+              label={t('payments.allDue', { amount: formatRupees(due) })}
+              onPress={() => change({ amount: moneyText(due) })}
             />
           </Column>
         )}

@@ -1,6 +1,6 @@
 import { useText } from '@/providers/text';
 import { formatRupees } from '@bahi/core/money';
-import { type BookRow, entryHeading, entryRemarks, sideOfBalance } from '@bahi/core/parties';
+import { type BookRow, sideOfBalance } from '@bahi/core/parties';
 
 import { BookRowCard } from './BookRowCard';
 
@@ -13,8 +13,7 @@ export function KhataRow({ row }: { row: BookRow }): ReactNode {
   return (
     <BookRowCard
       row={row}
-      title={entryHeading(row, t)}
-      remarks={entryRemarks(row, t)}
+      title={t(row.title)}
       balance={row.balance === 0 ? t('parties.settled') : owed}
       went={{ label: t('parties.gave'), amount: row.debit }}
       came={{ label: t('parties.got'), amount: row.credit }}

@@ -1,9 +1,10 @@
+import { type ReactNode, useState } from 'react';
+
 import { Button, DateInput, Input, Sheet } from '@/components';
 import { useToday } from '@/providers/session';
 import { useText } from '@/providers/text';
 
 import type { TypedLine } from '../hooks/useKhataLine';
-import { type ReactNode, useState } from 'react';
 
 interface LineDetailsSheetProps {
   line: TypedLine;

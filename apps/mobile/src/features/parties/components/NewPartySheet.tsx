@@ -8,6 +8,7 @@ import { partyFormSchema, type PartyFormValues, saveParty } from '@bahi/core/par
 
 import { ContactFields } from './ContactFields';
 import { GstFields } from './GstFields';
+import { useConfirmNewParty } from '../hooks/useConfirmNewParty';
 
 import type { Saved } from '@bahi/core/books';
 import type { Party } from '@bahi/core/records';
@@ -24,13 +25,16 @@ export function NewPartySheet({ values, onSaved, onClose }: NewPartySheetProps):
   const t = useText();
   const form = useForm({ resolver: zodResolver(partyFormSchema), defaultValues: values });
   const save = useBooksAction(saveParty);
-  const submit = form.handleSubmit(async (party) => onSaved(await save(party)));
+  const confirmNew = useConfirmNewParty();
+  const submit = form.handleSubmit(async (party) => {
+    if (await confirmNew(party)) await onSaved(await save(party));
+  });
 
   return (
     <Sheet
       title={t(`parties.add.${values.type}`)}
       onClose={onClose}
-      footer={<Button label={t('common.save')} onPress={submit} />}
+      footer={<Button label={t('common.add')} onPress={submit} />}
     >
       <ContactFields form={form} />
       <GstFields form={form} />

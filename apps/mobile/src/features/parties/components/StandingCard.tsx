@@ -14,7 +14,7 @@ import type { ReactNode } from 'react';
 export function StandingCard({ standing }: { standing: Standing }): ReactNode {
   const t = useText();
   const remind = useRemind();
-  const { party, balance, overdue, advance, overLimit } = standing;
+  const { party, balance, due, overdue, advance, overLimit } = standing;
   const side = sideOfBalance(balance);
   const label = balance === 0 ? t('parties.settled') : t(`common.${side}`);
   const amount = formatRupees(Math.abs(balance));
@@ -36,7 +36,7 @@ export function StandingCard({ standing }: { standing: Standing }): ReactNode {
             {amount}
           </Text>
         </Column>
-        {balance > 0 && (
+        {balance > 0 && due > 0 && (
           <Column style={styles.remind}>
             <Button
               variant="tinted"

@@ -19,6 +19,7 @@ import {
 import { ContactFields } from '../components/ContactFields';
 import { CreditFields } from '../components/CreditFields';
 import { GstFields } from '../components/GstFields';
+import { useConfirmNewParty } from '../hooks/useConfirmNewParty';
 import { usePartyFormValues } from '../hooks/usePartyFormValues';
 import { useEditedId } from '../hooks/useRouteId';
 
@@ -36,6 +37,7 @@ function PartyForm({ id, values }: { id?: string; values: PartyFormValues }): Re
   const form = useForm({ resolver: zodResolver(partyFormSchema), defaultValues: values });
   const type = useWatch({ control: form.control, name: 'type' });
   const save = useBooksAction(saveParty);
+  const confirmNew = useConfirmNewParty();
   const types = PARTY_TYPES.map((value) => ({ value, label: t(`parties.types.${value}`) }));
 
   function changeType(next: PartyType): void {
@@ -47,6 +49,7 @@ function PartyForm({ id, values }: { id?: string; values: PartyFormValues }): Re
     <FormScreen
       title={id ? values.name : t(`parties.add.${type}`)}
       form={form}
+      beforeSave={id ? undefined : confirmNew}
       onSave={(party) => save(party, id)}
       onSaved={isOwner && !id ? openKhata : undefined}
     >

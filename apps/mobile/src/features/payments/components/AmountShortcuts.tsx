@@ -3,8 +3,8 @@ import { type UseFormReturn, useWatch } from 'react-hook-form';
 import { Chip, Notice, Row } from '@/components';
 import { useText } from '@/providers/text';
 import { formatRupees, moneyText } from '@bahi/core/money';
-import type { PaymentDetails, PaymentFormValues, PaymentPlan } from '@bahi/core/payments';
 
+import type { PaymentDetails, PaymentFormValues, PaymentPlan } from '@bahi/core/payments';
 import type { ReactNode } from 'react';
 
 interface AmountShortcutsProps {
