@@ -158,10 +158,13 @@ export function shopOver(books: Books) {
 }
 
 /** A regular dealer in Maharashtra on 7 January 2027, on real SQLite in memory. */
-export async function openTestShop(details: Partial<BusinessDetails> = {}) {
+export async function openTestShop(
+  details: Partial<BusinessDetails> = {},
+  db = openTestDatabase(),
+) {
   const clock = testClock();
   const books = await openBooks({
-    db: openTestDatabase(),
+    db,
     businessId: v7(),
     user: { phone: OWNER_PHONE, role: 'owner' },
     device: { id: v7(), suffix: 'A' },

@@ -69,3 +69,9 @@ export function createStandIns(serverUrl: string): Services {
     ...paperStandIns,
   };
 }
+
+// A browser scrolls to a focused input even while its sheet is sliding in, which a phone does not.
+const { focus } = HTMLElement.prototype;
+HTMLElement.prototype.focus = function focusInPlace() {
+  focus.call(this, { preventScroll: true });
+};

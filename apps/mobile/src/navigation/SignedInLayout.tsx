@@ -1,5 +1,5 @@
 import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
-import { type NativeStackNavigationOptions, Stack } from 'expo-router';
+import { type NativeStackNavigationOptions, router, Stack } from 'expo-router';
 
 import { BusinessProvider } from '@/providers/BusinessProvider';
 import { useIsOwner, useSessionState } from '@/providers/session';
@@ -7,7 +7,7 @@ import { useIsOwner, useSessionState } from '@/providers/session';
 import { BackToHome } from './BackToHome';
 import { CrashGuard } from './CrashGuard';
 
-import type { PropsWithChildren, ReactNode } from 'react';
+import { type PropsWithChildren, type ReactNode, useEffect, useRef } from 'react';
 
 // A route's folder says how it opens and who may see it: `(modals)` and `(owner)`.
 
@@ -29,11 +29,18 @@ function RoleGuard({ routeName, children }: PropsWithChildren<{ routeName: strin
 
 export function SignedInLayout(): ReactNode {
   const business = useSessionState((state) => state.business);
-  if (!business) return null;
+  const opening = `${business?.books.businessId} ${business?.books.user.role}`;
+  const lastOpening = useRef(opening);
 
-  const { businessId, user } = business.books;
+  // Another business, or another role in this one, starts afresh at Home.
+  useEffect(() => {
+    if (business && lastOpening.current !== opening) router.dismissTo('/');
+    lastOpening.current = opening;
+  }, [business, opening]);
+
+  if (!business) return null;
   return (
-    <BusinessProvider key={`${businessId} ${user.role}`} business={business}>
+    <BusinessProvider key={opening} business={business}>
       <BottomSheetModalProvider>
         <Stack
           screenOptions={({ route }) => optionsFor(route.name)}

@@ -1,4 +1,4 @@
-import { compare, hash, setRandomFallback } from 'bcryptjs';
+import { compareSync, hashSync, setRandomFallback } from 'bcryptjs';
 import { z } from 'zod';
 
 import type { Services } from '@/services/types';
@@ -24,7 +24,7 @@ function store({ secrets }: Services, phone: string, pin: StoredPin): Promise<vo
 export async function savePin(services: Services, phone: string, pin: string): Promise<void> {
   // Hermes has no Web Crypto for bcrypt to take its salt from.
   setRandomFallback((count) => [...services.randomBytes(count)]);
-  await store(services, phone, { hash: await hash(pin, BCRYPT_COST), triesLeft: TRIES });
+  await store(services, phone, { hash: hashSync(pin, BCRYPT_COST), triesLeft: TRIES });
 }
 
 export function forgetPin({ secrets }: Services, phone: string): Promise<void> {
@@ -42,8 +42,7 @@ export async function tryPin(
 
   // The try is used up before it is judged, so killing the app cannot win it back.
   await store(services, phone, { ...stored, triesLeft: stored.triesLeft - 1 });
-  if (!(await compare(pin, stored.hash)))
-    return { isRight: false, triesLeft: stored.triesLeft - 1 };
+  if (!compareSync(pin, stored.hash)) return { isRight: false, triesLeft: stored.triesLeft - 1 };
 
   await store(services, phone, { ...stored, triesLeft: TRIES });
   return { isRight: true, triesLeft: TRIES };

@@ -2,6 +2,7 @@ import { Screen } from '@/components';
 import { useCatalogueOffer } from '@/features/account/hooks/useCatalogueOffer';
 import { UnfinishedBills } from '@/features/documents/components/UnfinishedBills';
 import { DraftsWaiting } from '@/features/recurring/components/DraftsWaiting';
+import { ChangedAfterFiling } from '@/features/reports/components/ChangedAfterFiling';
 import { AttentionNotices } from '@/features/sync/components/AttentionNotices';
 import { PendingBanner } from '@/features/sync/components/PendingBanner';
 import { useIsOwner } from '@/providers/session';
@@ -29,6 +30,7 @@ export function HomeScreen(): ReactNode {
       <UnfinishedBills />
       {isOwner && (
         <>
+          <ChangedAfterFiling />
           <DraftsWaiting />
           <LowStockNotice />
           <RecentCustomers />
