@@ -1,6 +1,10 @@
+import { setImmediate } from 'node:timers/promises';
+
 import helmet from '@fastify/helmet';
 import rateLimit from '@fastify/rate-limit';
 import fastify, { type FastifyInstance, type FastifyServerOptions } from 'fastify';
+
+import { takeTurns } from '@bahi/core/books';
 
 import { addAuthRoutes } from './auth/routes';
 import { CONTENT_POLICY } from './content-policy';
@@ -29,6 +33,11 @@ async function addApi(api: FastifyInstance, services: Services, max: number): Pr
   api.addHook('onRequest', async (_, reply) => {
     reply.header('cache-control', 'no-store');
   });
+
+  // SQLite blocks the event loop, and Node accepts one connection in each turn of it. Were every
+  // ready call handled in the same turn, a busy server would leave newcomers to time out.
+  const inTurn = takeTurns();
+  api.addHook('preHandler', () => inTurn(() => setImmediate()));
 
   api.get('/health', { logLevel: 'warn' }, async () => {
     await services.accounts.selectFrom('accounts').select('id').limit(1).execute();

@@ -1,5 +1,5 @@
-import { closeStorage, openStorage, prepareFolder, type Storage } from './storage/storage';
 import { lockFolder } from './storage/lock';
+import { closeStorage, openStorage, prepareFolder, type Storage } from './storage/storage';
 
 import type { FastifyInstance } from 'fastify';
 

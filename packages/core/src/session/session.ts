@@ -1,20 +1,12 @@
 import { createStore } from 'zustand/vanilla';
 
-import { type Books, findRecord, takeTurns } from '../books';
-import { getBusiness } from '../business';
-import { sumOf } from '../money';
+import { takeTurns } from '../books';
 import { Problem } from '../problems';
-import {
-  accountPhone,
-  ask,
-  asProblem,
-  countUnsent,
-  rolesReply,
-  sendTo,
-  tokensReply,
-} from '../sync';
-import { type Account, membershipsOf, setMemberships, updateMembership } from './account';
-import { changeRole, loseRole, wipeFiles } from './leave';
+import { accountPhone, ask, asProblem, rolesReply, sendTo, tokensReply } from '../sync';
+import { type Account, membershipsOf, setMemberships } from './account';
+import { actOnRound } from './after-round';
+import { addBusiness, chooseBusiness, countAllUnsent, syncEveryBusiness } from './businesses';
+import { wipeFiles } from './leave';
 import { mergeMemberships, notebookOf } from './notes';
 import { createShelf, type Shelved } from './shelf';
 import { openOtherBusinesses, showChosenBusiness, showRestore } from './show';
@@ -56,7 +48,7 @@ export function createSession(services: SessionServices): Session {
     settings.set(LAST_PHONE_KEY, phone);
     state.setState({ phone, memberships: membershipsOf(opened) });
     stopListening = services.network.onReconnect(() => {
-      void syncAll();
+      void syncEveryBusiness(opened);
       void refreshMemberships();
     });
     return opened;
@@ -87,20 +79,9 @@ export function createSession(services: SessionServices): Session {
   }
 
   async function afterRound(shelved: Shelved, problem: Problem | null): Promise<void> {
-    const { books } = shelved;
-    if (!account || account.shelf.find(books.businessId) !== shelved) return;
-    if (problem?.code === 'sync.signedOut') return endLogin(problem);
-
-    if (problem?.code === 'sync.roleRemoved') {
-      await loseRole(account, shelved);
-      if (membershipsOf(account).length === 0) state.setState({ problem });
-    } else if (problem?.code === 'sync.roleChanged') {
-      await changeRole(account, shelved, problem.details.role === 'owner' ? 'owner' : 'biller');
-    } else {
-      const business = await findRecord(books, 'business', books.businessId);
-      if (business) updateMembership(account, books.businessId, { name: business.name });
-    }
-    await showChosenBusiness(account);
+    if (account?.shelf.find(shelved.books.businessId) !== shelved) return;
+    if (problem?.code === 'sync.signedOut') await endLogin(problem);
+    else await actOnRound(account, shelved, problem);
   }
 
   function watch(shelved: Shelved): void {
@@ -123,10 +104,6 @@ export function createSession(services: SessionServices): Session {
   async function restoreEnds(): Promise<void> {
     await restoring()?.sync.idle();
     await inTurn(() => Promise.resolve());
-  }
-
-  async function syncAll(): Promise<void> {
-    await Promise.all((account?.shelf.all() ?? []).map(({ sync }) => sync.syncNow()));
   }
 
   async function refreshMemberships(): Promise<void> {
@@ -190,36 +167,11 @@ export function createSession(services: SessionServices): Session {
   }
 
   async function signOutAndWipe(): Promise<void> {
-    await syncAll();
+    await syncEveryBusiness(signedInAccount());
     await inTurn(() => wipeFiles(signedInAccount()));
     settings.remove(LAST_PHONE_KEY);
     state.setState({ phone: null });
     await signOut();
-  }
-
-  async function countAllUnsent(): Promise<number> {
-    const all = account?.shelf.all() ?? [];
-    const counts = await Promise.all(all.map(({ books }) => countUnsent(books)));
-    return sumOf(counts, (count) => count);
-  }
-
-  async function addBusiness(setUp: (books: Books) => Promise<void>): Promise<void> {
-    const owner = signedInAccount();
-    const { books } = await owner.shelf.create(setUp);
-    const { id: businessId, name } = await getBusiness(books);
-    setMemberships(owner, [...membershipsOf(owner), { businessId, name, role: 'owner' }]);
-    await choose(businessId);
-  }
-
-  async function choose(businessId: string): Promise<void> {
-    const member = signedInAccount();
-    const membership = membershipsOf(member).find((each) => each.businessId === businessId);
-    if (!membership) throw new Problem('sync.noAccess');
-
-    const { sync } = await member.shelf.open(membership);
-    member.notebook.write({ openId: businessId });
-    void sync.syncNow();
-    await showChosenBusiness(member);
   }
 
   return {
@@ -230,9 +182,10 @@ export function createSession(services: SessionServices): Session {
     signOut,
     signOutAndWipe,
     refreshMemberships,
-    countUnsent: () => inTurn(countAllUnsent),
-    addBusiness: (setUp) => inTurn(() => addBusiness(setUp)),
-    switchTo: (businessId) => inTurn(() => choose(businessId)).then(restoreEnds),
+    countUnsent: () => inTurn(async () => (account ? countAllUnsent(account) : 0)),
+    addBusiness: (setUp) => inTurn(() => addBusiness(signedInAccount(), setUp)),
+    switchTo: (businessId) =>
+      inTurn(() => chooseBusiness(signedInAccount(), businessId)).then(restoreEnds),
     stop: () => inTurn(() => closeAccount({ stage: 'starting' })),
   };
 }

@@ -42,8 +42,10 @@ export function sendTo(serverUrl: string): Send {
     validateStatus: null,
   });
 
-  function failToReach(cause: unknown): never {
-    const timedOut = isAxiosError(cause) && cause.code === 'ETIMEDOUT';
+  function failToReach(error: unknown): never {
+    const timedOut = isAxiosError(error) && error.code === 'ETIMEDOUT';
+    // An axios error holds the whole request, token included, so only its words are kept.
+    const cause = String(error);
     throw new Problem(timedOut ? 'sync.timedOut' : 'sync.unreachable', {}, { cause });
   }
   return async (call) => bodyOf(await http.request(call).catch(failToReach));
