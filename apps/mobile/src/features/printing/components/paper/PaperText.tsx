@@ -1,0 +1,34 @@
+import { Platform, StyleSheet } from 'react-native';
+
+import { PAPER } from '@bahi/core/printing';
+
+import { Text, type TextProps } from '@/components';
+
+import type { ReactNode } from 'react';
+
+const kinds = StyleSheet.create({
+  shop: { fontSize: 20, lineHeight: 28, fontWeight: '700' },
+  title: { fontSize: 16, lineHeight: 24, fontWeight: '700' },
+  strong: { fontSize: 13, lineHeight: 20, fontWeight: '700' },
+  body: { fontSize: 13, lineHeight: 20 },
+  caption: { fontSize: 11, lineHeight: 17, fontWeight: '700' },
+  faint: { fontSize: 11, lineHeight: 17 },
+});
+
+export const SERIF = { fontFamily: Platform.select({ ios: 'Georgia', default: 'serif' }) };
+
+interface PaperTextProps extends Pick<TextProps, 'align' | 'style' | 'numberOfLines'> {
+  kind?: keyof typeof kinds;
+  color?: string;
+  children: string;
+}
+
+/** Ink on white paper, in either theme. Blank text takes no room. */
+export function PaperText({
+  kind = 'body',
+  color = kind === 'faint' ? PAPER.faint : PAPER.ink,
+  style,
+  ...props
+}: PaperTextProps): ReactNode {
+  return props.children !== '' && <Text style={[kinds[kind], { color }, style]} {...props} />;
+}

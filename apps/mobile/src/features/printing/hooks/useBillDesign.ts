@@ -1,0 +1,25 @@
+import {
+  type PrintModel,
+  printModel,
+  getPrintSetup,
+  samplePrintSource,
+  updatePrintSetup,
+} from '@bahi/core/printing';
+
+import { type Query, useBooksAction, useBooksQuery } from '@/providers/queries';
+
+import { paperText } from '../printed-bill';
+
+import type { PrintSetup } from '@bahi/core/records';
+
+/** A made-up bill in the business's template and language. */
+export function useSampleBill(): Query<PrintModel> {
+  return useBooksQuery(['sample bill'], async (books) => {
+    const t = await paperText(await getPrintSetup(books));
+    return printModel(await samplePrintSource(books, t), t);
+  });
+}
+
+export function useUpdatePrintSetup(): (changes: Partial<PrintSetup>) => Promise<void> {
+  return useBooksAction(updatePrintSetup);
+}

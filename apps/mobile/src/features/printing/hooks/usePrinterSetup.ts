@@ -1,0 +1,11 @@
+import { type PrinterSetup, printerSetupSchema } from '@bahi/core/printing';
+
+import { useSetting } from '@/stores/settings';
+
+export const PRINTER_SETTING = { key: 'printer', schema: printerSetupSchema };
+
+/** This phone's thermal printer, whoever is signed in. */
+export function usePrinterSetup(): [PrinterSetup, (changes: Partial<PrinterSetup>) => void] {
+  const [setup, setSetup] = useSetting(PRINTER_SETTING);
+  return [setup, (changes) => setSetup({ ...setup, ...changes })];
+}

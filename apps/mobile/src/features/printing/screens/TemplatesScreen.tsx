@@ -1,0 +1,63 @@
+import { router } from 'expo-router';
+
+import { TEMPLATES } from '@bahi/core/records';
+import { LANGUAGE_CODES, LANGUAGES } from '@bahi/i18n';
+
+import { Loaded, Menu, MenuRow, type Option, Row, Screen, Section, Select } from '@/components';
+import { useText } from '@/providers/text';
+
+import { BillPaper } from '../components/paper/BillPaper';
+import { TemplateChoice } from '../components/TemplateChoice';
+import { useSampleBill, useUpdatePrintSetup } from '../hooks/useBillDesign';
+
+import type { ReactNode } from 'react';
+
+const LANGUAGE_OPTIONS = LANGUAGE_CODES.map((code): Option<string> => ({
+  value: code,
+  label: LANGUAGES[code].name,
+  hint: LANGUAGES[code].englishName,
+}));
+
+export function TemplatesScreen(): ReactNode {
+  const t = useText();
+  const sample = useSampleBill();
+  const update = useUpdatePrintSetup();
+
+  return (
+    <Screen title={t('printing.templates.title')}>
+      <Loaded query={sample}>
+        {(model) => (
+          <>
+            <Row role="radiogroup" gap="sm" align="flex-start" style={{ maxWidth: 480 }}>
+              {TEMPLATES.map((template) => (
+                <TemplateChoice
+                  key={template}
+                  template={template}
+                  chosen={template === model.template}
+                  onPress={() => update({ template })}
+                />
+              ))}
+            </Row>
+            <Select
+              label={t('printing.templates.language')}
+              hint={t('printing.templates.languageHint')}
+              options={LANGUAGE_OPTIONS}
+              value={model.language}
+              onChange={(language) => update({ language })}
+            />
+            <Menu>
+              <MenuRow
+                icon="storefront-outline"
+                label={t('printing.templates.shopDetails')}
+                onPress={() => router.push('/edit-business')}
+              />
+            </Menu>
+            <Section title={t('printing.templates.sample')}>
+              <BillPaper model={model} />
+            </Section>
+          </>
+        )}
+      </Loaded>
+    </Screen>
+  );
+}

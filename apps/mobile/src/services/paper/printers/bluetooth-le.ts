@@ -1,0 +1,105 @@
+import { fromByteArray, toByteArray } from 'base64-js';
+
+import { Problem } from '@bahi/core/problems';
+
+import { pause } from '../pause';
+import { inChunks, type Link, type OnReply } from './link';
+
+import type { PrinterDevice } from '@bahi/core/printing';
+import type { BleManager, Characteristic, Device } from 'react-native-ble-plx';
+
+const SCAN_MS = 4000;
+const CONNECT_TIMEOUT_MS = 8000;
+/** Larger writes overrun cheap printers, even where the link could carry them. */
+const LARGEST_CHUNK = 100;
+const PACKET_HEADER = 3;
+const UNACKNOWLEDGED_GAP_MS = 20;
+/** Unacknowledged writes may still be queued in the phone, and closing would throw them away. */
+const DRAIN_MS = 500;
+
+/** How the ids of the characteristics that receipt printers listen on begin. */
+const PRINTER_INPUTS = ['00002af1-', '49535343-8841-', 'bef8d6c9-', '0000ff02-', '0000ffe1-'];
+
+/** Many printers advertise no service, so every device with a name is listed. */
+export async function findBleDevices(manager: BleManager): Promise<PrinterDevice[]> {
+  const found = new Map<string, PrinterDevice>();
+  const failed = new Promise<never>((_resolve, reject) => {
+    manager
+      .startDeviceScan(null, null, (error, device) => {
+        if (error) reject(error);
+        const name = device?.name ?? device?.localName;
+        if (device && name) found.set(device.id, { link: 'bluetoothLe', address: device.id, name });
+      })
+      .catch(reject);
+  });
+  try {
+    await Promise.race([failed, pause(SCAN_MS)]);
+  } finally {
+    await manager.stopDeviceScan();
+  }
+  return [...found.values()];
+}
+
+async function characteristicsOf(device: Device): Promise<Characteristic[]> {
+  const services = await device.services();
+  return (await Promise.all(services.map((service) => service.characteristics()))).flat();
+}
+
+function printerInput(characteristics: Characteristic[]): Characteristic {
+  const writable = characteristics.filter(
+    (each) => each.isWritableWithResponse || each.isWritableWithoutResponse,
+  );
+  const [input] = PRINTER_INPUTS.flatMap((id) =>
+    writable.filter(({ uuid }) => uuid.startsWith(id)),
+  );
+  if (!input) throw new Problem('printing.notAPrinter');
+  return input;
+}
+
+async function writeChunk(input: Characteristic, chunk: Uint8Array): Promise<void> {
+  if (input.isWritableWithResponse) {
+    await input.writeWithResponse(fromByteArray(chunk));
+  } else {
+    await input.writeWithoutResponse(fromByteArray(chunk));
+    await pause(UNACKNOWLEDGED_GAP_MS);
+  }
+}
+
+async function linkTo(device: Device, onReply: OnReply): Promise<Link> {
+  const characteristics = await characteristicsOf(device);
+  const input = printerInput(characteristics);
+  const output = characteristics.find(
+    (each) => each.serviceUUID === input.serviceUUID && each.isNotifiable,
+  );
+  // The monitor ends with the connection. If that drops early, the next write says so.
+  output?.monitor((_error, changed) => changed?.value && onReply(toByteArray(changed.value)));
+
+  return {
+    twoWay: output !== undefined,
+    async write(bytes) {
+      const size = Math.min(device.mtu - PACKET_HEADER, LARGEST_CHUNK);
+      for (const chunk of inChunks(bytes, size)) await writeChunk(input, chunk);
+    },
+    async close() {
+      if (!input.isWritableWithResponse) await pause(DRAIN_MS);
+      await device.cancelConnection();
+    },
+  };
+}
+
+export async function openBleLink(
+  manager: BleManager,
+  address: string,
+  onReply: OnReply,
+): Promise<Link> {
+  const device = await manager.connectToDevice(address, {
+    requestMTU: LARGEST_CHUNK + PACKET_HEADER,
+    timeout: CONNECT_TIMEOUT_MS,
+  });
+  try {
+    return await linkTo(await device.discoverAllServicesAndCharacteristics(), onReply);
+  } catch (error) {
+    await device.cancelConnection();
+    throw error;
+  }
+}

@@ -1,0 +1,83 @@
+import { type Books, findRecord, getRecord, readMedia, type Saved } from '../books';
+import { getBusiness } from '../business';
+import { type Paise, sumOf } from '../money';
+import { wentOutProvisional } from '../sync';
+import { getPrintSetup } from './setup';
+
+import { type Document, numberText, type PrintSetup } from '../records';
+
+/** What a bill takes from the business as it is today, so that money goes to today's account. */
+export interface Stationery extends PrintSetup {
+  /** Data URIs. */
+  logo: string | null;
+  signature: string | null;
+  upiId: string;
+  bankDetails: string;
+}
+
+/** All that the books know about a document that is to be printed. */
+export interface PrintSource {
+  document: Saved<Document>;
+  stationery: Stationery;
+  due: Paise;
+  /** What returns have taken off the bill. */
+  returned: Paise;
+  /** The provisional number, when the buyer holds a copy that shows it. */
+  firstIssuedAs: string | null;
+  /** Where the party can be reached today, which may not be the number on the bill. */
+  partyPhone: string;
+}
+
+export async function readStationery(books: Books): Promise<Stationery> {
+  const { logoKey, signatureKey, upiId, bankDetails } = await getBusiness(books);
+  return {
+    ...(await getPrintSetup(books)),
+    logo: await readMedia(books, logoKey),
+    signature: await readMedia(books, signatureKey),
+    upiId,
+    bankDetails,
+  };
+}
+
+async function readReturned({ db }: Books, id: string): Promise<Paise> {
+  const returns = await db
+    .selectFrom('settlements')
+    .innerJoin('documents', 'documents.source', 'settlements.source')
+    .select('settlements.amount')
+    .where('settlements.debtId', '=', id)
+    .where('documents.id', '!=', id)
+    .execute();
+  return sumOf(returns, ({ amount }) => amount);
+}
+
+/** A return made offline holds its bill's provisional number, and must print the confirmed one. */
+async function readDocument(books: Books, id: string): Promise<Saved<Document>> {
+  const document = await getRecord(books, 'document', id);
+  const { kind, original } = document;
+  if (kind !== 'creditNote' || !original?.id) return document;
+
+  const bill = await findRecord(books, 'document', original.id);
+  if (!bill) return document;
+  return { ...document, original: { ...original, number: numberText(bill.number) } };
+}
+
+export async function readPrintSource(books: Books, id: string): Promise<PrintSource> {
+  const document = await readDocument(books, id);
+  const debt = await books.db
+    .selectFrom('debts')
+    .select('due')
+    .where('id', '=', id)
+    .executeTakeFirst();
+  const party = document.party && (await findRecord(books, 'party', document.party.id));
+  const { number } = document;
+  const wasRenumbered = number?.confirmed && (await wentOutProvisional(books, id));
+
+  return {
+    document,
+    stationery: await readStationery(books),
+    due: debt?.due ?? 0,
+    returned: await readReturned(books, id),
+    firstIssuedAs: wasRenumbered ? number.provisional : null,
+    partyPhone: party?.phone ?? '',
+  };
+}
