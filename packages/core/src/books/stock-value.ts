@@ -54,9 +54,10 @@ export async function stockValuesOn(
         union all
         select itemId, qtyOut - qtyIn from stockMonths where month > ${monthOf(day)}
         union all
-        select moves.itemId, -moves.qty
-        from stockMonths cross join stockMoves as moves using (itemId)
-        where month = ${monthOf(day)} and date > ${day} and date <= ${monthEnd}
+        select itemId, -(
+          select coalesce(sum(qty), 0) from stockMoves
+          where itemId = stockMonths.itemId and date > ${day} and date <= ${monthEnd}
+        ) from stockMonths where month = ${monthOf(day)}
       ) where ${wanted} group by itemId
     ),
     returned as materialized (

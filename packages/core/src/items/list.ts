@@ -144,3 +144,14 @@ export async function listItemCategories(books: Books): Promise<string[]> {
     .execute();
   return rows.map((row) => row.category);
 }
+
+/** "Archived" is offered only once something is. */
+export async function itemFiltersInUse(books: Books): Promise<ItemFilter[]> {
+  const archived = await books.db
+    .selectFrom('items')
+    .select('source')
+    .where('archived', '=', 1)
+    .limit(1)
+    .executeTakeFirst();
+  return ITEM_FILTERS.filter((filter) => filter !== 'archived' || archived);
+}

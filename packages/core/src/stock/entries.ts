@@ -12,7 +12,6 @@ import {
   saveRecord,
 } from '../books';
 import {
-  moneyText,
   type Paise,
   type Quantity,
   quantityText,

@@ -1,18 +1,9 @@
-import { z } from 'zod';
-
 import { type Books, findRecords, inTransaction, savedFromRow, saveRecord } from '../books';
 import { allotBatches, isExpiredOn } from '../documents';
-import { ensureBatch, type NamedBatch, typedExpiry } from '../items';
-import {
-  parseQuantity,
-  type Quantity,
-  quantityText,
-  shareOf,
-  sumOf,
-  typedQuantity,
-} from '../money';
+import { ensureBatch, type NamedBatch } from '../items';
+import { type Quantity, shareOf, sumOf } from '../money';
 import { Problem } from '../problems';
-import { field, type Manufacture } from '../records';
+import { type Manufacture } from '../records';
 import { costOn } from './cost';
 import { type FullRecipe, getRecipe, guardAllStocked, type RecipePart } from './recipes';
 import { getItemStock, type ItemStock, qtyAt } from './shelves';

@@ -28,14 +28,15 @@ async function stock(tour: Tour) {
   const ghee = await tour.idOf('item', 'Ghee');
   await tour.open(`/item/${ghee}`);
   await tour.shot('item');
-  await tour.page.mouse.move(180, 500);
-  await tour.page.mouse.wheel(0, 500);
-  await tour.shot('item-history');
   await tour.tap('G-2041');
   await tour.shot('batch');
   await tour.tap(t('common.close'));
 
   const biscuits = await tour.idOf('item', 'Glucose');
+  await tour.open(`/item/${biscuits}`);
+  await tour.page.mouse.move(180, 500);
+  await tour.page.mouse.wheel(0, 500);
+  await tour.shot('item-history');
   const changes = { count: ghee, writeOff: biscuits, transfer: biscuits, opening: ghee };
   for (const [kind, itemId] of Object.entries(changes)) {
     await tour.open(`/change-stock?itemId=${itemId}&kind=${kind}`);

@@ -54,7 +54,12 @@ function Catalogue({ ownType }: { ownType: ShopType }): ReactNode {
     <Screen title={t('catalogues.title')} exit="close" scroll={false} top={top} footer={footer}>
       <Loaded query={groups}>
         {(offered) => (
-          <CatalogueList key={shopType} groups={offered} ticked={ticked} onChange={setTicked} />
+          <CatalogueList
+            key={offered.map((group) => group.name).join()}
+            groups={offered}
+            ticked={ticked}
+            onChange={setTicked}
+          />
         )}
       </Loaded>
     </Screen>

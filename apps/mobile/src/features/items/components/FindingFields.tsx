@@ -1,5 +1,4 @@
 import { type ReactNode, useState } from 'react';
-import { useController } from 'react-hook-form';
 import { View } from 'react-native';
 
 import { IconButton, OptionSheet, TextField } from '@/components';
@@ -26,7 +25,11 @@ export function FindingFields({ form, categories }: FindingFieldsProps): ReactNo
 
   const scan = (
     <View style={AT_BOX_END}>
-      <IconButton icon="scan-outline" label={t('items.scan')} onPress={() => setSheet('barcode')} />
+      <IconButton
+        icon="barcode-outline"
+        label={t('items.scan')}
+        onPress={() => setSheet('barcode')}
+      />
     </View>
   );
   const choose = categories.length > 0 && (

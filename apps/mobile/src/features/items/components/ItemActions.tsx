@@ -36,7 +36,7 @@ export function ItemActions({ stock: { item, qty } }: { stock: ItemStock }): Rea
   const actions: MenuRowProps[] = [
     ...(item.stocked ? [addOpening] : []),
     {
-      icon: 'barcode-outline',
+      icon: 'pricetags-outline',
       label: t('items.printLabels'),
       onPress: () => router.push(`/labels?itemId=${item.id}`),
     },

@@ -13,18 +13,19 @@ import type { ReactNode } from 'react';
 export function ItemCard({ listed }: { listed: ListedItem }): ReactNode {
   const t = useText();
   const { item, qty, level, godowns, expiring } = listed;
+  const onlyGodown = godowns.length === 1 && godowns[0]?.name;
 
   return (
     <ListCard
       title={item.name}
-      subtitle={priceText(item, item.salePrice, t)}
+      subtitle={[priceText(item, item.salePrice, t), onlyGodown].filter(Boolean).join(' · ')}
       value={item.stocked ? stockText(item, qty) : undefined}
       valueTone={qty < 0 ? 'bad' : undefined}
       trailing={<StockPill level={level} />}
       onPress={() => router.push(`/item/${item.id}`)}
     >
-      {(godowns.length > 0 || expiring.length > 0) && <Divider />}
-      {godowns.length > 0 && (
+      {(godowns.length > 1 || expiring.length > 0) && <Divider />}
+      {godowns.length > 1 && (
         <Text variant="small" tone="secondary">
           {godowns.map((godown) => `${godown.name}: ${formatQuantity(godown.qty)}`).join(' · ')}
         </Text>

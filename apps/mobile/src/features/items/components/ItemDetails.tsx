@@ -1,4 +1,5 @@
 import { Card, FigureRow } from '@/components';
+import { useBusiness } from '@/features/account/hooks/useBusiness';
 import { useText } from '@/providers/text';
 import { stockText } from '@bahi/core/items';
 import { formatPercent, formatRupees } from '@bahi/core/money';
@@ -13,9 +14,12 @@ import type { ReactNode } from 'react';
 export function ItemDetails({ stock: { item, value } }: { stock: ItemStock }): ReactNode {
   const t = useText();
   const { purchasePrice, mrp, altUnit, reorderLevel, gstRate } = item;
+  const chargesGst = useBusiness().data?.scheme === 'regular';
+  const taxOnTop = chargesGst && gstRate > 0 && item.salePrice !== null && !item.taxIncluded;
+  const price = priceText(item, item.salePrice, t);
 
   const rows: [TextKey, string | false | null][] = [
-    ['items.fields.salePrice', priceText(item, item.salePrice, t)],
+    ['items.fields.salePrice', taxOnTop ? t('items.plusGst', { price }) : price],
     ['items.fields.mrp', mrp !== null && priceText(item, mrp, t)],
     ['items.fields.purchasePrice', purchasePrice !== null && priceText(item, purchasePrice, t)],
     ['stock.value', item.stocked && value !== null && formatRupees(value)],

@@ -14,7 +14,7 @@ export function ItemsMenu({ onClose }: { onClose: () => void }): ReactNode {
 
   const links: [IconName, TextKey, string][] = [
     ['albums-outline', 'items.addCatalogue', '/catalogue'],
-    ['barcode-outline', 'items.printLabels', '/labels'],
+    ['pricetags-outline', 'items.printLabels', '/labels'],
     ['swap-vertical-outline', 'items.importExport', '/import?what=items'],
     ['construct-outline', 'stock.entries.manufacture', '/manufacture'],
     ['business-outline', godownsLabel, '/godowns'],

@@ -3,6 +3,8 @@ import { getRecord, type Saved } from '@bahi/core/books';
 import { getBusiness } from '@bahi/core/business';
 import {
   hasMoved,
+  type ItemFilter,
+  itemFiltersInUse,
   type ItemQuery,
   type ListedItem,
   listItemCategories,
@@ -13,6 +15,12 @@ import type { Business, Item } from '@bahi/core/records';
 
 export function useItems(query: ItemQuery): PagedQuery<ListedItem> {
   return useBooksPages(['listed-items', query], (books, page) => listItems(books, query, page));
+}
+
+/** The filters worth offering, and always the one that is on. */
+export function useItemFilters(chosen: ItemFilter): ItemFilter[] {
+  const filters = useBooksQuery(['item-filters'], itemFiltersInUse).data ?? [];
+  return filters.includes(chosen) ? filters : [...filters, chosen];
 }
 
 export interface ItemToEdit {

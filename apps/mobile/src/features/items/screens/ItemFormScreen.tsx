@@ -1,8 +1,6 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useLocalSearchParams } from 'expo-router';
 import { type ReactNode, useState } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
-import { z } from 'zod';
 
 import {
   Button,
@@ -15,9 +13,9 @@ import {
   TextField,
   ToggleField,
 } from '@/components';
+import { useEditedId } from '@/features/parties/hooks/useRouteId';
 import { useAlertPermission } from '@/features/stock/hooks/useAlertPermission';
 import { useBooksAction } from '@/providers/queries';
-import { useEditedId } from '@/features/parties/hooks/useRouteId';
 import { useText } from '@/providers/text';
 import {
   type ItemEntry,

@@ -1,12 +1,9 @@
-import { useLocalSearchParams } from 'expo-router';
-import { z } from 'zod';
-
-import { Column, List, LoadedScreen, Notice, Screen, Text } from '@/components';
+import { Column, List, LoadedScreen, Screen, Text } from '@/components';
+import { useRouteId } from '@/features/parties/hooks/useRouteId';
 import { Batches } from '@/features/stock/components/Batches';
 import { MovementCard } from '@/features/stock/components/MovementCard';
 import { useItemStock, useMovements } from '@/features/stock/hooks/useStock';
 import { useIsOwner } from '@/providers/session';
-import { useRouteId } from '@/features/parties/hooks/useRouteId';
 import { useText } from '@/providers/text';
 
 import { ItemActions } from '../components/ItemActions';

@@ -17,7 +17,7 @@ import {
 import { ItemCard } from '../components/ItemCard';
 import { ItemsMenu } from '../components/ItemsMenu';
 import { NoItems } from '../components/NoItems';
-import { useItems } from '../hooks/useItems';
+import { useItemFilters, useItems } from '../hooks/useItems';
 
 import type { TextKey } from '@bahi/i18n';
 
@@ -38,12 +38,13 @@ export function ItemsScreen(): ReactNode {
   const [search, setSearch] = useState('');
   const [withinDays, setWithinDays] = useState(EXPIRING_WITHIN_DAYS);
   const [sheet, setSheet] = useState<'menu' | 'scan' | null>(null);
+  const filters = useItemFilters(filter);
   const items = useItems({ search, filter, withinDays });
   const offersReorder = isOwner && filter === 'low' && search === '' && !!items.data?.length;
 
   const actions = (
     <>
-      <IconButton icon="scan-outline" label={t('items.scan')} onPress={() => setSheet('scan')} />
+      <IconButton icon="barcode-outline" label={t('items.scan')} onPress={() => setSheet('scan')} />
       {isOwner && (
         <>
           <IconButton
@@ -66,7 +67,7 @@ export function ItemsScreen(): ReactNode {
     <>
       <SearchBox placeholder={t('items.search')} value={search} onChangeText={setSearch} />
       <Segments
-        options={ITEM_FILTERS.map((value) => ({ value, label: t(FILTER_LABELS[value]) }))}
+        options={filters.map((value) => ({ value, label: t(FILTER_LABELS[value]) }))}
         value={filter}
         onChange={(filter) => router.setParams({ filter })}
       />
@@ -88,7 +89,6 @@ export function ItemsScreen(): ReactNode {
   return (
     <Screen title={t('common.tabs.items')} exit="none" scroll={false} actions={actions} top={top}>
       <List
-        key={filter}
         query={items}
         keyOf={({ item }) => item.id}
         renderRow={(listed) => <ItemCard listed={listed} />}

@@ -1,8 +1,6 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useLocalSearchParams } from 'expo-router';
 import { type ReactNode, useState } from 'react';
 import { useFieldArray, useForm, useFormState, useWatch } from 'react-hook-form';
-import { z } from 'zod';
 
 import {
   Button,
@@ -11,7 +9,6 @@ import {
   FormScreen,
   IconButton,
   LoadedScreen,
-  Notice,
   PickerButton,
   Row,
   Section,
@@ -20,9 +17,9 @@ import {
   TextField,
 } from '@/components';
 import { ItemPicker } from '@/features/item-picker/components/ItemPicker';
+import { useEditedId } from '@/features/parties/hooks/useRouteId';
 import { goBack } from '@/navigation/go-back';
 import { useBooksAction } from '@/providers/queries';
-import { useEditedId } from '@/features/parties/hooks/useRouteId';
 import { useText } from '@/providers/text';
 import { space } from '@/theme';
 import { deleteRecord, type Saved } from '@bahi/core/books';

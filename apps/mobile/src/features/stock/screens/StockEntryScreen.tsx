@@ -1,6 +1,5 @@
-import { router, useLocalSearchParams } from 'expo-router';
+import { router } from 'expo-router';
 import { type ReactNode, useState } from 'react';
-import { z } from 'zod';
 
 import {
   Button,
@@ -13,9 +12,9 @@ import {
   Screen,
   showToast,
 } from '@/components';
+import { useRouteId } from '@/features/parties/hooks/useRouteId';
 import { goBack } from '@/navigation/go-back';
 import { useBooksAction } from '@/providers/queries';
-import { useRouteId } from '@/features/parties/hooks/useRouteId';
 import { useText } from '@/providers/text';
 import { formatDay } from '@bahi/core/dates';
 import { formatRupees } from '@bahi/core/money';

@@ -18,7 +18,7 @@ export const STOCK_TABLES = [
     itemId text not null, godownId text not null, batchId text not null, qty integer not null,
     primary key (source, position)
   ) without rowid`,
-  'create index movesByItem on stockMoves (itemId, date)',
+  'create index movesByItem on stockMoves (itemId, date, source, qty)',
 
   `create table stockLevels (
     itemId text not null, godownId text not null, batchId text not null, qty integer not null,
