@@ -6,8 +6,9 @@ import { Text } from './Text';
 
 import type { ReactNode } from 'react';
 
+/** Sizes and units, as in "Besan 500 g", are too short to count as words. */
 function initialsOf(name: string): string {
-  const words = name.split(/[\s(),.&"'-]+/).filter(Boolean);
+  const words = name.split(/[\s(),.&"'-]+/).filter((word) => /^\D{3}/.test(word));
   return words
     .slice(0, 2)
     .map(([first]) => first)
@@ -21,7 +22,7 @@ export function Avatar({ name, size = 44 }: { name: string; size?: number }): Re
   return (
     <View aria-hidden style={[layout.centre, shape, { backgroundColor: colors.tint.brand }]}>
       <Text variant="strong" tone="brand" allowFontScaling={false}>
-        {initialsOf(name)}
+        {initialsOf(name) || name.slice(0, 1)}
       </Text>
     </View>
   );

@@ -4,6 +4,7 @@ import { layout, radius, space, TOUCH_SIZE, useTheme } from '@/theme';
 
 import { Tappable } from '../Tappable';
 import { Text } from '../Text';
+import { useChosenInSight } from './useChosenInSight';
 
 import type { ChoiceProps } from '../form/option';
 import type { ReactNode } from 'react';
@@ -11,20 +12,24 @@ import type { ReactNode } from 'react';
 /** A segmented filter. It scrolls sideways when its labels need more room than there is. */
 export function Segments<Value>({ options, value, onChange }: ChoiceProps<Value>): ReactNode {
   const { colors } = useTheme();
+  const [row, noteLayout] = useChosenInSight(options.findIndex((option) => option.value === value));
+
   return (
     <View role="tablist" style={[styles.track, { backgroundColor: colors.tint.neutral }]}>
       <ScrollView
+        ref={row}
         horizontal
         showsHorizontalScrollIndicator={false}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={styles.segments}
       >
-        {options.map((option) => {
+        {options.map((option, index) => {
           const selected = option.value === value;
           return (
             <Tappable
               key={String(option.value)}
               role="tab"
+              onLayout={(event) => noteLayout(index, event)}
               aria-selected={selected}
               onPress={() => onChange(option.value)}
               style={styles.target}
