@@ -16,7 +16,7 @@ test('items are imported once the question is answered and the bad row is left o
   await tap('18%');
   await seeFigure('Stock value', '₹3,600');
   await see(/cut Barcode short to 8.9E\+12/);
-  await tap('Import without these rows');
+  await tap('Leave out unreadable rows');
   await tap('Import');
 
   await see('Import finished');

@@ -48,6 +48,20 @@ test("a day's takings are matched with one line, and the difference is bank char
   expect(await shop.bank()).toBe(rupees(990));
 });
 
+test('a difference too large for a fee is questioned before it is saved', async () => {
+  const { phone, shop } = await shopPaidByUpi(600, 400);
+  await chooseStatement(phone, 'Date,Description,Amount', '08/01/2027,UPI SETTLEMENT,590');
+  await tap('Import');
+
+  await tap('More');
+  await tap('Choose entries');
+  await tap('07/01/2027');
+  await tap('Match');
+
+  await see(/₹410 is a lot for bank charges/);
+  expect(await shop.bank()).toBe(rupees(1000));
+});
+
 test('a line that the books lack becomes an expense', async () => {
   const { phone, shop } = await shopPaidByUpi();
   await chooseStatement(phone, 'Date,Description,Amount', '05/01/2027,POWER CO,-1100');

@@ -2,6 +2,7 @@ export * from './choices';
 export * from './lines';
 export {
   confirmSureMatches,
+  hasUnlikelyCharges,
   ignoreLine,
   matchLine,
   type MatchSum,

@@ -2,9 +2,9 @@ import { MATCH_WITHIN_DAYS, type Pair, pairUp } from './pairing';
 import { freePostings, type MoneyPosting, periodCovering } from './postings';
 import { type Books, FIRST_PAGE, getRecord, listOf, type Page } from '../books';
 import { type Day, plusDays } from '../dates';
+import { type Paise, sumOf } from '../money';
 import { type Entry, withEntries } from '../parties';
 
-import { type Paise, sumOf } from '../money';
 import type { StatementLineState } from '../records';
 
 export type NamedPosting = MoneyPosting & Entry;

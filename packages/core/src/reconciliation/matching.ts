@@ -14,7 +14,7 @@ import {
   saveRecords,
 } from '../books';
 import { bankChargesCategory, type CategoryLabels } from '../expenses';
-import { type Paise, sumOf } from '../money';
+import { ONE_RUPEE, type Paise, sumOf } from '../money';
 import { Problem } from '../problems';
 
 import type { StatementLine } from '../records';
@@ -41,6 +41,11 @@ export function sumMatch(line: { amount: Paise }, postings: readonly MoneyPostin
   if (postings.length === 0) return { total, charges: 0, missing: Math.abs(line.amount) };
   const over = total - line.amount;
   return { total, charges: Math.max(over, 0), missing: Math.max(-over, 0) };
+}
+
+/** Charges above both ₹50 and a twentieth of the total are more likely a wrong tick than a fee. */
+export function hasUnlikelyCharges({ total, charges }: MatchSum): boolean {
+  return charges > Math.max(50 * ONE_RUPEE, Math.abs(total) / 20);
 }
 
 /** Throws if the line has been matched meanwhile, as on another device. */

@@ -45,7 +45,10 @@ function unitsIn(cells: Cells, known: Units): Units {
   const second = cells.read('altUnit', named);
   if (second === undefined || second === main) {
     const { altUnit, pricedPerAltUnit } = known;
-    return { unit: main === altUnit?.unit ? known.unit : main, altUnit, pricedPerAltUnit };
+    if (main !== altUnit?.unit) return { unit: main, altUnit, pricedPerAltUnit };
+    // The row's prices are for a pack, which must not become the price of a piece.
+    if (!pricedPerAltUnit) throw new Problem('items.unitInUse', { unit: known.unit });
+    return { unit: known.unit, altUnit, pricedPerAltUnit };
   }
 
   const factor = cells.read('packSize', readQuantity)?.qty ?? 0;

@@ -3,10 +3,10 @@ import { readFileSync } from 'node:fs';
 import { beforeEach, describe, expect, test } from 'vitest';
 import { read } from 'xlsx';
 
+import { exportSheet, importSheet, openSheet, previewSheet, withSheetField } from '..';
 import { textFile, workbookFile } from '../../../test/files';
 import { openTestShop } from '../../../test/shop';
 import { listRecords } from '../../books';
-import { exportSheet, importSheet, openSheet, previewSheet, withSheetField } from '..';
 
 const SAMPLE = readFileSync(new URL('fixtures/items.csv', import.meta.url));
 

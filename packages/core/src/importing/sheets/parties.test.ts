@@ -2,10 +2,10 @@ import { readFileSync } from 'node:fs';
 
 import { beforeEach, expect, test } from 'vitest';
 
-import { textFile } from '../../../test/files';
+import { exportSheet, importSheet, openSheet, previewSheet } from '..';
+import { textFile, workbookFile } from '../../../test/files';
 import { GSTINS, openTestShop } from '../../../test/shop';
 import { listRecords } from '../../books';
-import { exportSheet, importSheet, openSheet, previewSheet } from '..';
 
 const SAMPLE = readFileSync(new URL('fixtures/parties.csv', import.meta.url));
 
@@ -54,6 +54,21 @@ test.each([
     { name: 'Asha', type: 'customer', openingBalance: 50000 },
     { name: 'Mills', type: 'supplier', openingBalance: -20000 },
   ]);
+});
+
+test("a Cr that is only in a cell's number format still counts", async () => {
+  const owed = { t: 'n', v: 200, z: '""0.00" Cr"' };
+
+  await bringIn(
+    workbookFile([
+      [
+        ['Particulars', 'Closing Balance'],
+        ['Mills', owed],
+      ],
+    ]),
+  );
+
+  expect((await partyNamed('Mills')).openingBalance).toBe(-20000);
 });
 
 test("a supplier's bare balance waits for the owner to say what it means", async () => {

@@ -1,9 +1,9 @@
 import { readDateColumn } from './dates';
+import { balanceIn, movementIn } from './movement';
 import { commonestWidth, realigned } from './realign';
 import { readAmount } from '../table/figures';
 import { plainKey } from '../table/headings';
 import { type BadRow, badRow, cellAt, isBlank, type TableRow } from '../table/row';
-import { balanceIn, movementIn } from './movement';
 
 import type { Day } from '../../dates';
 import type { Paise } from '../../money';

@@ -3,10 +3,10 @@ import { readdirSync, readFileSync } from 'node:fs';
 import { describe, expect, test } from 'vitest';
 import { CFB } from 'xlsx';
 
+import { importStatement, openStatement, previewStatement, readStatement } from '..';
 import { textFile, workbookFile } from '../../../test/files';
 import { openTestShop } from '../../../test/shop';
 import { getReconciliation } from '../../reconciliation';
-import { importStatement, openStatement, previewStatement, readStatement } from '..';
 
 const FIXTURES = new URL('fixtures/', import.meta.url);
 const sample = (name) => readFileSync(new URL(name, FIXTURES));

@@ -1,6 +1,6 @@
 import Papa from 'papaparse';
 
-import { MOST_ROWS, saysSomething, type TableRow } from './row';
+import { MOST_COLUMNS, MOST_ROWS, saysSomething, type TableRow } from './row';
 import { Problem } from '../../problems';
 
 export const DELIMITERS = [',', '\t', ';', '|'];
@@ -31,6 +31,7 @@ function withDecimalPoints(rows: TableRow[]): TableRow[] {
 }
 
 export function delimitedRows(content: string, delimiter: string): TableRow[] {
+  // A quote counts only as a cell's first character, and people type a space after a comma.
   const text = content.replace(/\r\n?/g, '\n').replace(/([,;]) "(?=[^"\s,;])/g, '$1"');
   const rows: TableRow[] = [];
   let number = 0;
@@ -38,7 +39,8 @@ export function delimitedRows(content: string, delimiter: string): TableRow[] {
 
   function add(rawCells: string[]): void {
     number += 1;
-    if (saysSomething(rawCells)) rows.push({ number, cells: rawCells.map(tidyCell) });
+    const cells = rawCells.slice(0, MOST_COLUMNS).map(tidyCell);
+    if (saysSomething(cells)) rows.push({ number, cells });
     if (rows.length > MOST_ROWS) throw new Problem('importing.tooManyRows');
   }
 

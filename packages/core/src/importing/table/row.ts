@@ -23,6 +23,9 @@ export const TOP_ROWS = 200;
 /** Reading stops here, since a file this long is past the limit wherever its headings are. */
 export const MOST_ROWS = LIMITS.importRows + TOP_ROWS;
 
+/** A spreadsheet can save thousands of empty columns after the real ones. */
+export const MOST_COLUMNS = 256;
+
 export function badRow(
   { number, cells }: TableRow,
   reason: BadRow['reason'],

@@ -1,7 +1,7 @@
 import { unzipSync } from 'fflate';
 import { type CellObject, read, SSF, utils, type WorkBook, type WorkSheet, write } from 'xlsx';
 
-import { MOST_ROWS, saysSomething, type TableRow, TOP_ROWS } from './row';
+import { MOST_COLUMNS, MOST_ROWS, saysSomething, type TableRow, TOP_ROWS } from './row';
 import { LIMITS, Problem } from '../../problems';
 
 export const WORKBOOK_TYPE = 'application/vnd.openxmlformats-officedocument.spreadsheetml.sheet';
@@ -44,6 +44,17 @@ function openWorkbook(bytes: Uint8Array, zipped: boolean): WorkBook {
   }
 }
 
+/** Tally keeps a number's unit, or its Dr or Cr, in the cell's format: `0.00" Cr"`. */
+function withWordOf(format: string, value: number): string | null {
+  const [usual = '', negative] = format.split(';');
+  const hasOwnFormat = value < 0 && negative !== undefined;
+  const word = /" ?([a-z]+)\.? ?"$/i.exec(hasOwnFormat ? negative : usual)?.[1];
+  if (!word) return null;
+
+  const standsForTheMinus = hasOwnFormat && /^[dc]r$/i.test(word);
+  return `${standsForTheMinus ? -value : value} ${word}`;
+}
+
 function numberText(value: number, format: string, date1904: boolean): string {
   if (format !== 'General' && SSF.is_date(format)) {
     return SSF.format(/d/i.test(format) ? 'yyyy-mm-dd' : 'yyyy-mm', value, { date1904 });
@@ -51,6 +62,8 @@ function numberText(value: number, format: string, date1904: boolean): string {
   if (format.endsWith('%')) return `${Number((value * 100).toPrecision(EXACT_DIGITS))}%`;
 
   const text = String(Number(value.toPrecision(EXACT_DIGITS)));
+  const worded = withWordOf(format, Number(text));
+  if (worded) return worded;
   if (/^0+$/.test(format) && /^\d+$/.test(text) && text.length < format.length) {
     return text.padStart(format.length, '0');
   }
@@ -69,7 +82,7 @@ function sheetRows(sheet: WorkSheet, date1904: boolean): TableRow[] {
   const grid: (CellObject[] | undefined)[] = sheet['!data'] ?? [];
   const rows = Array.from(grid, (cells = [], index) => ({
     number: index + 1,
-    cells: Array.from(cells, (cell) => cellText(cell, date1904)),
+    cells: Array.from(cells.slice(0, MOST_COLUMNS), (cell) => cellText(cell, date1904)),
   })).filter((row) => saysSomething(row.cells));
 
   if ((rows.at(-1)?.number ?? 0) > MOST_ROWS) throw new Problem('importing.tooManyRows');

@@ -1,8 +1,7 @@
-import { FlashList } from '@shopify/flash-list';
 import { type ReactNode, useState } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { Column, Divider, Menu, Section, Sheet, Text } from '@/components';
+import { Column, Divider, LongList, Menu, Section, Sheet, Text } from '@/components';
 import { i18n, useText } from '@/providers/text';
 import { space } from '@/theme';
 import { describeCode } from '@bahi/i18n';
@@ -28,7 +27,7 @@ function Fault({ row, text, reason, details }: BadRow): ReactNode {
   );
 }
 
-export function BadRows({ rows, children }: { rows: BadRow[]; children?: ReactNode }): ReactNode {
+export function BadRows({ rows }: { rows: BadRow[] }): ReactNode {
   const t = useText();
   const [showAll, setShowAll] = useState(false);
   if (rows.length === 0) return null;
@@ -42,10 +41,9 @@ export function BadRows({ rows, children }: { rows: BadRow[]; children?: ReactNo
           <Fault key={index} {...row} />
         ))}
       </Menu>
-      {children}
       {showAll && (
         <Sheet title={title} scroll={false} onClose={() => setShowAll(false)}>
-          <FlashList
+          <LongList
             data={rows}
             renderItem={({ item }) => <Fault {...item} />}
             ItemSeparatorComponent={Divider}

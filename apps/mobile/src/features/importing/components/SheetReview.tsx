@@ -53,13 +53,7 @@ export default function SheetReview({
       <>
         <SheetQuestions sheet={sheet} questions={preview.questions} onChange={setSheet} />
         {preview.settled && <SheetTotals kind={sheet.kind} totals={preview} />}
-        <BadRows rows={preview.badRows}>
-          <Toggle
-            label={t('importing.leaveOutBadRows')}
-            value={leaveOutBadRows}
-            onChange={setLeaveOutBadRows}
-          />
-        </BadRows>
+        <BadRows rows={preview.badRows} />
       </>
     );
   }
@@ -77,6 +71,13 @@ export default function SheetReview({
       }
       footer={
         <>
+          {!!query.data?.badRows.length && (
+            <Toggle
+              label={t('importing.leaveOutBadRows')}
+              value={leaveOutBadRows}
+              onChange={setLeaveOutBadRows}
+            />
+          )}
           <Working share={progress.share} />
           <Button label={t('importing.import')} disabled={!query.data} onPress={start} />
         </>

@@ -1,7 +1,6 @@
-import { FlashList } from '@shopify/flash-list';
 import { StyleSheet } from 'react-native';
 
-import { Column, Divider, EmptyState, Icon, Row, Tappable, Text } from '@/components';
+import { Column, Divider, EmptyState, Icon, LongList, Row, Tappable, Text } from '@/components';
 import { useText } from '@/providers/text';
 import { space, TOUCH_SIZE, useTheme } from '@/theme';
 import { formatDay } from '@bahi/core/dates';
@@ -68,7 +67,7 @@ export function PostingChecklist({ days, ticked, onToggle }: PostingChecklistPro
   }
 
   return (
-    <FlashList
+    <LongList
       data={rows}
       keyExtractor={(row) => row.key}
       renderItem={({ item }) => renderRow(item)}

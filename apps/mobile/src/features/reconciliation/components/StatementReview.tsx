@@ -19,6 +19,7 @@ import { useProgress } from '@/features/importing/hooks/useProgress';
 import { useBooksAction } from '@/providers/queries';
 import { useText } from '@/providers/text';
 import { space } from '@/theme';
+import { formatDay } from '@bahi/core/dates';
 import {
   importStatement,
   lacksStatementColumns,
@@ -27,7 +28,6 @@ import {
   type StatementPreview,
   withStatementField,
 } from '@bahi/core/importing';
-import { formatDay } from '@bahi/core/dates';
 import { formatRupees } from '@bahi/core/money';
 import { DATE_ORDERS, STATEMENT_FIELDS, type StatementMapping } from '@bahi/core/records';
 

@@ -1,12 +1,22 @@
 import { useLocalSearchParams } from 'expo-router';
 import { type ReactNode, useState } from 'react';
 
-import { Button, Card, FigureRow, LoadedScreen, Screen, Segments, showToast } from '@/components';
+import {
+  Button,
+  Card,
+  confirm,
+  FigureRow,
+  LoadedScreen,
+  Screen,
+  Segments,
+  showToast,
+} from '@/components';
 import { goBack } from '@/navigation/go-back';
 import { useBooksAction } from '@/providers/queries';
 import { useText } from '@/providers/text';
 import { formatRupees } from '@bahi/core/money';
 import {
+  hasUnlikelyCharges,
   LOOK_BACK_DAYS,
   type MatchChoices,
   matchLine,
@@ -29,9 +39,19 @@ function MatchFooter({
   const t = useText();
   const match = useBooksAction(matchLine);
   const postings = tickedPostings(choices, ticked);
-  const { total, charges, missing } = sumMatch(choices.line, postings);
+  const sum = sumMatch(choices.line, postings);
+  const { total, charges, missing } = sum;
+
+  function confirmCharges(): Promise<boolean> {
+    return confirm({
+      title: t('expenses.readyMade.bankCharges'),
+      message: t('reconciliation.highCharges', { amount: formatRupees(charges) }),
+      confirmLabel: t('common.save'),
+    });
+  }
 
   async function save(): Promise<void> {
+    if (hasUnlikelyCharges(sum) && !(await confirmCharges())) return;
     await match(choices.line.id, postings, t);
     showToast(t('reconciliation.states.matched'));
     goBack();
