@@ -87,12 +87,12 @@ test.each([
 
 test('a cancelled export shares nothing', async () => {
   const { phone } = await shopWithASale('2026-12-10');
-  await phone.launch('/books?tab=reports');
+  await phone.launch('/report/salesByBill');
 
-  fireEvent.press(await screen.findByRole('button', { name: 'Send to accountant' }));
-  fireEvent.press(await screen.findByLabelText('Cancel', {}, { interval: 1 }));
+  fireEvent.press(await screen.findByRole('button', { name: 'Share Excel' }));
+  fireEvent.press(screen.getByLabelText('Cancel'));
 
-  await see('Send to accountant');
+  await see('Share Excel');
   expect(phone.sharing.sharedFiles).toEqual([]);
 });
 

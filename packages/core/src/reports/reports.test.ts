@@ -63,7 +63,11 @@ test('a register is read a page at a time, in order of date, under a total for a
   const lastPage = await report.rows.read({ offset: 2, limit: 2 });
 
   expect(lastPage.map((row) => row.cells[0])).toEqual(['2026-12-13']);
-  expect(report.headline).toEqual({ label: 'Net sales', amount: rupees(354), caption: '3 bills' });
+  expect(report.headline).toEqual({
+    label: 'Net sales',
+    amount: rupees(354),
+    caption: 'With GST · 3 bills',
+  });
 });
 
 test('the trend has all seven days, quiet ones too', async () => {

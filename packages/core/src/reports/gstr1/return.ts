@@ -3,7 +3,7 @@ import { sql } from 'kysely';
 import { type NumberRun, numberRuns } from './number-runs';
 import { getBusiness } from '../../business';
 import { type Paise, sumOf } from '../../money';
-import { groupsOf, mergeFigures } from '../gst/figures';
+import { groupsOf, mergeFigures, taxSums } from '../gst/figures';
 import { classedSales, type HsnRow, hsnRows, suppliesIn, type Supply } from '../gst/supplies';
 
 import type { Books } from '../../books';
@@ -58,21 +58,21 @@ export interface Gstr1 {
 
 /** A bill that has only untaxed lines is not listed, since table 8 reports those. */
 async function listedBills(books: Books, period: Period): Promise<ListedBill[]> {
-  const { rows } = await sql<Omit<ListedBill, 'rates'> & { lines: string }>`
+  const { rows } = await sql<Omit<ListedBill, 'rates'> & { rates: string }>`
     select iif(sign > 0, saleClass, iif(saleClass = 'b2b', 'cdnr', 'cdnur')) as section,
       number, date, partyName, partyGstin, sales.placeOfSupply, sales.tax, grandTotal, (
         select json_group_array(json_object(
           'gstRate', gstRate, 'taxable', taxable, 'igst', igst, 'cgst', cgst, 'sgst', sgst
-        )) from documentLines where source = sales.source and gstRate > 0
-      ) as lines
+        )) from (
+          select gstRate, ${taxSums(sql`1`)} from documentLines as lines
+          where source = sales.source and gstRate > 0 group by gstRate order by gstRate desc
+        )
+      ) as rates
     from (${classedSales(period)}) as sales cross join documents using (source)
     where saleClass <> 'b2cs' order by date, sequence`.execute(books.db);
 
   return rows
-    .map(({ lines, ...bill }) => {
-      const rates = mergeFigures<RateFigures>(JSON.parse(lines), (line) => line.gstRate);
-      return { ...bill, rates: rates.sort((a, b) => b.gstRate - a.gstRate) };
-    })
+    .map((row): ListedBill => ({ ...row, rates: JSON.parse(row.rates) }))
     .filter((bill) => bill.rates.length > 0);
 }
 

@@ -2,15 +2,15 @@ import { StyleSheet, View } from 'react-native';
 
 import { Column, Row, Text } from '@/components';
 import { layout, space, useTheme } from '@/theme';
-import { formatRupees, type Paise } from '@bahi/core/money';
+import { formatRupees, type Paise, sumOf } from '@bahi/core/money';
 
 import type { ReactNode } from 'react';
 
 const HEIGHT = 56;
 const STUB_HEIGHT = 2;
 
-/** With more columns than this, only the first and the last have room for a label. */
-const FEW_COLUMNS = 7;
+/** If the labels come to more characters than this, only the first and the last are shown. */
+const ROOM_FOR_LABELS = 28;
 
 interface ColumnChartProps {
   points: { label: string; amount: Paise }[];
@@ -23,7 +23,7 @@ export function ColumnChart({ points, stressLast }: ColumnChartProps): ReactNode
   const { colors } = useTheme();
   const highest = Math.max(1, ...points.map((point) => point.amount));
   const last = points.length - 1;
-  const few = points.length <= FEW_COLUMNS;
+  const few = sumOf(points, (point) => point.label.length) <= ROOM_FOR_LABELS;
   const labelled = points.filter((_, index) => few || index === 0 || index === last);
   const gap = few ? space.sm : 2;
   const spoken = points

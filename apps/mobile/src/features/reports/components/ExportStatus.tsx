@@ -18,7 +18,8 @@ export function ExportStatus({
   const t = useText();
   if (!progress) return children;
   return (
-    <Row>
+    // Without its own key, Cancel would inherit the busy state of the button that it replaces.
+    <Row key="progress">
       <Column gap="xs" fill>
         <Text variant="smallStrong">{t('reports.export.preparing')}</Text>
         <ProgressBar label={t('reports.export.preparing')} {...progress} />

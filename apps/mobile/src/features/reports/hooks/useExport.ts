@@ -44,6 +44,7 @@ export function useExport(): Exporter {
     running.current = new AbortController();
     const { signal } = running.current;
     try {
+      await onProgress({ done: 0, total: 0 });
       const made = await make(books, what, { t, signal, onProgress });
       // A tap on Cancel that came while the file was being written is still waiting its turn.
       await onProgress({ done: 1, total: 1 });
