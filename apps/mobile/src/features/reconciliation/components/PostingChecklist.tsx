@@ -72,7 +72,6 @@ export function PostingChecklist({ days, ticked, onToggle }: PostingChecklistPro
       keyExtractor={(row) => row.key}
       renderItem={({ item }) => renderRow(item)}
       ItemSeparatorComponent={Divider}
-      maintainVisibleContentPosition={{ disabled: true }}
       ListEmptyComponent={
         <EmptyState
           icon="search-outline"
