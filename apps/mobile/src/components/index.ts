@@ -37,6 +37,7 @@ export * from './layout/Header';
 export * from './layout/HeroCard';
 export * from './layout/List';
 export * from './layout/ListCard';
+export * from './layout/LongList';
 export * from './layout/Menu';
 export * from './layout/Pair';
 export * from './layout/Screen';

@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import { StyleSheet } from 'react-native';
 
 import { useText } from '@/providers/text';
@@ -7,6 +6,7 @@ import { layout, space, TOUCH_SIZE } from '@/theme';
 import { type Action, Button } from '../Button';
 import { Icon } from '../Icon';
 import { Divider } from '../layout/Divider';
+import { LongList } from '../layout/LongList';
 import { Column, Row } from '../layout/Stacks';
 import { Tappable } from '../Tappable';
 import { Text } from '../Text';
@@ -76,15 +76,13 @@ export function PickerList<Entry>({
         <SearchBox placeholder={t('common.search')} value={search} onChangeText={onSearch} />
         {addNew && <Button variant="tinted" icon="add" {...addNew} />}
       </Column>
-      <FlashList
+      <LongList
         data={rows}
         keyExtractor={keyOf}
         renderItem={({ item }) => renderRow(item)}
         ItemSeparatorComponent={Divider}
         ListEmptyComponent={search ? noMatch : null}
         contentContainerStyle={layout.gutter}
-        maintainVisibleContentPosition={{ disabled: true }}
-        keyboardShouldPersistTaps="handled"
         onEndReached={onEndReached}
       />
     </Column>

@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import { StyleSheet, View } from 'react-native';
 
 import { useText } from '@/providers/text';
@@ -8,6 +7,7 @@ import { space } from '@/theme';
 import { EmptyState } from '../feedback/EmptyState';
 import { Loaded } from '../feedback/Loaded';
 import { usePress } from '../usePress';
+import { LongList } from './LongList';
 
 import type { Query } from '@/providers/queries';
 import type { ReactElement, ReactNode } from 'react';
@@ -51,7 +51,7 @@ export function List<Row>({
   return (
     <Loaded query={query}>
       {(rows) => (
-        <FlashList
+        <LongList
           data={rows}
           keyExtractor={keyOf}
           renderItem={({ item }) => renderRow(item)}
@@ -60,9 +60,6 @@ export function List<Row>({
           ListHeaderComponentStyle={styles.header}
           ListEmptyComponent={filtered ? noMatch : empty}
           contentContainerStyle={styles.content}
-          // Otherwise a new row at the top would arrive out of sight.
-          maintainVisibleContentPosition={{ disabled: true }}
-          keyboardShouldPersistTaps="handled"
           keyboardDismissMode="on-drag"
           onEndReached={query.loadMore}
           refreshing={pull.working}

@@ -6,6 +6,7 @@ import common from './common.json';
 import counter from './counter.json';
 import desktop from './desktop.json';
 import documents from './documents.json';
+import entry from './entry.json';
 import expenses from './expenses.json';
 import home from './home.json';
 import importing from './importing.json';
@@ -32,6 +33,7 @@ export default {
   counter,
   desktop,
   documents,
+  entry,
   expenses,
   home,
   importing,
