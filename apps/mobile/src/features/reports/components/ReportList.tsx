@@ -1,7 +1,6 @@
-import { FlashList } from '@shopify/flash-list';
 import { StyleSheet } from 'react-native';
 
-import { Column, EmptyState, HeroCard, Row, Text } from '@/components';
+import { Column, EmptyState, HeroCard, LongList, Row, Text } from '@/components';
 import { useText } from '@/providers/text';
 import { layout, space } from '@/theme';
 import { formatRupees } from '@bahi/core/money';
@@ -22,7 +21,7 @@ export function ReportList({
   const t = useText();
   const { headline, chart, columns, note } = report;
   return (
-    <FlashList
+    <LongList
       data={rows}
       renderItem={({ item, index }) => (
         <ReportLine
