@@ -6,6 +6,6 @@ export async function walk({ t, open, tap, shot }: Tour) {
   await tap(t('recurring.chooseInvoice'));
   await shot('choose-invoice');
   await tap(t('common.close'));
-  await tap(t('recurring.frequencies.monthly'));
+  await tap(t('recurring.frequencies.weekly'));
   await shot('set-up');
 }

@@ -50,5 +50,10 @@ const styles = StyleSheet.create({
     borderTopLeftRadius: radius.card,
     borderTopRightRadius: radius.card,
   },
-  waiting: { flexGrow: 1, justifyContent: 'center', padding: space.lg },
+  waiting: {
+    flexGrow: 1,
+    justifyContent: 'center',
+    paddingHorizontal: space.lg,
+    paddingVertical: space.sm,
+  },
 });

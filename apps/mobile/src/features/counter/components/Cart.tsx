@@ -1,17 +1,17 @@
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { type ReactNode, useEffect, useRef, useState } from 'react';
 import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
 
-import { Chip, Column, confirm, Divider, IconButton, Row, Text } from '@/components';
+import { Chip, Column, confirm, Divider, IconButton, LongList, Row, Text } from '@/components';
 import { useText } from '@/providers/text';
-import { layout, space } from '@/theme';
+import { layout } from '@/theme';
 
 import { CartLine } from './CartLine';
 import { MeasureSheet } from './MeasureSheet';
 
 import type { Till } from '@bahi/core/counter';
 import type { BillLine } from '@bahi/core/documents';
+import type { FlashListRef } from '@shopify/flash-list';
 
 function CartHeading({ till, count }: { till: Till; count: number }): ReactNode {
   const t = useText();
@@ -61,7 +61,7 @@ export function Cart({ till }: { till: Till }): ReactNode {
     <>
       <CartHeading till={till} count={keys.length} />
       <Divider />
-      <FlashList
+      <LongList
         ref={list}
         data={keys}
         keyExtractor={String}

@@ -1,8 +1,8 @@
-import { FlashList } from '@shopify/flash-list';
+import { type ReactElement, type ReactNode, useEffect, useRef } from 'react';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 import { useStore } from 'zustand';
 
-import { Card, Text } from '@/components';
+import { Card, LongList, Text } from '@/components';
 import { useText } from '@/providers/text';
 import { radius, space, useTheme } from '@/theme';
 import { isLoose, type Till } from '@bahi/core/counter';
@@ -11,10 +11,15 @@ import { formatRupees } from '@bahi/core/money';
 
 import type { Saved } from '@bahi/core/books';
 import type { Item } from '@bahi/core/records';
-import type { ReactElement, ReactNode } from 'react';
+import type { FlashListRef } from '@shopify/flash-list';
 
 /** The least width of a tile at the usual text size. */
 const TILE_WIDTH = 116;
+
+/** Keeps a pack size such as "5 kg" on one line. */
+function withSizeUnbroken(name: string): string {
+  return name.replace(/(\d) (?=[a-z]{1,2}\b)/gi, '$1\u00a0');
+}
 
 interface TileProps {
   till: Till;
@@ -34,7 +39,7 @@ function Tile({ till, item, onPick }: TileProps): ReactNode {
   return (
     <Card onPress={() => onPick(item)} style={[styles.tile, inCart && chosen]}>
       <Text variant="small" numberOfLines={3}>
-        {item.name}
+        {withSizeUnbroken(item.name)}
       </Text>
       {item.salePrice === null ? (
         <Text variant="label" tone="secondary">
@@ -56,14 +61,31 @@ function Tile({ till, item, onPick }: TileProps): ReactNode {
 
 interface ItemGridProps extends Omit<TileProps, 'item'> {
   items: readonly Saved<Item>[];
+  /** What found them. */
+  search: string;
   empty: ReactElement;
   onEndReached: () => void;
 }
 
-export function ItemGrid({ items, empty, onEndReached, ...tile }: ItemGridProps): ReactNode {
+export function ItemGrid({
+  items,
+  search,
+  empty,
+  onEndReached,
+  ...tile
+}: ItemGridProps): ReactNode {
   const { width, fontScale } = useWindowDimensions();
+  const list = useRef<FlashListRef<Saved<Item>>>(null);
+  const cartId = useStore(tile.till.state, ({ cart }) => cart.id);
+
+  // Each search and each customer starts from the top.
+  useEffect(() => {
+    list.current?.scrollToOffset({ offset: 0, animated: false });
+  }, [search, cartId]);
+
   return (
-    <FlashList
+    <LongList
+      ref={list}
       data={items}
       numColumns={Math.max(2, Math.floor(width / (TILE_WIDTH * fontScale)))}
       keyExtractor={(item) => item.id}

@@ -90,6 +90,7 @@ export function ItemShelf({ till, onItem, onUnlisted }: ItemShelfProps): ReactNo
           <ItemGrid
             till={till}
             items={rows}
+            search={search}
             empty={search === '' ? <NoItems /> : noMatch}
             onPick={pick}
             onEndReached={items.loadMore}

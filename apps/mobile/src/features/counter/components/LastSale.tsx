@@ -20,7 +20,7 @@ export function LastSale({ sale }: { sale: Saved<Document> }): ReactNode {
   const change = changeGiven(sale);
 
   return (
-    <Column aria-live="polite">
+    <Column gap="sm" aria-live="polite">
       <Tappable onPress={() => router.push(`/document/${sale.id}`)}>
         <Row>
           <IconTile icon="checkmark" tone="good" size={48} />
@@ -31,7 +31,7 @@ export function LastSale({ sale }: { sale: Saved<Document> }): ReactNode {
         </Row>
       </Tappable>
       {change > 0 && <Outcome tone="good" label={t('counter.pay.change')} amount={change} />}
-      <Row>
+      <Row gap="sm">
         <Button
           fill
           variant="tinted"

@@ -28,7 +28,7 @@ export function PayBar({ till, paying, onPaying }: PayBarProps): ReactNode {
   const amount = formatRupees(total);
 
   return (
-    <Row gap="sm">
+    <Row gap="sm" align="stretch">
       <Column
         gap="none"
         accessible

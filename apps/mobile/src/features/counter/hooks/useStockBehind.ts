@@ -1,7 +1,7 @@
 import { useBooksQuery } from '@/providers/queries';
 import { stockBehind } from '@bahi/core/counter';
-import type { BillLine } from '@bahi/core/documents';
 
+import type { BillLine } from '@bahi/core/documents';
 import type { Quantity } from '@bahi/core/money';
 
 export function useStockBehind(cartId: string, line: BillLine): Quantity | null {

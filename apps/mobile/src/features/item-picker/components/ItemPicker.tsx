@@ -3,6 +3,7 @@ import { type ReactNode, useState } from 'react';
 import { Loaded, PickerList, PickerRow, Sheet } from '@/components';
 import { useIsOwner } from '@/providers/session';
 import { useText } from '@/providers/text';
+import { type ItemOnOffer, nameOrBarcode } from '@bahi/core/counter';
 import { stockText } from '@bahi/core/items';
 import { formatRupees } from '@bahi/core/money';
 
@@ -10,7 +11,6 @@ import { NewItemSheet } from './NewItemSheet';
 import { useItemSearch } from '../hooks/useItemSearch';
 
 import type { Saved } from '@bahi/core/books';
-import { type ItemOnOffer, nameOrBarcode } from '@bahi/core/counter';
 import type { Item } from '@bahi/core/records';
 
 interface ItemPickerProps {

@@ -2,17 +2,16 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { useForm } from 'react-hook-form';
 
 import { Button, Pair, Sheet, TextField, ToggleField } from '@/components';
+import { useBusiness } from '@/features/account/hooks/useBusiness';
+import { GstRateField } from '@/features/items/components/GstRateField';
+import { UnitField } from '@/features/items/components/UnitField';
 import { useBooksAction } from '@/providers/queries';
 import { useIsOwner } from '@/providers/session';
 import { useText } from '@/providers/text';
 import { type ItemEntry, itemFormSchema, newItemFormValues, saveItem } from '@bahi/core/items';
-import { GstRateField } from '@/features/items/components/GstRateField';
-import { UnitField } from '@/features/items/components/UnitField';
-
-import { useBusiness } from '@/features/account/hooks/useBusiness';
+import { type Business, type Item, itemSchema } from '@bahi/core/records';
 
 import type { Saved } from '@bahi/core/books';
-import { type Business, type Item, itemSchema } from '@bahi/core/records';
 import type { ReactNode } from 'react';
 
 interface NewItemSheetProps {

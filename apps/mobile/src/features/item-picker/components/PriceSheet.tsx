@@ -2,13 +2,12 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { useForm } from 'react-hook-form';
 
 import { Button, Sheet, TextField, ToggleField, usePress } from '@/components';
+import { useBusiness } from '@/features/account/hooks/useBusiness';
 import { useBooksAction } from '@/providers/queries';
 import { useIsOwner } from '@/providers/session';
 import { useText } from '@/providers/text';
 import { namePrice, priceFormSchema, priceFormValues } from '@bahi/core/counter';
 import { priceUnit } from '@bahi/core/items';
-
-import { useBusiness } from '@/features/account/hooks/useBusiness';
 
 import type { Saved } from '@bahi/core/books';
 import type { Item } from '@bahi/core/records';

@@ -107,7 +107,7 @@ export function Scanner({ onCode, paused }: ScannerProps): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  window: { height: 220, flexShrink: 1, borderRadius: radius.card, overflow: 'hidden' },
-  frame: { width: '60%', height: '50%', borderWidth: 2, borderRadius: radius.control },
+  window: { height: 288, flexShrink: 1, borderRadius: radius.card, overflow: 'hidden' },
+  frame: { width: '70%', height: '45%', borderWidth: 2, borderRadius: radius.control },
   torch: { position: 'absolute', top: space.sm, right: space.sm },
 });

@@ -35,13 +35,15 @@ function openSetup(templateId: string): void {
 
 function RecurringCard({ schedule, template, status, nextDate }: Recurring): ReactNode {
   const t = useText();
-  const statusText = t(`recurring.status.${status}`, { date: formatDay(nextDate) });
+  const frequency = t(`recurring.frequencies.${schedule.frequency}`);
+  const standing = t(`recurring.status.${status}`, { date: formatDay(nextDate) });
+  const isRunning = status === 'running';
   return (
     <ListCard
       title={template.party?.name ?? ''}
-      subtitle={t(`recurring.frequencies.${schedule.frequency}`)}
+      subtitle={isRunning ? standing : frequency}
       value={formatRupees(template.grandTotal)}
-      trailing={<Pill label={statusText} tone={STATUS_TONES[status]} />}
+      trailing={<Pill label={isRunning ? frequency : standing} tone={STATUS_TONES[status]} />}
       onPress={() => openSetup(schedule.templateId)}
     />
   );
