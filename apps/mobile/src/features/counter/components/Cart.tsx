@@ -67,8 +67,6 @@ export function Cart({ till }: { till: Till }): ReactNode {
         keyExtractor={String}
         renderItem={({ item }) => <CartLine till={till} lineKey={item} onOpen={setOpened} />}
         contentContainerStyle={layout.gutter}
-        maintainVisibleContentPosition={{ disabled: true }}
-        keyboardShouldPersistTaps="handled"
       />
       {opened && <MeasureSheet till={till} opened={opened} onClose={() => setOpened(null)} />}
     </>

@@ -92,8 +92,6 @@ export function ItemGrid({
       renderItem={({ item }) => <Tile item={item} {...tile} />}
       ListEmptyComponent={empty}
       contentContainerStyle={styles.grid}
-      maintainVisibleContentPosition={{ disabled: true }}
-      keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
       onEndReached={onEndReached}
     />
