@@ -1,6 +1,4 @@
-import { FlashList } from '@shopify/flash-list';
-
-import { Divider } from '@/components';
+import { Divider, LongList } from '@/components';
 import { useText } from '@/providers/text';
 import { layout } from '@/theme';
 import { formatPercent } from '@bahi/core/money';
@@ -58,12 +56,11 @@ export function CatalogueList({ groups, ticked, onChange }: CatalogueListProps):
   }
 
   return (
-    <FlashList
+    <LongList
       data={entriesOf(groups, t)}
       keyExtractor={(entry) => entry.key}
       ItemSeparatorComponent={Divider}
       contentContainerStyle={layout.gutter}
-      maintainVisibleContentPosition={{ disabled: true }}
       renderItem={({ item: { label, hint, heading, ids } }) => (
         <TickRow
           label={label}
