@@ -1,0 +1,102 @@
+import { Box, Group, type ModalProps, Stack } from '@mantine/core';
+import { type FieldValues, type UseFormReturn, useFormState } from 'react-hook-form';
+
+import { useText } from '@/providers/text';
+import { Problem } from '@bahi/core/problems';
+
+import { Button } from '../Button';
+import { confirmLeaving, useCloseGuard } from './leaving';
+import { showError, showToast } from '../feedback/toast';
+import { Dialog } from '../layout/Dialog';
+import { usePress } from '../usePress';
+
+import type { PropsWithChildren, ReactNode, SyntheticEvent } from 'react';
+
+/** A column of fields in which Enter submits. */
+export function Form({
+  onSubmit,
+  children,
+}: PropsWithChildren<{ onSubmit: () => unknown }>): ReactNode {
+  function submit(event: SyntheticEvent): void {
+    event.preventDefault();
+    // React would pass it on to a form that opened this one.
+    event.stopPropagation();
+    onSubmit();
+  }
+
+  return (
+    <form noValidate autoComplete="off" onSubmit={submit}>
+      <Stack gap="sm">{children}</Stack>
+    </form>
+  );
+}
+
+interface FormDialogProps<Values extends FieldValues, Output, Result> extends PropsWithChildren {
+  title: string;
+  size?: ModalProps['size'];
+  form: UseFormReturn<Values, unknown, Output>;
+  /** A last question, such as a warning. False keeps the form open. */
+  beforeSave?: (values: Output) => Promise<boolean>;
+  onSave: (values: Output) => Promise<Result>;
+  /** Runs once the form has closed. Unless given, a toast confirms the save. */
+  onSaved?: (result: Result) => unknown;
+  onClose: () => void;
+  saveLabel?: string;
+  /** Stands to the left of the buttons, such as a total or Delete. */
+  footer?: ReactNode;
+}
+
+/** Enter saves. Escape closes, and asks first if anything was typed. */
+export function FormDialog<Values extends FieldValues, Output, Result>({
+  title,
+  size = 'lg',
+  form,
+  beforeSave,
+  onSave,
+  onSaved,
+  onClose,
+  saveLabel,
+  footer,
+  children,
+}: FormDialogProps<Values, Output, Result>): ReactNode {
+  const t = useText();
+  const { isDirty } = useFormState({ control: form.control });
+  useCloseGuard(isDirty);
+
+  async function save(values: Output): Promise<void> {
+    if (beforeSave && !(await beforeSave(values))) return;
+    const result = await onSave(values);
+    onClose();
+    if (onSaved) await onSaved(result);
+    else showToast(t('common.saved'));
+  }
+
+  async function leave(): Promise<void> {
+    if (!isDirty || (await confirmLeaving(t))) onClose();
+  }
+
+  const { press, busy } = usePress(
+    form.handleSubmit(save, () => showError(new Problem('common.checkForm'))),
+  );
+
+  return (
+    <Dialog title={title} size={size} closeOnClickOutside={false} onClose={leave}>
+      <Form onSubmit={press}>
+        {children}
+        <Group
+          gap="xs"
+          pos="sticky"
+          bottom={0}
+          py="md"
+          mb={-24}
+          bg="var(--card)"
+          style={{ zIndex: 3 }}
+        >
+          <Box flex={1}>{footer}</Box>
+          <Button variant="default" label={t('common.cancel')} onClick={() => void leave()} />
+          <Button type="submit" miw={96} label={saveLabel ?? t('common.save')} loading={busy} />
+        </Group>
+      </Form>
+    </Dialog>
+  );
+}

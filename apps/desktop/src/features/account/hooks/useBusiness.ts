@@ -1,0 +1,9 @@
+import { type Query, useBooksQuery } from '@/providers/queries';
+import { getBusiness } from '@bahi/core/business';
+
+import type { Saved } from '@bahi/core/books';
+import type { Business } from '@bahi/core/records';
+
+export function useBusiness(): Query<Saved<Business>> {
+  return useBooksQuery(['business'], getBusiness);
+}

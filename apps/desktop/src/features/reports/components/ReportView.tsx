@@ -1,0 +1,40 @@
+import { useNavigate } from 'react-router';
+
+import { type Column, DataTable } from '@/components';
+import { reportLink } from '@/navigation/links';
+import { cellText, isNumeric, type ReportRow, type ReportTable } from '@bahi/core/reports';
+
+import type { ReactNode } from 'react';
+
+interface ReportViewProps {
+  table: Pick<ReportTable, 'title' | 'columns' | 'rows' | 'totals'>;
+  empty?: ReactNode;
+  onEndReached?: () => void;
+}
+
+const linkOf = (row: ReportRow): string => (row.link && reportLink(row.link)) ?? '';
+
+/** Draws the table model that PDFs and workbooks are also made from. */
+export function ReportView({ table, ...props }: ReportViewProps): ReactNode {
+  const navigate = useNavigate();
+  const columns = table.columns.map(({ title, type }, index): Column<ReportRow> => ({
+    title,
+    numeric: isNumeric(type),
+    width: type === 'date' ? 120 : undefined,
+    cell: (row) => cellText(row.cells[index], type),
+    total: cellText(table.totals?.[index], type),
+  }));
+
+  return (
+    <DataTable
+      {...props}
+      label={table.title}
+      columns={columns}
+      rows={table.rows}
+      keyOf={(_row, index) => index}
+      lookOf={(row) => row.style}
+      opens={(row) => linkOf(row) !== ''}
+      onOpen={(row) => navigate(linkOf(row))}
+    />
+  );
+}

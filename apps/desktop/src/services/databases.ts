@@ -1,0 +1,23 @@
+import { wrap } from 'comlink';
+
+import { databaseOver } from '@bahi/core/books';
+
+import type { SqliteWorker } from './sqlite.worker';
+import type { Databases } from '@bahi/core/session';
+
+/** SQLite runs in a worker, on files that the browser keeps for this app alone. */
+export function openDatabases(): Databases {
+  const sqlite = wrap<SqliteWorker>(
+    new Worker(new URL('./sqlite.worker.ts', import.meta.url), { type: 'module' }),
+  );
+  return {
+    async open(name) {
+      await sqlite.open(name);
+      return databaseOver({
+        run: async (sql, parameters) => JSON.parse(await sqlite.run(name, sql, parameters)),
+        close: () => sqlite.close(name),
+      });
+    },
+    remove: (name) => sqlite.remove(name),
+  };
+}
