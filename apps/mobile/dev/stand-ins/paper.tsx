@@ -1,6 +1,5 @@
-import { blankPainter, readPrintout } from '@bahi/core/test/printout';
-
 import { snapshot } from '@/services/paper/snapshot';
+import { blankPainter, readPrintout } from '@bahi/core/test/printout';
 
 import { showHandedOver } from './outbox';
 

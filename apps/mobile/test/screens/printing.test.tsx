@@ -1,11 +1,10 @@
 import { waitFor } from '@testing-library/react-native';
 
+import { PRINTER_SETTING } from '@/features/printing/hooks/usePrinterSetup';
+import { readSetting, writeSetting } from '@/stores/settings';
 import { listRecords } from '@bahi/core/books';
 import { Problem } from '@bahi/core/problems';
 import { readPrintout } from '@bahi/core/test/printout';
-
-import { PRINTER_SETTING } from '@/features/printing/hooks/usePrinterSetup';
-import { readSetting, writeSetting } from '@/stores/settings';
 
 import { billersPhone, ownersPhone } from '../phone';
 import { choose, see, tap, type } from '../user';

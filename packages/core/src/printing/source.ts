@@ -3,7 +3,6 @@ import { getBusiness } from '../business';
 import { type Paise, sumOf } from '../money';
 import { wentOutProvisional } from '../sync';
 import { getPrintSetup } from './setup';
-
 import { type Document, numberText, type PrintSetup } from '../records';
 
 /** What a bill takes from the business as it is today, so that money goes to today's account. */

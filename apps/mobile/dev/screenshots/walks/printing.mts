@@ -43,7 +43,7 @@ export async function walk({ page, t, open, tap, idOf, shot }: Tour) {
 
   await open('/labels');
   await shot('no-labels');
-  await open(`/labels?itemId=${await idOf('item', '"barcode":"_____________"')}`);
+  await open(`/labels?itemId=${await idOf('item', '"barcode":"AG')}`);
   await shot('labels');
   await tap(t('printing.labels.paper'));
   await shot('label-paper');

@@ -1,3 +1,4 @@
+import { i18n } from '@/providers/text';
 import {
   billMessage,
   type ChatMessage,
@@ -7,8 +8,6 @@ import {
   type Stationery,
 } from '@bahi/core/printing';
 import { isLanguage, textIn, type Translate } from '@bahi/i18n';
-
-import { i18n } from '@/providers/text';
 
 import type { Books, Saved } from '@bahi/core/books';
 import type { Document } from '@bahi/core/records';

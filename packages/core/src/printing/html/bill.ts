@@ -1,8 +1,8 @@
 import { qrModules } from '../codes';
 import { isRoll, type PaperSize, type Printable } from '../paper';
-import { receiptRows } from '../thermal/receipt';
 import { rollHtml } from './roll';
 import { sheetHtml } from './sheet';
+import { receiptRows } from '../thermal/receipt';
 
 import type { PrintModel } from '../model/types';
 

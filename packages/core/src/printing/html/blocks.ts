@@ -1,6 +1,6 @@
+import { textHeight, textWidth } from './measure';
 import { sumOf } from '../../money';
 import { type Html, html } from '../../text';
-import { textHeight, textWidth } from './measure';
 
 import type { Fact } from '../model/types';
 
@@ -38,7 +38,8 @@ export function text(words: string, width: number, kind: TextKind = 'body'): Blo
 
 /** A label on the left and its value on the right. */
 export function fact({ label, value }: Fact, width: number, kind: TextKind = 'body'): Block {
-  const valueWidth = Math.min(textWidth(value) * TEXT_SCALES[kind] + 1, width * 0.7);
+  // A fifth to spare, so that no font breaks an amount in two.
+  const valueWidth = Math.min(1.2 * textWidth(value) * TEXT_SCALES[kind] + 0.5, width * 0.7);
   const labelWidth = width - valueWidth;
   return row('fact', [
     [text(label, labelWidth, kind), labelWidth],

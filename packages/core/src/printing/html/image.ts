@@ -1,5 +1,5 @@
-import { html } from '../../text';
 import { printable } from './page';
+import { html } from '../../text';
 
 import type { PageSize, Printable } from '../paper';
 

@@ -1,16 +1,18 @@
 import { sumOf } from '../../money';
 import { html } from '../../text';
 import { type Printable, ROLLS, type RollSize } from '../paper';
-import { FIGURE_COLUMNS, QR_DOTS, type ReceiptRow, type TextRow } from '../thermal/rows';
 import { type Block, image, NOTHING, padded, picture, row, text } from './blocks';
 import { textWidth } from './measure';
 import { modulesSvg, printable } from './page';
+import { FIGURE_COLUMNS, QR_DOTS, type ReceiptRow, type TextRow } from '../thermal/rows';
 
 import type { PrintModel } from '../model/types';
 
 const POINTS_PER_DOT = 72 / 203;
 const FONT_SIZE = 7.5;
 const MARGIN = 12;
+/** For a phone whose font is wider than most. */
+const SPARE_LENGTH = 1.05;
 /** The tallest page that PDF readers open. A longer receipt runs on to further pages. */
 const TALLEST_PAGE = 14_400;
 const TEXT_KINDS = { plain: 'body', bold: 'strong', large: 'total' } as const;
@@ -55,7 +57,7 @@ function rowBlock(receiptRow: ReceiptRow, width: number): Block {
 export function rollHtml(model: PrintModel, rows: ReceiptRow[], size: RollSize): Printable {
   const roll = ROLLS[size];
   const blocks = rows.map((each) => rowBlock(each, inEms(roll.dots)));
-  const length = sumOf(blocks, (block) => block.height) * FONT_SIZE + 3 * MARGIN;
+  const length = sumOf(blocks, (block) => block.height) * FONT_SIZE * SPARE_LENGTH + 3 * MARGIN;
   const style = html`<style>
     body {
       padding: ${MARGIN}pt ${(roll.width - roll.dots * POINTS_PER_DOT) / 2}pt;

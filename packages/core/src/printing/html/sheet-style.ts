@@ -116,6 +116,10 @@ export function sheetStyle({ accent, masthead, band, stripe, rule }: TemplateSty
     }
     td {
       vertical-align: top;
+      white-space: nowrap;
+    }
+    th {
+      overflow-wrap: normal;
     }
     tr:nth-child(even) td {
       background: ${stripe};

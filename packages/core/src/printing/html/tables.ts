@@ -1,7 +1,7 @@
+import { type Block, stack, text } from './blocks';
+import { LINE_HEIGHT, textHeight, textWidth } from './measure';
 import { sumOf } from '../../money';
 import { html } from '../../text';
-import { type Block, stack, text } from './blocks';
-import { textHeight, textWidth } from './measure';
 
 import type { Fact, LineColumn, PrintModel, TaxTable } from '../model/types';
 
@@ -39,11 +39,12 @@ function headingCell({ heading, width, holds }: Column): Block {
   };
 }
 
-function cell(content: string | Block, { width, holds }: Column): Block {
+/** Bare text is a figure or a code, and stays on one line. */
+function cell(content: string | Block, { holds }: Column): Block {
   const isText = typeof content === 'string';
   return {
     html: html`<td class="${holds}">${isText ? content : content.html}</td>`,
-    height: isText ? textHeight(content, width - CELL_EDGES) : content.height,
+    height: isText ? LINE_HEIGHT : content.height,
   };
 }
 
@@ -129,6 +130,6 @@ export function remarkTable({ label, value }: Fact, width: number): Table {
   const paragraphs = value.split('\n').filter((paragraph) => paragraph.trim() !== '');
   return table(
     [{ heading: label, width, holds: 'words' }],
-    paragraphs.map((paragraph) => [paragraph]),
+    paragraphs.map((paragraph) => [text(paragraph, width - CELL_EDGES)]),
   );
 }

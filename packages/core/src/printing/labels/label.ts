@@ -4,12 +4,13 @@ import { type Books, getRecord } from '../../books';
 import { getBusiness } from '../../business';
 import { priceDocument } from '../../documents';
 import { taxSplit } from '../../gst';
+import { priceUnit } from '../../items';
 import { formatRupees, ONE_UNIT, sumOf } from '../../money';
 import { Problem } from '../../problems';
 import { type Business, type Item, taxOf } from '../../records';
 import { latinDigits } from '../../text';
+import { isAscii } from '../ascii';
 import { barcodeModules, type Modules, modulesAcross } from '../codes';
-import { isAscii } from '../thermal/plain-text';
 
 const MOST_LABELS = 2000;
 
@@ -49,7 +50,8 @@ export type LabelOrder = z.output<typeof labelsFormSchema>;
 
 /** What a customer pays for one at the counter, tax and all, and the MRP when that is more. */
 function priceText(item: Item, business: Business): string {
-  const per = item.pricedPerAltUnit && item.altUnit ? `/${item.altUnit.unit}` : '';
+  const { unit } = priceUnit(item);
+  const per = unit === 'pcs' ? '' : `/${unit}`;
   if (item.salePrice === null) return item.mrp ? `MRP ${formatRupees(item.mrp)}${per}` : '';
 
   const one = priceDocument({

@@ -1,8 +1,8 @@
+import { showsTax } from './heading';
 import { formatDay } from '../../dates';
 import { lineAmount } from '../../documents';
 import { formatAmount, formatPercent, formatQuantity } from '../../money';
 import { type Document, type DocumentLine, taxOf } from '../../records';
-import { showsTax } from './heading';
 
 import type { LineColumn, PaperLabels, PrintLine } from './types';
 

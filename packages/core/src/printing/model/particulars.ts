@@ -1,9 +1,9 @@
+import { isSaleBill, showsTax } from './heading';
 import { type Day, formatDay } from '../../dates';
 import { isPurchase } from '../../documents';
 import { stateName } from '../../gst';
 import { type Document, DOCUMENT_RULES, numberText, type Trader } from '../../records';
 import { formatPhone } from '../../text';
-import { isSaleBill, showsTax } from './heading';
 
 import type { PrintSource } from '../source';
 import type { Address, Fact, PaperLabels } from './types';

@@ -1,6 +1,6 @@
+import { showsTax } from './heading';
 import { stateTaxName } from '../../gst';
 import { formatAmount, formatHalfPercent, formatPercent, type Percent } from '../../money';
-import { showsTax } from './heading';
 
 import type { Fact, PaperLabels, TaxTable } from './types';
 import type { LineFigures, Taxes } from '../../documents';

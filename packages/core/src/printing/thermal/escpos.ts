@@ -1,7 +1,8 @@
+import { isAscii } from '../ascii';
 import { modulesAcross } from '../codes';
 import { type Roll, ROLLS, type RollSize } from '../paper';
 import { type Bitmap, codeBitmap, imageBitmap, type Picture, textBitmap } from './bitmap';
-import { forPrinter, isAscii, plainLines } from './plain-text';
+import { forPrinter, plainLines } from './plain-text';
 import { QR_DOTS, type ReceiptRow, type TextRow } from './rows';
 
 // Only commands that the cheapest printers know. They lack QR codes, barcodes and partial cuts.
@@ -91,10 +92,13 @@ export async function receiptBytes(
   { openDrawer = false } = {},
 ): Promise<Uint8Array> {
   const parts: ArrayLike<number>[] = openDrawer ? [RESET, OPEN_DRAWER] : [RESET];
+  // Copies of a label share their rows, and are drawn once.
+  const pieces = new Map<ReceiptRow, Piece>();
   let current = { align: ALIGNMENTS.left, mode: MODES.plain };
 
   for (const row of rows) {
-    const piece = await pieceOf(row, ROLLS[printer.paper], painter);
+    const piece = pieces.get(row) ?? (await pieceOf(row, ROLLS[printer.paper], painter));
+    pieces.set(row, piece);
     if ('bytes' in piece) {
       parts.push(...rasterBands(piece));
       continue;

@@ -11,10 +11,6 @@ export function forPrinter(row: TextRow): TextRow {
   return { ...row, text: tidy(row.text), figure: row.figure && tidy(row.figure) };
 }
 
-export function isAscii(text: string): boolean {
-  return /^[ -~]*$/.test(text);
-}
-
 /** Breaks at spaces, and inside a word only when it is longer than a line. */
 function wrap(text: string, columns: number): string[] {
   const lines: string[] = [];

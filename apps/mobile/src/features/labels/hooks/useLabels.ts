@@ -1,5 +1,12 @@
 import { z } from 'zod';
 
+import { type PdfRequest, usePdf } from '@/features/printing/hooks/usePdf';
+import { usePrinterSetup } from '@/features/printing/hooks/usePrinterSetup';
+import { useThermalPrinter } from '@/features/printing/hooks/useThermalPrinter';
+import { type Query, useBooksAction, useBooksQuery } from '@/providers/queries';
+import { useBooks } from '@/providers/session';
+import { useText } from '@/providers/text';
+import { useSetting } from '@/stores/settings';
 import {
   giveInStoreBarcode,
   type Label,
@@ -11,14 +18,6 @@ import {
   STICKER_COUNTS,
   type StickerCount,
 } from '@bahi/core/printing';
-
-import { type PdfRequest, usePdf } from '@/features/printing/hooks/usePdf';
-import { usePrinterSetup } from '@/features/printing/hooks/usePrinterSetup';
-import { useThermalPrinter } from '@/features/printing/hooks/useThermalPrinter';
-import { type Query, useBooksAction, useBooksQuery } from '@/providers/queries';
-import { useBooks } from '@/providers/session';
-import { useText } from '@/providers/text';
-import { useSetting } from '@/stores/settings';
 
 export type LabelPaper = StickerCount | 'roll';
 

@@ -3,12 +3,11 @@ import { useLocalSearchParams } from 'expo-router';
 import { type ReactNode, useState } from 'react';
 import { useFieldArray, useForm } from 'react-hook-form';
 
-import { labelsFormSchema, STICKER_COUNTS, STICKER_SHEETS } from '@bahi/core/printing';
-
 import { Button, EmptyState, type Option, Row, Screen, Select, TextField } from '@/components';
 import { ItemPicker } from '@/features/item-picker/components/ItemPicker';
 import { usePrinterSetup } from '@/features/printing/hooks/usePrinterSetup';
 import { useText } from '@/providers/text';
+import { labelsFormSchema, STICKER_COUNTS, STICKER_SHEETS } from '@bahi/core/printing';
 
 import { LabelCard } from '../components/LabelCard';
 import { type LabelPaper, useLabelPaper, useLabelPrinting } from '../hooks/useLabels';

@@ -1,10 +1,9 @@
 import { type ReactNode, useState } from 'react';
 
-import { isRoll, type PaperSize, type PrintModel } from '@bahi/core/printing';
-
 import { ActionSheet, Button, IconButton, type MenuRowProps, Row } from '@/components';
 import { usePrinterSetup } from '@/features/printing/hooks/usePrinterSetup';
 import { useText } from '@/providers/text';
+import { isRoll, type PaperSize, type PrintModel } from '@bahi/core/printing';
 
 import type { Sending } from '../hooks/useSending';
 

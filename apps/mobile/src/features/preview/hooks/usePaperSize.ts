@@ -1,9 +1,8 @@
 import { z } from 'zod';
 
-import { PAPER_SIZES, type PaperSize } from '@bahi/core/printing';
-
 import { usePrinterSetup } from '@/features/printing/hooks/usePrinterSetup';
 import { useSetting } from '@/stores/settings';
+import { PAPER_SIZES, type PaperSize } from '@bahi/core/printing';
 
 import type { DocumentKind } from '@bahi/core/records';
 

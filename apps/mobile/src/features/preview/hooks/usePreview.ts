@@ -1,7 +1,6 @@
-import { type PrintModel, type ReceiptRow, receiptRows } from '@bahi/core/printing';
-
 import { type PrintedBill, readPrintedBill } from '@/features/printing/printed-bill';
 import { type Query, useBooksQuery } from '@/providers/queries';
+import { type PrintModel, type ReceiptRow, receiptRows } from '@bahi/core/printing';
 
 /** A longer bill is slow to draw, and as one image too tall for a cheap phone's memory. */
 export const LINES_IN_VIEW = 50;

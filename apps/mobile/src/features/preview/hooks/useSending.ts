@@ -1,16 +1,15 @@
 import { toByteArray } from 'base64-js';
 
-import { imageHtml, isRoll, type PaperSize, SHEETS } from '@bahi/core/printing';
-import { Problem } from '@bahi/core/problems';
-import { noteCopySent, waitForConfirmedNumber } from '@bahi/core/sync';
-import { safeFileName } from '@bahi/core/text';
-
 import { useBillCopies } from '@/features/printing/hooks/useBillCopies';
 import { usePdf } from '@/features/printing/hooks/usePdf';
 import { type PrintedBill, readPrintedBill } from '@/features/printing/printed-bill';
 import { useBooksAction } from '@/providers/queries';
 import { useServices } from '@/providers/services';
 import { useOpenBusiness } from '@/providers/session';
+import { imageHtml, isRoll, type PaperSize, SHEETS } from '@bahi/core/printing';
+import { Problem } from '@bahi/core/problems';
+import { noteCopySent, waitForConfirmedNumber } from '@bahi/core/sync';
+import { safeFileName } from '@bahi/core/text';
 
 import { LINES_IN_VIEW } from './usePreview';
 

@@ -1,9 +1,6 @@
 import { router, useLocalSearchParams } from 'expo-router';
 import { type ReactNode, useRef, useState } from 'react';
 
-import { isRoll, PAPER_SIZES } from '@bahi/core/printing';
-import { numberText } from '@bahi/core/records';
-
 import { Button, IconButton, LoadedScreen, Screen, Segments } from '@/components';
 import { DocumentActions } from '@/features/documents/components/DocumentActions';
 import { BillPaper } from '@/features/printing/components/paper/BillPaper';
@@ -11,6 +8,8 @@ import { ReceiptPaper } from '@/features/printing/components/paper/ReceiptPaper'
 import { useServices } from '@/providers/services';
 import { useIsOwner } from '@/providers/session';
 import { useText } from '@/providers/text';
+import { isRoll, PAPER_SIZES } from '@bahi/core/printing';
+import { numberText } from '@bahi/core/records';
 
 import { SendBar } from '../components/SendBar';
 import { usePaperSize } from '../hooks/usePaperSize';

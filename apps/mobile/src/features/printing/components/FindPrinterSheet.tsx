@@ -1,8 +1,7 @@
-import { describeError } from '@bahi/i18n';
-
 import { Button, EmptyState, Menu, MenuRow, Notice, Sheet, Spinner } from '@/components';
 import { useServices } from '@/providers/services';
 import { i18n, useText } from '@/providers/text';
+import { describeError } from '@bahi/i18n';
 
 import { useFoundPrinters } from '../hooks/useFoundPrinters';
 import { PRINTER_ICONS } from '../printer-ways';

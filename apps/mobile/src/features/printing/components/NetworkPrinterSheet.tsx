@@ -1,10 +1,9 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useForm } from 'react-hook-form';
 
-import { networkPrinterFormSchema, type PrinterDevice } from '@bahi/core/printing';
-
 import { Button, Sheet, TextField } from '@/components';
 import { useText } from '@/providers/text';
+import { networkPrinterFormSchema, type PrinterDevice } from '@bahi/core/printing';
 
 import type { ReactNode } from 'react';
 

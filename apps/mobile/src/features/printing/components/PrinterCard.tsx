@@ -1,5 +1,3 @@
-import { type PrinterDevice, ROLL_SIZES, testPageRows } from '@bahi/core/printing';
-
 import {
   Button,
   Card,
@@ -13,6 +11,7 @@ import {
   Toggle,
 } from '@/components';
 import { useText } from '@/providers/text';
+import { type PrinterDevice, ROLL_SIZES, testPageRows } from '@bahi/core/printing';
 
 import { usePrinterSetup } from '../hooks/usePrinterSetup';
 import { useThermalPrinter } from '../hooks/useThermalPrinter';

@@ -1,10 +1,9 @@
 import { type DimensionValue, StyleSheet, View } from 'react-native';
 
-import { PAPER, TEMPLATE_STYLES } from '@bahi/core/printing';
-
 import { Column, Icon, Row, Tappable, Text } from '@/components';
 import { useText } from '@/providers/text';
 import { layout, radius, space, useTheme } from '@/theme';
+import { PAPER, TEMPLATE_STYLES } from '@bahi/core/printing';
 
 import { Band, ruled } from './paper/Band';
 

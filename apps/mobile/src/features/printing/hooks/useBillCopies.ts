@@ -1,7 +1,6 @@
+import { useBooksAction } from '@/providers/queries';
 import { billHtml, isRoll, type PaperSize, receiptRows } from '@bahi/core/printing';
 import { noteCopySent } from '@bahi/core/sync';
-
-import { useBooksAction } from '@/providers/queries';
 
 import { usePdf } from './usePdf';
 import { useThermalPrinter } from './useThermalPrinter';

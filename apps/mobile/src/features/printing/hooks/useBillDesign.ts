@@ -1,3 +1,4 @@
+import { type Query, useBooksAction, useBooksQuery } from '@/providers/queries';
 import {
   type PrintModel,
   printModel,
@@ -5,8 +6,6 @@ import {
   samplePrintSource,
   updatePrintSetup,
 } from '@bahi/core/printing';
-
-import { type Query, useBooksAction, useBooksQuery } from '@/providers/queries';
 
 import { paperText } from '../printed-bill';
 

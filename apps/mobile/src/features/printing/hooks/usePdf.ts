@@ -1,7 +1,6 @@
+import { useServices } from '@/providers/services';
 import { type PageSize, SHEETS } from '@bahi/core/printing';
 import { safeFileName } from '@bahi/core/text';
-
-import { useServices } from '@/providers/services';
 
 import type { LocalFile } from '@/services/files/types';
 

@@ -1,6 +1,5 @@
-import { type PrinterSetup, printerSetupSchema } from '@bahi/core/printing';
-
 import { useSetting } from '@/stores/settings';
+import { type PrinterSetup, printerSetupSchema } from '@bahi/core/printing';
 
 export const PRINTER_SETTING = { key: 'printer', schema: printerSetupSchema };
 

@@ -1,3 +1,6 @@
+import { confirm, showToast } from '@/components';
+import { useServices } from '@/providers/services';
+import { i18n, useText } from '@/providers/text';
 import {
   OPEN_DRAWER,
   type PrinterPort,
@@ -7,10 +10,6 @@ import {
 } from '@bahi/core/printing';
 import { Problem } from '@bahi/core/problems';
 import { describeError } from '@bahi/i18n';
-
-import { confirm, showToast } from '@/components';
-import { useServices } from '@/providers/services';
-import { i18n, useText } from '@/providers/text';
 
 import { usePrinterSetup } from './usePrinterSetup';
 

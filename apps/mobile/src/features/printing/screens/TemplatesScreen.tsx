@@ -1,10 +1,9 @@
 import { router } from 'expo-router';
 
-import { TEMPLATES } from '@bahi/core/records';
-import { LANGUAGE_CODES, LANGUAGES } from '@bahi/i18n';
-
 import { Loaded, Menu, MenuRow, type Option, Row, Screen, Section, Select } from '@/components';
 import { useText } from '@/providers/text';
+import { TEMPLATES } from '@bahi/core/records';
+import { LANGUAGE_CODES, LANGUAGES } from '@bahi/i18n';
 
 import { BillPaper } from '../components/paper/BillPaper';
 import { TemplateChoice } from '../components/TemplateChoice';

@@ -13,6 +13,8 @@ const CONNECT_TIMEOUT_MS = 8000;
 /** Larger writes overrun cheap printers, even where the link could carry them. */
 const LARGEST_CHUNK = 100;
 const PACKET_HEADER = 3;
+/** Every link carries this much. Android may report no MTU at all, whatever the types say. */
+const SMALLEST_MTU = 23;
 const UNACKNOWLEDGED_GAP_MS = 20;
 /** Unacknowledged writes may still be queued in the phone, and closing would throw them away. */
 const DRAIN_MS = 500;
@@ -77,7 +79,7 @@ async function linkTo(device: Device, onReply: OnReply): Promise<Link> {
   return {
     twoWay: output !== undefined,
     async write(bytes) {
-      const size = Math.min(device.mtu - PACKET_HEADER, LARGEST_CHUNK);
+      const size = Math.min((device.mtu || SMALLEST_MTU) - PACKET_HEADER, LARGEST_CHUNK);
       for (const chunk of inChunks(bytes, size)) await writeChunk(input, chunk);
     },
     async close() {

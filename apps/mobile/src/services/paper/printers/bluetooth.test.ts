@@ -45,6 +45,7 @@ describe('Bluetooth LE', () => {
 
   test.each([
     [{ mtu: 23 }, 20],
+    [{ mtu: null }, 20],
     [{ mtu: 517 }, 100],
     [{ mtu: 103, acknowledges: false }, 100],
   ])('with %j a job arrives whole, in chunks of %i bytes', async (device, size) => {

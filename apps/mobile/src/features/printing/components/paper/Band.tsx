@@ -1,9 +1,8 @@
 import { StyleSheet, type ViewStyle } from 'react-native';
 
-import { TEMPLATE_STYLES } from '@bahi/core/printing';
-
 import { Row } from '@/components';
 import { space } from '@/theme';
+import { TEMPLATE_STYLES } from '@bahi/core/printing';
 
 import type { Template } from '@bahi/core/records';
 import type { PropsWithChildren, ReactNode } from 'react';

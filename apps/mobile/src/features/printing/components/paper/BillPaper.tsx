@@ -1,10 +1,9 @@
 import { Image } from 'expo-image';
 import { StyleSheet, View } from 'react-native';
 
-import { type Fact, PAPER, type PrintModel, TEMPLATE_STYLES } from '@bahi/core/printing';
-
-import { Column, Row } from '@/components';
+import { Column } from '@/components';
 import { space } from '@/theme';
+import { type Fact, PAPER, type PrintModel, TEMPLATE_STYLES } from '@bahi/core/printing';
 
 import { UpiQr } from '../UpiQr';
 import { Band } from './Band';
@@ -82,13 +81,11 @@ export function BillPaper({ model, ref }: { model: PrintModel; ref?: Ref<View> }
       <Totals model={model} />
       <TaxTable model={model} />
       {upi && (
-        <Row gap="xs">
-          <UpiQr link={upi.link} size={120} />
-          <Column gap="none" fill>
-            <PaperText kind="strong">{upi.caption}</PaperText>
-            <PaperText>{upi.id}</PaperText>
-          </Column>
-        </Row>
+        <Column gap="none" align="center">
+          <UpiQr link={upi.link} size={144} />
+          <PaperText kind="strong">{upi.caption}</PaperText>
+          <PaperText>{upi.id}</PaperText>
+        </Column>
       )}
       {model.remarks.map(({ label, value }) => (
         <View key={label} style={styles.inset}>

@@ -1,7 +1,6 @@
-import { type Fact, PAPER } from '@bahi/core/printing';
-
 import { Row } from '@/components';
 import { layout } from '@/theme';
+import { type Fact, PAPER } from '@bahi/core/printing';
 
 import { PaperText } from './PaperText';
 

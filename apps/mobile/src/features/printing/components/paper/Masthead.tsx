@@ -1,10 +1,9 @@
 import { Image } from 'expo-image';
 import { StyleSheet, View } from 'react-native';
 
-import { PAPER, type PrintModel, TEMPLATE_STYLES } from '@bahi/core/printing';
-
 import { Column, Row } from '@/components';
 import { layout, space } from '@/theme';
+import { PAPER, type PrintModel, TEMPLATE_STYLES } from '@bahi/core/printing';
 
 import { Band } from './Band';
 import { PaperText, SERIF } from './PaperText';
@@ -47,7 +46,7 @@ function SideMasthead({ model }: { model: PrintModel }): ReactNode {
   const { ground, ink } = TEMPLATE_STYLES[model.template].masthead;
   const banner = ground !== PAPER.white && [styles.banner, { backgroundColor: ground }];
   return (
-    <Column gap="sm" style={banner}>
+    <Column gap="sm" style={[styles.inset, banner]}>
       <Row align="flex-start">
         <Column gap="none" fill>
           <PaperText kind="shop" color={ink}>
@@ -83,5 +82,6 @@ export function Masthead({ model }: { model: PrintModel }): ReactNode {
 
 const styles = StyleSheet.create({
   logo: { width: 56, height: 56, borderRadius: space.xs, backgroundColor: PAPER.white },
-  banner: { padding: space.md, borderRadius: space.sm },
+  inset: { paddingHorizontal: space.sm },
+  banner: { paddingVertical: space.sm, borderRadius: space.sm },
 });

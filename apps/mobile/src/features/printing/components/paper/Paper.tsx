@@ -1,8 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 
-import { PAPER } from '@bahi/core/printing';
-
 import { space, useTheme } from '@/theme';
+import { PAPER } from '@bahi/core/printing';
 
 import type { ReactNode, Ref } from 'react';
 

@@ -1,8 +1,7 @@
 import { Platform, StyleSheet } from 'react-native';
 
-import { PAPER } from '@bahi/core/printing';
-
 import { Text, type TextProps } from '@/components';
+import { PAPER } from '@bahi/core/printing';
 
 import type { ReactNode } from 'react';
 
@@ -17,7 +16,7 @@ const kinds = StyleSheet.create({
 
 export const SERIF = { fontFamily: Platform.select({ ios: 'Georgia', default: 'serif' }) };
 
-interface PaperTextProps extends Pick<TextProps, 'align' | 'style' | 'numberOfLines'> {
+interface PaperTextProps extends Omit<TextProps, 'variant' | 'tone'> {
   kind?: keyof typeof kinds;
   color?: string;
   children: string;

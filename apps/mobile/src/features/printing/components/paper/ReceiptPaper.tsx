@@ -1,10 +1,9 @@
 import { Image } from 'expo-image';
 import { StyleSheet, View } from 'react-native';
 
-import { PAPER, QR_DOTS, type ReceiptRow, type RollSize, type TextRow } from '@bahi/core/printing';
-
 import { Row } from '@/components';
 import { layout, space } from '@/theme';
+import { PAPER, QR_DOTS, type ReceiptRow, type RollSize, type TextRow } from '@bahi/core/printing';
 
 import { Code } from './Code';
 import { Paper } from './Paper';

@@ -1,9 +1,8 @@
 import { View } from 'react-native';
 
-import { PAPER, type PrintModel, TEMPLATE_STYLES } from '@bahi/core/printing';
-
 import { Column, Row } from '@/components';
 import { layout } from '@/theme';
+import { PAPER, type PrintModel, TEMPLATE_STYLES } from '@bahi/core/printing';
 
 import { Band, ruled } from './Band';
 import { PaperText } from './PaperText';
@@ -60,12 +59,16 @@ export function TaxTable({ model: { template, taxTable } }: { model: PrintModel 
     return Math.max(...words.map((word) => word.length)) + (column === 0 ? 2 : 0.5);
   });
 
-  function cells(texts: string[], kind: 'caption' | 'faint', color: string): ReactNode {
+  function cells(texts: string[]): ReactNode {
+    const kind = texts === headings ? 'caption' : 'faint';
+    const color = texts === headings ? TEMPLATE_STYLES[template].band.ink : PAPER.ink;
     return texts.map((text, column) => (
       <PaperText
         key={column}
         kind={kind}
         color={color}
+        numberOfLines={text.split(' ').length}
+        adjustsFontSizeToFit
         align={column > 0 ? 'right' : undefined}
         style={{ flex: shares[column] }}
       >
@@ -76,12 +79,10 @@ export function TaxTable({ model: { template, taxTable } }: { model: PrintModel 
 
   return (
     <View>
-      <Band template={template}>
-        {cells(headings, 'caption', TEMPLATE_STYLES[template].band.ink)}
-      </Band>
+      <Band template={template}>{cells(headings)}</Band>
       {rows.map((row, index) => (
         <Row key={index} gap="xs" style={ruled(template)}>
-          {cells(row, 'faint', PAPER.ink)}
+          {cells(row)}
         </Row>
       ))}
     </View>
