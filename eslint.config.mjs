@@ -1,3 +1,4 @@
+import typescriptParser from '@typescript-eslint/parser';
 import { defineConfig, globalIgnores } from 'eslint/config';
 import expo from 'eslint-config-expo/flat.js';
 import prettier from 'eslint-config-prettier/flat';
@@ -51,6 +52,7 @@ const TESTS = ['**/*.test.{ts,tsx}'];
 export default defineConfig([
   globalIgnores(['**/dist', '**/.expo', 'apps/mobile/android', 'apps/mobile/ios']),
   expo,
+  { files: ['**/*.mts'], languageOptions: { parser: typescriptParser } },
   prettier,
   {
     plugins: { 'unused-imports': unusedImports },

@@ -4,7 +4,7 @@ import { z } from 'zod';
 
 import { useSetting } from '@/stores/settings';
 
-import { type Colors, darkColors, lightColors } from './colors';
+import { type Colors, darkColors, lightColors } from '@bahi/theme';
 
 export interface Theme {
   colors: Colors;

@@ -1,3 +1,4 @@
-export * from './colors';
+export * from '@bahi/theme';
+
 export * from './ThemeProvider';
 export * from './tokens';

@@ -10,6 +10,7 @@ import { writeSetting } from '@/stores/settings';
 import {
   type BusinessForm,
   businessFormSchema,
+  type BusinessFormValues,
   newBusinessFormValues,
   setUpBusiness,
 } from '@bahi/core/business';
@@ -28,7 +29,7 @@ export function BusinessSetupScreen(): ReactNode {
   const isFirst = useSessionState((state) => state.business === null);
   const whyNoBusiness = useSessionState((state) => state.problem);
   const [wantsCatalogue, setWantsCatalogue] = useState(false);
-  const form = useForm({
+  const form = useForm<BusinessFormValues, unknown, BusinessForm>({
     resolver: zodResolver(businessFormSchema),
     defaultValues: newBusinessFormValues(phone),
   });
