@@ -150,7 +150,7 @@ test('a customer and an item are added without leaving the bill', async () => {
 
   await choose('Customer', 'Add customer');
   await type('Name', 'Asha Patil');
-  await tap('Save');
+  await tap('Add');
   await choose('Add item', 'Add item');
   await type('Item name', 'Torch');
   await type('Sale price', '150');
@@ -170,7 +170,7 @@ test('discounts, a charge and a part payment all reach the books', async () => {
   await tap('Done');
   await tap('Charge or other item');
   await type('Name', 'Freight');
-  await type('Rate per nos', '50');
+  await type('Rate', '50');
   await tap('Done');
   await tap('Discount on the bill');
   await type('Discount', '30');

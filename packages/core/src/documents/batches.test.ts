@@ -17,6 +17,7 @@ import {
   withStep,
 } from '.';
 import { openTestShop, rupees, units } from '../../test/shop';
+import { saveRecord } from '../books';
 import { listBatches } from '../items';
 
 async function pharmacy() {
@@ -170,4 +171,16 @@ test("editing an old purchase does not undo a later correction of its batch's ex
   await issueBill(books, withStep(await reopenBill(books, first.id), 1, 1));
 
   expect(await listBatches(books, item.id)).toMatchObject([{ expiry: '2028-02-29' }]);
+});
+
+test('an edit leaves goods in no batch if they were sold before their item had batches', async () => {
+  const { shop, books, item, buy } = await pharmacy();
+  await saveRecord(books, 'item', { ...item, batchTracked: false }, item.id);
+  const { id } = await shop.sell(item, 1);
+  await saveRecord(books, 'item', item, item.id);
+  await buy({ batchCode: 'A', expiry: '02/27' });
+
+  const edited = await issueBill(books, await openBill(books, { kind: 'invoice', id }));
+
+  expect(edited.lines[0].batch).toBeUndefined();
 });

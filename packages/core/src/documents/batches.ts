@@ -108,7 +108,7 @@ function joinAlike(lines: BillLine[]): BillLine[] {
 }
 
 function isLeftToTheApp(line: BillLine): boolean {
-  return line.godownId !== null && (!line.batch || line.autoBatch === true);
+  return line.godownId !== null && (line.autoBatch ?? !line.batch);
 }
 
 /**

@@ -19,7 +19,10 @@ import type { Saved } from '../books';
 import type { Paise } from '../money';
 
 export interface BillLine extends Omit<DocumentLine, keyof LineFigures> {
-  /** The app picked the batch, and picks again when the quantity outgrows it. */
+  /**
+   * True when the app picked the batch, and picks again as the quantity changes. False when the
+   * matter is settled, as for goods that were billed before their item had batches.
+   */
   autoBatch?: boolean;
 }
 

@@ -1,4 +1,4 @@
-import { type Books, findRecord, findRecords, getRecord, type Saved } from '../books';
+import { type Books, findRecords, getRecord, type Saved } from '../books';
 import { financialYearLabel, financialYearOf } from '../dates';
 import { Problem } from '../problems';
 import {
@@ -34,22 +34,18 @@ export function guardBill(bill: Bill, total: Paise): void {
 }
 
 /** Goods that were billed before their item was tracked stay in no batch, also when they return. */
-export async function guardBatches(books: Books, bill: Bill): Promise<void> {
-  const lacking = await itemsLackingBatch(books, bill);
-  if (lacking.length === 0) return;
-
-  const saved = await findRecord(books, 'document', bill.id);
-  const billed = saved?.state === 'issued' ? saved.lines : [];
-  const excused = new Set(itemIdsOf(billed.filter((line) => !line.batch)));
-  const item = lacking.find(({ id }) => !excused.has(id));
-  if (item) throw new Problem('documents.batchNeeded', { name: item.name });
-}
-
 export async function itemsLackingBatch(books: Books, bill: Bill): Promise<Saved<Item>[]> {
   if (!DOCUMENT_RULES[bill.kind].posts || bill.original?.id) return [];
-  const lines = bill.lines.filter((line) => line.godownId !== null && !line.batch);
+  const lines = bill.lines.filter(
+    ({ godownId, batch, autoBatch }) => godownId !== null && !batch && autoBatch !== false,
+  );
   const items = await findRecords(books, 'item', itemIdsOf(lines));
   return [...items.values()].filter((item) => item.batchTracked);
+}
+
+export async function guardBatches(books: Books, bill: Bill): Promise<void> {
+  const [item] = await itemsLackingBatch(books, bill);
+  if (item) throw new Problem('documents.batchNeeded', { name: item.name });
 }
 
 export async function guardNotConverted(books: Books, id: string): Promise<void> {

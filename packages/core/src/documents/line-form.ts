@@ -58,14 +58,14 @@ function withGstRate(line: NewLine, gstRate: NewLine['gstRate']): NewLine {
 
 function enteredLine(line: NewLine, { batchCode, expiry, ...entry }: LineEntry): NewLine {
   const id = line.itemId && batchCode ? batchId(line.itemId, batchCode) : null;
-  const kept = batchCode === line.batch?.code ? line.batch : null;
+  const kept = batchCode === (line.batch?.code ?? '') ? line : null;
   return {
     ...withGstRate(line, entry.gstRate),
     ...entry,
     note: entry.note || undefined,
     mrp: entry.mrp ?? undefined,
-    batch: id ? { id: kept?.id ?? id, code: batchCode, expiry } : undefined,
-    autoBatch: kept ? line.autoBatch : undefined,
+    batch: id ? { id: kept?.batch?.id ?? id, code: batchCode, expiry } : undefined,
+    autoBatch: kept?.autoBatch,
   };
 }
 

@@ -4,7 +4,7 @@ import { type Books, FIRST_PAGE, listOf, type Page, type Role } from '../books';
 import { type Day, today } from '../dates';
 import { DOCUMENT_KINDS, DOCUMENT_RULES, type DocumentKind } from '../records';
 import { isPayable } from './bill';
-import { type BillRow, readRows, type Sql, type Way, withIdIn } from './rows';
+import { type BillRow, readRows, type Sql, type Way } from './rows';
 import { idsNumbered, kindsNumbered, partiesNamed } from './search';
 
 export const BILL_FILTERS = [
@@ -68,31 +68,43 @@ interface Selection {
   exceptIds?: string[];
 }
 
-/** With more parties than this, their bills are so common that another index is the shorter way. */
 const FEW_PARTIES = 20;
+const FEW_BILLS = 2000;
 
-function wayFor({ filter, kinds, partyIds, onlyIds }: Selection): Way {
-  if (onlyIds) return 'lookUp';
-  if (filter === 'draft') return 'draftDocuments';
-  if (filter === 'cancelled') return 'cancelledDocuments';
-  if (partyIds && partyIds.length <= FEW_PARTIES) return 'documentsByParty';
-  if (filter === 'unpaid' || filter === 'overdue') return 'dueDebtsByDate';
-  if (kinds.length < DOCUMENT_KINDS.length) return 'documentsByKind';
-  return partyIds ? 'documentsByParty' : 'documentsByDate';
+/** Otherwise their bills are so common that the newest of all the books soon fill a page. */
+async function areQuickToGather(books: Books, partyIds: string[]): Promise<boolean> {
+  if (partyIds.length <= FEW_PARTIES) return true;
+  const { rows } = await sql`
+    select 1 from json_each(${JSON.stringify(partyIds)})
+    cross join documents indexed by documentsByParty where partyId = value
+    limit 1 offset ${FEW_BILLS}`.execute(books.db);
+  return rows.length === 0;
 }
 
-function select(books: Books, selection: Selection, page: Page): Promise<BillRow[]> {
-  const { filter, partyIds, onlyIds, exceptIds } = selection;
+async function wayFor(books: Books, { filter, kinds, partyIds, onlyIds }: Selection): Promise<Way> {
+  if (onlyIds) return { index: 'id', each: onlyIds };
+  if (filter === 'draft') return { index: 'draftDocuments' };
+  if (filter === 'cancelled') return { index: 'cancelledDocuments' };
+  if (filter === 'unpaid' || filter === 'overdue') return { index: 'dueDebtsByDate' };
+  if (partyIds && (await areQuickToGather(books, partyIds))) {
+    return { index: 'documentsByParty', each: partyIds };
+  }
+
+  const hasAllSales = kinds.includes('invoice') && kinds.includes('cashSale');
+  return hasAllSales ? { index: 'documentsByDate' } : { index: 'documentsByKind', each: kinds };
+}
+
+async function select(books: Books, selection: Selection, page: Page): Promise<BillRow[]> {
+  const { filter, partyIds, exceptIds } = selection;
   const kinds = selection.kinds.filter((kind) => canMatch(kind, filter));
+  // A plus keeps SQLite from using a list to enter the index, which would lose the date order.
   const conditions = [
-    sql`kind in ${listOf(kinds)}`,
+    sql`+bill.kind in ${listOf(kinds)}`,
     ...filterConditions(filter, today(books.clock)),
   ];
-  if (partyIds)
-    conditions.push(sql`bill.partyId is not null and bill.partyId in ${listOf(partyIds)}`);
-  if (onlyIds) conditions.push(withIdIn(onlyIds));
+  if (partyIds) conditions.push(sql`+bill.partyId in ${listOf(partyIds)}`);
   if (exceptIds) conditions.push(sql`bill.id not in ${listOf(exceptIds)}`);
-  return readRows(books, wayFor({ ...selection, kinds }), conditions, page);
+  return readRows(books, await wayFor(books, { ...selection, kinds }), conditions, page);
 }
 
 /** Documents with the number that was typed come first, and then those of matching parties. */

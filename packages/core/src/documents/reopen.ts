@@ -40,7 +40,6 @@ export async function reopenBill(books: Books, id: string): Promise<Bill> {
   if (version?.table !== 'document' || version.deleted) throw new Problem('common.notFound');
 
   const document = version.data;
-  const isDraft = document.state === 'draft';
   if (document.state === 'cancelled') throw new Problem('documents.isCancelled');
   if (!mayChange(books, document)) throw new Problem('common.ownerOnly');
 
@@ -58,7 +57,11 @@ export async function reopenBill(books: Books, id: string): Promise<Bill> {
   if (lastPart && followsTotal(document)) {
     bill = { ...withFullPayment(bill, lastPart), money: document.money.slice(0, -1) };
   }
-  return withReturnable(books, isDraft ? await withTodaysDetails(books, bill) : bill);
+  if (document.state === 'draft')
+    return withReturnable(books, await withTodaysDetails(books, bill));
+
+  const lines = bill.lines.map((line) => ({ ...line, autoBatch: false }));
+  return withReturnable(books, { ...bill, lines });
 }
 
 /** A biller changes only their own drafts. */

@@ -17,7 +17,10 @@ export interface ReturnableLine {
   left: Quantity;
 }
 
-type ReturnLine = Pick<DocumentLine, 'name' | 'qty' | 'unit' | 'unitFactor' | 'originalKey'>;
+type ReturnLine = Pick<
+  DocumentLine,
+  'itemId' | 'name' | 'qty' | 'unit' | 'unitFactor' | 'originalKey'
+>;
 
 function takeBack(sold: ReturnableLine, qty: Quantity, figures: LineFigures): void {
   sold.left = Math.max(0, sold.left - qty);
@@ -76,7 +79,9 @@ export function priceReturn<Line extends ReturnLine>(
 ): PricedDocument<Line> & { billDiscount: Paise } {
   const soldLines = returnableLines(returnable);
   const lines = comingBack.map((line) => {
-    const sold = soldLines.get(line.originalKey ?? -1);
+    // The bill may have been edited since a draft of this return was written.
+    const named = soldLines.get(line.originalKey ?? -1);
+    const sold = named?.line.itemId === line.itemId ? named : undefined;
     const qty = baseQuantity(line);
     if (!sold || qty > sold.left) {
       const left = `${formatQuantity(quantityIn(line, sold?.left ?? 0))} ${line.unit}`;

@@ -1,8 +1,9 @@
 import { type RawBuilder, sql } from 'kysely';
 
-import { type Books, listOf, type Page } from '../books';
 import { type Day, today } from '../dates';
 import { type BillFacts, type BillStatus, statusOf } from './status';
+
+import type { Books, Page } from '../books';
 
 /** A document as a list shows it. */
 export interface BillRow extends BillFacts {
@@ -20,25 +21,33 @@ export type Sql = RawBuilder<unknown>;
 // SQLite keeps no statistics here, and would walk all the books by date to find a rare draft. So
 // each query names the index that holds the fewest rows it does not want.
 export type Way =
-  | 'documentsByDate'
-  | 'documentsByKind'
-  | 'documentsByParty'
-  | 'draftDocuments'
-  | 'cancelledDocuments'
-  | 'dueDebtsByDate'
-  | 'lookUp';
+  | { index: 'documentsByDate' | 'draftDocuments' | 'cancelledDocuments' | 'dueDebtsByDate' }
+  | { index: 'documentsByKind' | 'documentsByParty'; each: readonly string[] }
+  | { index: 'id'; each: readonly string[] };
 
-function tablesFor(way: Way): Sql {
+/** A query for the keys of the newest documents that pass a test: at least `count`, if there are. */
+function newest(way: Way, test: Sql, count: number): Sql {
   const debts = sql`left join debts on debts.source = bill.source`;
-  if (way === 'lookUp') return sql`documents as bill not indexed ${debts}`;
-  if (way !== 'dueDebtsByDate') return sql`documents as bill indexed by ${sql.id(way)} ${debts}`;
-  return sql`debts indexed by dueDebtsByDate
-    cross join documents as bill on bill.source = debts.source`;
-}
+  const latest = sql`order by bill.date desc, bill.id desc limit ${count}`;
 
-/** The condition that goes with the `lookUp` way. */
-export function withIdIn(ids: readonly string[]): Sql {
-  return sql`bill.source in (select source from documents where id in ${listOf(ids)})`;
+  if (way.index === 'id') {
+    return sql`select bill.source from json_each(${JSON.stringify(way.each)}) as wanted
+      cross join documents as bill on bill.id = wanted.value ${debts} where ${test}`;
+  }
+  if (way.index === 'dueDebtsByDate') {
+    return sql`select bill.source from debts indexed by dueDebtsByDate
+      cross join documents as bill on bill.source = debts.source
+      where ${test} order by debts.date desc, debts.id desc limit ${count}`;
+  }
+
+  const walk = sql`select bill.source from documents as bill indexed by ${sql.id(way.index)} ${debts}`;
+  if (!('each' in way)) return sql`${walk} where ${test} ${latest}`;
+
+  // These indexes are in date order only within one kind or party, so each gives its own newest.
+  const column = sql.ref(way.index === 'documentsByKind' ? 'bill.kind' : 'bill.partyId');
+  return sql`select found.source from json_each(${JSON.stringify(way.each)}) as wanted
+    cross join documents as found
+    where found.source in (${walk} where ${column} = wanted.value and ${test} ${latest})`;
 }
 
 /** The documents that meet all the conditions, newest first. Conditions name `bill` and `debts`. */
@@ -46,15 +55,13 @@ export async function readRows(
   books: Books,
   way: Way,
   conditions: Sql[],
-  page: Page,
+  { offset, limit }: Page,
 ): Promise<BillRow[]> {
-  const leader = sql.id(way === 'dueDebtsByDate' ? 'debts' : 'bill');
+  const test = sql.join([sql`true`, ...conditions], sql` and `);
   const { rows } = await sql<Omit<BillRow, 'status'>>`
     with page as materialized (
-      select bill.source from ${tablesFor(way)}
-      where ${sql.join([sql`true`, ...conditions], sql` and `)}
-      order by ${leader}.date desc, ${leader}.id desc
-      limit ${page.limit} offset ${page.offset}
+      select source from (${newest(way, test, offset + limit)}) cross join documents using (source)
+      order by date desc, id desc limit ${limit} offset ${offset}
     )
     select bill.id, kind, state, number, bill.date, partyName, grandTotal as total,
       coalesce(due, 0) as due, dueDate,

@@ -3,7 +3,7 @@ import { type Document, DOCUMENT_RULES } from '../records';
 import { mayChange } from './reopen';
 import { returnableLines } from './return-pricing';
 import { returnsAgainst } from './returns';
-import { type BillRow, readRows, withIdIn } from './rows';
+import { type BillRow, readRows } from './rows';
 import { type PaymentOnBill, paymentsOn } from './ties';
 
 import type { Books, Saved } from '../books';
@@ -33,7 +33,7 @@ export interface Standing extends BillRow {
 }
 
 function rowsOf(books: Books, ids: string[]): Promise<BillRow[]> {
-  return readRows(books, 'lookUp', [withIdIn(ids)], { offset: 0, limit: ids.length });
+  return readRows(books, { index: 'id', each: ids }, [], { offset: 0, limit: ids.length });
 }
 
 function actionsOn(

@@ -12,7 +12,6 @@ import { itemIdsOf } from './lines';
 import { moneyOf } from './money';
 import { lineAmount, type PricedDocument } from './pricing';
 import { shelfOf, shelvesWithout, takeFrom } from './shelves';
-
 import { Problem, type ProblemDetails } from '../problems';
 
 /** Something to confirm before saving. Its words are `documents.warnings.<reason>`. */

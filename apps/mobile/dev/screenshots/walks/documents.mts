@@ -22,13 +22,13 @@ async function list(tour: Tour) {
   const { t, open, tap, shot } = tour;
   await open('/books?tab=bills');
   await shot('list');
+  await tap(t('documents.list.new'));
+  await shot('new');
+  await closeSheet(tour);
   await tour.page.getByRole('tab', { name: t('documents.statuses.overdue') }).click();
   await tap(t('documents.list.kind'));
   await tap(t('common.kinds.invoice'));
   await shot('list-filtered');
-  await tap(t('documents.list.new'));
-  await shot('new');
-  await closeSheet(tour);
 }
 
 async function invoice(tour: Tour) {
@@ -57,6 +57,14 @@ async function invoice(tour: Tour) {
   await shot('details');
   await closeSheet(tour);
   await shot('totals');
+  for (const name of ['Instant Noodles', 'Cola 750 ml', 'Besan 500 g']) await addItem(tour, name);
+  await shot('long');
+  await tap('Besan 500 g');
+  await type(t('common.quantity'), '900');
+  await closeSheet(tour, t('common.done'));
+  await tap(t('common.save'));
+  await shot('warnings');
+  await tap(t('common.cancel'));
   await leave(tour);
 }
 

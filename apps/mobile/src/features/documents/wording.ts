@@ -8,8 +8,8 @@ import {
 } from '@bahi/core/documents';
 import { expiryText } from '@bahi/core/items';
 import { formatPercent, formatRupees } from '@bahi/core/money';
-
 import { DOCUMENT_RULES, type DocumentKind, type Party } from '@bahi/core/records';
+
 import type { Translate } from '@bahi/i18n';
 
 const PARAGRAPHS_IN_A_DIALOG = 8;

@@ -2,13 +2,13 @@ import { useQuery } from '@tanstack/react-query';
 import { useId } from 'react';
 
 import { useBooks } from '@/providers/session';
+import { type Books, findRecord } from '@bahi/core/books';
 import { type Bill, type BillRequest, openBill, resumeBill } from '@bahi/core/documents';
 import { Problem } from '@bahi/core/problems';
+import { numberText } from '@bahi/core/records';
 
 import type { Keeper } from './useUnfinished';
 import type { Query } from '@/providers/queries';
-import { type Books, findRecord } from '@bahi/core/books';
-import { numberText } from '@bahi/core/records';
 
 export interface OpenedBill {
   bill: Bill;

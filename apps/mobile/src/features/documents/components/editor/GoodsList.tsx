@@ -2,13 +2,7 @@ import { type ReactElement, type ReactNode, useState } from 'react';
 
 import { Section } from '@/components';
 import { useText } from '@/providers/text';
-import {
-  type BillLine,
-  taxSplitOf,
-  withChangedLine,
-  withLine,
-  withoutLine,
-} from '@bahi/core/documents';
+import { type BillLine, taxSplitOf, withChangedLine, withoutLine } from '@bahi/core/documents';
 
 import { AddItems } from './AddItems';
 import { GoodsLine } from './GoodsLine';

@@ -1,12 +1,12 @@
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import { type ReactElement, type ReactNode, useEffect, useRef } from 'react';
+import { type ReactElement, type ReactNode, useRef } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { Column } from '@/components';
-import { space } from '@/theme';
+import { Column, LongList } from '@/components';
+import { space, TOUCH_SIZE } from '@/theme';
 
 import type { Editing } from '../../hooks/useEditedBill';
 import type { BillLine } from '@bahi/core/documents';
+import type { FlashListRef } from '@shopify/flash-list';
 
 export interface LinesProps extends Editing {
   /** The bill's lines as priced, while it can be. */
@@ -20,25 +20,29 @@ interface LineListProps extends Pick<LinesProps, 'above' | 'below'> {
   renderLine: (line: BillLine, index: number) => ReactElement;
 }
 
+/** Room for the buttons that add the next line. */
+const ROOM_BELOW = 2 * (TOUCH_SIZE + space.sm);
+
+/** `scrollToIndex` stops at the last row, and would leave those buttons out of sight. */
+function showLastLine(list: FlashListRef<BillLine>): void {
+  const endOfLines = list.getFirstItemOffset() + list.getChildContainerDimensions().height;
+  const offset = Math.max(0, endOfLines + ROOM_BELOW - list.getWindowSize().height);
+  list.scrollToOffset({ offset, animated: true });
+}
+
 /** The editor's whole page. Only lines near the screen are drawn, since there can be a thousand. */
 export function LineList({ lines, renderLine, above, below }: LineListProps): ReactNode {
   const list = useRef<FlashListRef<BillLine>>(null);
   const countBefore = useRef(lines.length);
 
-  // A new line is brought into sight, with the buttons that add the next one under it.
-  useEffect(() => {
-    if (lines.length > countBefore.current && lines.length > 1) {
-      void list.current?.scrollToIndex({
-        index: lines.length - 1,
-        viewPosition: 0.5,
-        animated: true,
-      });
-    }
+  // Waits for the native view to grow, since it cannot scroll past its old end.
+  function followNewLine(): void {
+    if (list.current && lines.length > countBefore.current) showLastLine(list.current);
     countBefore.current = lines.length;
-  }, [lines.length]);
+  }
 
   return (
-    <FlashList
+    <LongList
       ref={list}
       data={lines}
       keyExtractor={(line) => String(line.key)}
@@ -46,9 +50,8 @@ export function LineList({ lines, renderLine, above, below }: LineListProps): Re
       ListHeaderComponent={<Column gap="sm">{above}</Column>}
       ListFooterComponent={<Column>{below}</Column>}
       contentContainerStyle={styles.content}
-      maintainVisibleContentPosition={{ disabled: true }}
-      keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
+      onContentSizeChange={followNewLine}
     />
   );
 }

@@ -68,7 +68,11 @@ export function LineSheet({ bill, line: opened, item, ...sheet }: LineSheetProps
           control={control}
           name="rate"
           kind="money"
-          label={t('documents.line.ratePer', { unit: rateUnit(line).unit })}
+          label={
+            item
+              ? t('documents.line.ratePer', { unit: rateUnit(line).unit })
+              : t('documents.line.rate')
+          }
         />
       </Pair>
       {lastRate && (

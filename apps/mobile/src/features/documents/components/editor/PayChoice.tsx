@@ -18,6 +18,7 @@ import {
   withMoney,
   withParty,
 } from '@bahi/core/documents';
+import { formatRupees, type Paise } from '@bahi/core/money';
 import { DOCUMENT_RULES, moneyWith, PAYMENT_MODES, type PaymentMode } from '@bahi/core/records';
 
 import { paidNowLabel, partyTypeOf } from '../../wording';
@@ -25,7 +26,6 @@ import { FormSheet } from '../FormSheet';
 
 import type { BillSheetProps } from './TotalSheets';
 import type { Editing } from '../../hooks/useEditedBill';
-import { formatRupees, type Paise } from '@bahi/core/money';
 
 function PaidNowSheet({
   bill,

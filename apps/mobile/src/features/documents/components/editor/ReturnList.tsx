@@ -7,6 +7,7 @@ import {
   withReturnStep,
 } from '@bahi/core/documents';
 import { stockText } from '@bahi/core/items';
+import { baseQuantity, type Item } from '@bahi/core/records';
 
 import { LineCard } from './LineCard';
 import { LineList, type LinesProps } from './LineList';
@@ -18,7 +19,6 @@ import { dotted, rateText } from '../../wording';
 import { FormSheet } from '../FormSheet';
 
 import type { Quantity } from '@bahi/core/money';
-import { baseQuantity, type Item } from '@bahi/core/records';
 import type { ReactElement, ReactNode } from 'react';
 
 interface ReturnLineSheetProps {

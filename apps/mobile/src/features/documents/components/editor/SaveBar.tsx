@@ -1,7 +1,7 @@
 import { Button, Column, Notice, Row, Text } from '@/components';
 import { i18n, useText } from '@/providers/text';
 import { formatRupees } from '@bahi/core/money';
-import { DOCUMENT_RULES } from '@bahi/core/records';
+import { DOCUMENT_RULES, taxOf } from '@bahi/core/records';
 import { describeError } from '@bahi/i18n';
 
 import { PayChoice } from './PayChoice';
@@ -22,6 +22,7 @@ export function SaveBar({
 }: SaveBarProps): ReactNode {
   const t = useText();
   const total = totals ? formatRupees(totals.grandTotal) : '–';
+  const gst = totals ? taxOf(totals) : 0;
 
   return (
     <>
@@ -34,7 +35,9 @@ export function SaveBar({
       <Row>
         <Column gap="none" fill accessible aria-label={`${t('common.total')} ${total}`}>
           <Text variant="label" tone="secondary">
-            {t('common.total')}
+            {gst > 0
+              ? t('documents.totals.withGst', { gst: formatRupees(gst) })
+              : t('common.total')}
           </Text>
           <Text variant="title" numberOfLines={1} adjustsFontSizeToFit>
             {total}
