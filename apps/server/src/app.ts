@@ -1,10 +1,6 @@
-import { setImmediate } from 'node:timers/promises';
-
 import helmet from '@fastify/helmet';
 import rateLimit from '@fastify/rate-limit';
 import fastify, { type FastifyInstance, type FastifyServerOptions } from 'fastify';
-
-import { takeTurns } from '@bahi/core/books';
 
 import { addAuthRoutes } from './auth/routes';
 import { CONTENT_POLICY } from './content-policy';
@@ -13,6 +9,7 @@ import { addMediaRoutes } from './media/routes';
 import { addMemberRoutes } from './members/routes';
 import { answerFailure } from './refusals';
 import { addSyncRoutes } from './sync/routes';
+import { waitForTurn } from './turn';
 
 import type { Services } from './services';
 
@@ -34,10 +31,7 @@ async function addApi(api: FastifyInstance, services: Services, max: number): Pr
     reply.header('cache-control', 'no-store');
   });
 
-  // SQLite blocks the event loop, and Node accepts one connection in each turn of it. Were every
-  // ready call handled in the same turn, a busy server would leave newcomers to time out.
-  const inTurn = takeTurns();
-  api.addHook('preHandler', () => inTurn(() => setImmediate()));
+  api.addHook('preHandler', waitForTurn);
 
   api.get('/health', { logLevel: 'warn' }, async () => {
     await services.accounts.selectFrom('accounts').select('id').limit(1).execute();

@@ -35,7 +35,7 @@ export function requireData(folder: string): void {
 }
 
 /** Writes a consistent copy of each database into a folder. A server may be using them meanwhile. */
-export async function backUp(storage: Omit<Storage, 'generation'>, folder: string): Promise<void> {
+export async function backUp(storage: Storage, folder: string): Promise<void> {
   const files = prepareFolder(folder);
   if (existsSync(files.books)) throw new Error(`${files.books} exists. Choose a new folder.`);
   // Books go first, so that the accounts know of every device that had written to them.

@@ -6,10 +6,13 @@ import { migrate } from '@bahi/core/books';
 import { openSqlite } from '../sqlite';
 import { ACCOUNT_MIGRATIONS, type AccountsDatabase } from './accounts';
 import { BOOK_MIGRATIONS, type BooksDatabase } from './books';
+import { type Commit, groupCommits } from './group-commit';
 
 export interface Storage {
   accounts: AccountsDatabase;
   books: BooksDatabase;
+  /** A transaction on the books that may be shared with other callers. */
+  commit: Commit;
   generation: string;
 }
 
@@ -37,7 +40,7 @@ export async function openStorage(files: StorageFiles): Promise<Storage> {
   await migrate(accounts, ACCOUNT_MIGRATIONS);
   await migrate(books, BOOK_MIGRATIONS);
   const { id } = await books.selectFrom('generation').select('id').executeTakeFirstOrThrow();
-  return { accounts, books, generation: id };
+  return { accounts, books, commit: groupCommits(books), generation: id };
 }
 
 export async function closeStorage({ accounts, books }: Storage): Promise<void> {

@@ -47,7 +47,7 @@ async function store(services: Services, sender: Member, versions: Version[]): P
   const areHeld = await areNumbersHeld(services, sender.businessId);
   const receipt = { receivedAt: services.clock.now(), sentBy: sender.phone };
 
-  return services.books.transaction().execute(async (db) => {
+  return services.commit(async (db) => {
     const shop = { db, businessId: sender.businessId };
     const rulings = await ruleOn(shop, sender, versions);
     const applicants = rulings.flatMap((ruling) => applicantFor(sender, ruling));
