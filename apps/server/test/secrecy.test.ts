@@ -69,6 +69,9 @@ async function plantMarks(books: Books) {
     charges: mark(),
   });
   await saveRecord(books, 'statementLine', { date, accountId, description: '', amount: mark() });
+
+  const snapshot = { totals: [mark()], runs: [], lastSave: 0 };
+  await saveRecord(books, 'filing', { from: '2026-12-01', to: '2026-12-31', snapshot });
   return marks.map(String);
 }
 

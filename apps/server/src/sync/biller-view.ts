@@ -1,56 +1,83 @@
 import {
+  type DataOf,
   dateOf,
   DOCUMENT_RULES,
   type Envelope,
   type InputOf,
   isOwnSale,
-  type Item,
-  type MoneyAccount,
   type Outline,
-  type Party,
   postingOf,
   stageOf,
   STAGES,
+  type Table,
   type Version,
 } from '@bahi/core/records';
 
 // All that a biller is ever sent passes through here. Tables and fields are let through by name,
 // so whatever is added to the books later stays hidden until someone names it.
 
-const ITEM_FIELDS: (keyof Item)[] = [
-  'name',
-  'barcode',
-  'category',
-  'hsn',
-  'stocked',
-  'unit',
-  'altUnit',
-  'pricedPerAltUnit',
-  'salePrice',
-  'taxIncluded',
-  'mrp',
-  'gstRate',
-  'zeroTreatment',
-  'apparel',
-  'reorderLevel',
-  'batchTracked',
-  'archived',
-];
+const SHOWN_FIELDS: { [T in Table]?: (keyof DataOf<T> & string)[] } = {
+  business: [
+    'name',
+    'gstin',
+    'scheme',
+    'stateCode',
+    'address',
+    'phone',
+    'shopType',
+    'logoKey',
+    'signatureKey',
+    'upiId',
+    'bankDetails',
+    'terms',
+    'series',
+    'defaultGodownId',
+  ],
+  printSetup: ['template', 'language'],
+  filing: ['from', 'to'],
+  godown: ['name', 'archived'],
+  batch: ['itemId', 'code', 'expiry', 'mrp'],
+  item: [
+    'name',
+    'barcode',
+    'category',
+    'hsn',
+    'stocked',
+    'unit',
+    'altUnit',
+    'pricedPerAltUnit',
+    'salePrice',
+    'taxIncluded',
+    'mrp',
+    'gstRate',
+    'zeroTreatment',
+    'apparel',
+    'reorderLevel',
+    'batchTracked',
+    'archived',
+  ],
+  party: [
+    'type',
+    'name',
+    'phone',
+    'gstin',
+    'composition',
+    'stateCode',
+    'address',
+    'openingDate',
+    'creditDays',
+    'archived',
+  ],
+  moneyAccount: ['kind', 'name', 'openingDate', 'archived'],
+};
 
-const PARTY_FIELDS: (keyof Party)[] = [
-  'type',
-  'name',
-  'phone',
-  'gstin',
-  'composition',
-  'stateCode',
-  'address',
-  'openingDate',
-  'creditDays',
-  'archived',
+const OUTLINED_TABLES: Table[] = [
+  'document',
+  'openingStock',
+  'stockAdjustment',
+  'stockTransfer',
+  'manufacture',
 ];
-
-const ACCOUNT_FIELDS: (keyof MoneyAccount)[] = ['kind', 'name', 'openingDate', 'archived'];
 
 function withOnly(version: Version, fields: string[]): Envelope {
   const shown = Object.entries(version.data).filter(([name]) => fields.includes(name));
@@ -80,34 +107,16 @@ function outlineOf(version: Version): Envelope {
   return { table: 'outline', id, deleted: false, updatedAt, deviceId, author: '', seen, data };
 }
 
-function isForAnyBiller({ data }: Version<'document'>): boolean {
-  const { trade, convertsTo } = DOCUMENT_RULES[data.kind];
+function isForAnyBiller(version: Version): boolean {
+  if (version.table !== 'document') return false;
+  const { trade, convertsTo } = DOCUMENT_RULES[version.data.kind];
   return trade === 'sale' && convertsTo !== undefined;
 }
 
 /** What the biller with this phone number may have of a record, if anything. */
 export function billerView(version: Version, phone: string): Envelope | null {
-  switch (version.table) {
-    case 'business':
-    case 'printSetup':
-    case 'filing':
-    case 'godown':
-    case 'batch':
-      return version;
-    case 'item':
-      return withOnly(version, ITEM_FIELDS);
-    case 'party':
-      return withOnly(version, PARTY_FIELDS);
-    case 'moneyAccount':
-      return withOnly(version, ACCOUNT_FIELDS);
-    case 'document':
-      return isOwnSale(version, phone) || isForAnyBiller(version) ? version : outlineOf(version);
-    case 'openingStock':
-    case 'stockAdjustment':
-    case 'stockTransfer':
-    case 'manufacture':
-      return outlineOf(version);
-    default:
-      return null;
-  }
+  if (isOwnSale(version, phone) || isForAnyBiller(version)) return version;
+  if (OUTLINED_TABLES.includes(version.table)) return outlineOf(version);
+  const fields = SHOWN_FIELDS[version.table];
+  return fields ? withOnly(version, fields) : null;
 }
