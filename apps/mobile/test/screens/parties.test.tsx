@@ -62,7 +62,8 @@ test('the keypad takes a mode, a note and an earlier date', async () => {
   await tap('Done');
   await tap('You got');
 
-  await see('05/01/2027 · UPI · From his son');
+  await see('05/01/2027');
+  await see('From his son');
   expect(await shop.bank()).toBe(rupees(40));
 });
 

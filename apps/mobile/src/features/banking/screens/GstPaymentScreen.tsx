@@ -50,21 +50,20 @@ function Heads({
   const fault = useFormState({ control }).errors[name];
   const ofAllHeads = fault?.root ?? fault;
   const error = ofAllHeads?.message && errorText(ofAllHeads);
+  const [igst, ...halves] = TAX_HEADS.map((head) => (
+    <TextField
+      key={head}
+      control={control}
+      name={`${name}.${head}`}
+      kind="money"
+      label={t(`banking.gst.heads.${head}`)}
+    />
+  ));
 
   return (
     <Section title={t(`banking.gst.${name}`)}>
-      <Pair>
-        {TAX_HEADS.map((head) => (
-          <TextField
-            key={head}
-            control={control}
-            name={`${name}.${head}`}
-            kind="money"
-            before={null}
-            label={t(`banking.gst.heads.${head}`)}
-          />
-        ))}
-      </Pair>
+      {igst}
+      <Pair>{halves}</Pair>
       {!!error && <Notice tone="bad" icon="alert-circle-outline" message={error} />}
     </Section>
   );

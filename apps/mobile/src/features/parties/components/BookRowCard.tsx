@@ -71,15 +71,26 @@ interface BookRowCardProps {
 export function BookRowCard({ row, title, balance, went, came }: BookRowCardProps): ReactNode {
   const t = useText();
   const link = linkTo(row);
+  const details = [formatDay(row.date), row.number, ...entryRemarks(row, t)].filter(Boolean);
   return (
     <Card onPress={link ? () => router.push(link) : undefined} style={styles.card}>
       <Column gap="none" fill style={styles.words}>
         <Text variant="smallStrong" numberOfLines={2}>
           {title}
         </Text>
-        <Text variant="label" tone="secondary" numberOfLines={3} style={styles.plain}>
-          {[formatDay(row.date), row.number, ...entryRemarks(row, t)].filter(Boolean).join(' · ')}
-        </Text>
+        <Row wrap gap="sm" style={styles.details}>
+          {details.map((detail, index) => (
+            <Text
+              key={index}
+              variant="label"
+              tone="secondary"
+              numberOfLines={2}
+              style={styles.plain}
+            >
+              {detail}
+            </Text>
+          ))}
+        </Row>
         <Text variant="label" tone="secondary">
           {balance}
         </Text>
@@ -94,6 +105,7 @@ const styles = StyleSheet.create({
   card: { flexDirection: 'row', gap: 0, padding: 0 },
   words: { paddingVertical: space.sm, paddingLeft: space.md, paddingRight: space.xs },
   titles: { marginBottom: -space.sm },
+  details: { rowGap: 0 },
   plain: { fontWeight: '400' },
   column: { width: '26%', justifyContent: 'center', paddingLeft: 2, paddingRight: space.sm },
   lastColumn: { borderTopRightRadius: radius.card - 1, borderBottomRightRadius: radius.card - 1 },
