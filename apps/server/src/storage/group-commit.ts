@@ -33,7 +33,6 @@ export function groupCommits(books: BooksDatabase): Commit {
   async function commitNextGroup(): Promise<void> {
     await waitForTurn();
     const jobs = waiting.splice(0, LARGEST_GROUP);
-    if (jobs.length === 0) return;
     // One job's failure undoes the whole group. Alone, it fails only its own caller.
     await commitTogether(books, jobs).catch(() => commitOneByOne(books, jobs));
   }
@@ -45,6 +44,7 @@ export function groupCommits(books: BooksDatabase): Commit {
         return () => resolve(result);
       }
       waiting.push({ run, fail });
-      void commitNextGroup();
+      const opensGroup = waiting.length % LARGEST_GROUP === 1;
+      if (opensGroup) void commitNextGroup();
     });
 }
