@@ -7,4 +7,6 @@ export * from './levels';
 export * from './list';
 export * from './save';
 export * from './search';
+export * from './to-edit';
 export * from './units';
+export * from './wording';

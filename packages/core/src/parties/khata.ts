@@ -8,6 +8,12 @@ import type { Paise } from '../money';
 import type { Party } from '../records';
 import type { BalanceSide } from './party-form';
 
+/** The bill and the payments that a party's khata offers to make. */
+export const USUAL_TRADE = {
+  customer: { bill: 'invoice', payment: 'in', refund: 'out' },
+  supplier: { bill: 'purchaseBill', payment: 'out', refund: 'in' },
+} as const;
+
 /** Where a party stands with the shop. */
 export interface Standing {
   party: Saved<Party>;

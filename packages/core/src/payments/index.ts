@@ -1,5 +1,6 @@
 export * from './keypad';
 export * from './khata-entry-form';
+export * from './khata-line-form';
 export * from './open-debts';
 export * from './payment-form';
 export * from './plan';

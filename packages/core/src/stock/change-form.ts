@@ -1,10 +1,11 @@
 import { z } from 'zod';
 
-import { inBaseUnit, priceUnit, typedExpiry } from '../items';
+import { expiryText, inBaseUnit, priceUnit, typedExpiry } from '../items';
 import { typedMoneyOrBlank, typedQuantity, typedQuantityOrBlank } from '../money';
 import { field, WRITE_OFF_REASONS } from '../records';
 
 import type { Day } from '../dates';
+import type { Labels } from '../text';
 import type { StockChange } from './changes';
 import type { ItemStock } from './shelves';
 
@@ -79,4 +80,24 @@ export function stockChangeValues(kind: Kind, stock: ItemStock, date: Day): Stoc
     cost: '',
     note: '',
   };
+}
+
+/** The batches that a change can be made to. Null is the stock that is in none. */
+export function batchOptions(
+  { item, batches, shelves }: ItemStock,
+  t: Labels<`stock.${'expires' | 'noBatch' | 'newBatch'}`>,
+): { value: string | null; label: string; hint?: string }[] {
+  const holdsStock = (id: string | null): boolean => shelves.some((shelf) => shelf.batchId === id);
+  const inStock = batches
+    .filter((batch) => holdsStock(batch.id))
+    .map(({ id, code, expiry }) => ({
+      value: id,
+      label: code,
+      hint: expiry ? t('stock.expires', { expiry: expiryText(expiry) }) : undefined,
+    }));
+
+  const noBatch = { value: null, label: t('stock.noBatch') };
+  if (!item.batchTracked) return [...inStock, noBatch];
+  const newBatch = { value: NEW_BATCH, label: t('stock.newBatch') };
+  return holdsStock(null) ? [...inStock, noBatch, newBatch] : [...inStock, newBatch];
 }

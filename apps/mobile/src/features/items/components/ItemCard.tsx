@@ -2,10 +2,9 @@ import { router } from 'expo-router';
 
 import { Divider, FigureRow, ListCard, Text } from '@/components';
 import { useText } from '@/providers/text';
-import { expiryText, type ListedItem, stockText } from '@bahi/core/items';
+import { expiryText, type ListedItem, priceText, stockText } from '@bahi/core/items';
 import { formatQuantity } from '@bahi/core/money';
 
-import { priceText } from './price-text';
 import { StockPill } from './StockPill';
 
 import type { ReactNode } from 'react';

@@ -10,8 +10,8 @@ import { useText } from '@/providers/text';
 import {
   EXPIRING_WITHIN_DAYS,
   EXPIRY_WINDOWS,
+  ITEM_FILTER_LABELS,
   ITEM_FILTERS,
-  type ItemFilter,
 } from '@bahi/core/items';
 
 import { ItemCard } from '../components/ItemCard';
@@ -19,17 +19,7 @@ import { ItemsMenu } from '../components/ItemsMenu';
 import { NoItems } from '../components/NoItems';
 import { useItemFilters, useItems } from '../hooks/useItems';
 
-import type { TextKey } from '@bahi/i18n';
-
 const filterParam = z.enum(ITEM_FILTERS).catch('all');
-
-const FILTER_LABELS: Record<ItemFilter, TextKey> = {
-  all: 'common.all',
-  low: 'items.filters.low',
-  out: 'items.filters.out',
-  expiring: 'items.filters.expiring',
-  archived: 'common.archived',
-};
 
 export function ItemsScreen(): ReactNode {
   const t = useText();
@@ -67,7 +57,7 @@ export function ItemsScreen(): ReactNode {
     <>
       <SearchBox placeholder={t('items.search')} value={search} onChangeText={setSearch} />
       <Segments
-        options={filters.map((value) => ({ value, label: t(FILTER_LABELS[value]) }))}
+        options={filters.map((value) => ({ value, label: t(ITEM_FILTER_LABELS[value]) }))}
         value={filter}
         onChange={(filter) => router.setParams({ filter })}
       />

@@ -5,23 +5,18 @@ import { ActionSheet, IconButton, type MenuRowProps } from '@/components';
 import { useBooksAction } from '@/providers/queries';
 import { useServices } from '@/providers/services';
 import { useText } from '@/providers/text';
-import { setPartyArchived } from '@bahi/core/parties';
+import { setPartyArchived, USUAL_TRADE } from '@bahi/core/parties';
 
 import { StatementSheet } from './StatementSheet';
 
 import type { Saved } from '@bahi/core/books';
 import type { Party } from '@bahi/core/records';
 
-const TRADE = {
-  customer: { bill: 'invoice', payment: 'in', refund: 'out' },
-  supplier: { bill: 'purchaseBill', payment: 'out', refund: 'in' },
-} as const;
-
 function useKhataActions({ id, type, phone, archived }: Saved<Party>): MenuRowProps[] {
   const t = useText();
   const { contacts } = useServices();
   const setArchived = useBooksAction(setPartyArchived);
-  const { bill, payment, refund } = TRADE[type];
+  const { bill, payment, refund } = USUAL_TRADE[type];
 
   const call: MenuRowProps = {
     icon: 'call-outline',

@@ -1,10 +1,11 @@
 import { type Control, useWatch } from 'react-hook-form';
 
-import { Card, FigureRow, type Option, Pair, SelectField } from '@/components';
+import { Card, FigureRow, Pair, SelectField } from '@/components';
 import { NewBatchFields } from '@/features/items/components/NewBatchFields';
 import { useText } from '@/providers/text';
-import { expiryText, stockText } from '@bahi/core/items';
+import { stockText } from '@bahi/core/items';
 import {
+  batchOptions,
   type ItemStock,
   NEW_BATCH,
   qtyAt,
@@ -12,32 +13,12 @@ import {
   type StockChangeValues,
 } from '@bahi/core/stock';
 
-import type { Translate } from '@bahi/i18n';
 import type { ReactNode } from 'react';
 
 interface ShelfFieldsProps {
   control: Control<StockChangeValues, unknown, StockChange>;
   kind: StockChange['kind'];
   stock: ItemStock;
-}
-
-function batchOptions(
-  { item, batches, shelves }: ItemStock,
-  t: Translate,
-): Option<string | null>[] {
-  const holdsStock = (id: string | null): boolean => shelves.some((shelf) => shelf.batchId === id);
-  const options: Option<string | null>[] = batches
-    .filter((batch) => holdsStock(batch.id))
-    .map(({ id, code, expiry }) => ({
-      value: id,
-      label: code,
-      hint: expiry ? t('stock.expires', { expiry: expiryText(expiry) }) : undefined,
-    }));
-
-  if (!item.batchTracked || holdsStock(null))
-    options.push({ value: null, label: t('stock.noBatch') });
-  if (item.batchTracked) options.push({ value: NEW_BATCH, label: t('stock.newBatch') });
-  return options;
 }
 
 /** Says which godown and batch are meant, where there is a choice, and shows what they hold. */

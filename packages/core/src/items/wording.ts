@@ -1,0 +1,57 @@
+import { formatPercent, formatRupees, type Paise } from '../money';
+import { priceUnit, stockText } from './units';
+
+import type { Item } from '../records';
+import type { Labels } from '../text';
+import type { ItemFilter } from './list';
+
+type Field =
+  | 'salePrice'
+  | 'mrp'
+  | 'purchasePrice'
+  | 'reorderLevel'
+  | 'altUnit'
+  | 'gstRate'
+  | 'hsn'
+  | 'barcode';
+type FactKey = `items.fields.${Field}` | 'stock.value';
+
+export const ITEM_FILTER_LABELS = {
+  all: 'common.all',
+  low: 'items.filters.low',
+  out: 'items.filters.out',
+  expiring: 'items.filters.expiring',
+  archived: 'common.archived',
+} as const satisfies Record<ItemFilter, string>;
+
+/** `₹33.70 / strip` */
+export function priceText(item: Item, price: Paise | null, t: Labels<'items.noPrice'>): string {
+  return price === null ? t('items.noPrice') : `${formatRupees(price)} / ${priceUnit(item).unit}`;
+}
+
+/** What is known of an item. A biller's books hold no cost, so those rows drop out. */
+export function itemFacts(
+  { item, value }: { item: Item; value: Paise | null },
+  chargesGst: boolean,
+  t: Labels<FactKey | `items.${'noPrice' | 'plusGst' | 'byPrice'}`>,
+): { label: string; value: string }[] {
+  const { purchasePrice, mrp, altUnit, reorderLevel, gstRate } = item;
+  const taxOnTop = chargesGst && gstRate > 0 && item.salePrice !== null && !item.taxIncluded;
+  const price = priceText(item, item.salePrice, t);
+
+  const rows: [FactKey, string | false | null][] = [
+    ['items.fields.salePrice', taxOnTop ? t('items.plusGst', { price }) : price],
+    ['items.fields.mrp', mrp !== null && priceText(item, mrp, t)],
+    ['items.fields.purchasePrice', purchasePrice !== null && priceText(item, purchasePrice, t)],
+    ['stock.value', item.stocked && value !== null && formatRupees(value)],
+    ['items.fields.reorderLevel', reorderLevel !== null && stockText(item, reorderLevel)],
+    ['items.fields.altUnit', altUnit && `1 ${altUnit.unit} = ${stockText(item, altUnit.factor)}`],
+    [
+      'items.fields.gstRate',
+      item.apparel ? t('items.byPrice') : gstRate > 0 && formatPercent(gstRate),
+    ],
+    ['items.fields.hsn', item.hsn],
+    ['items.fields.barcode', item.barcode],
+  ];
+  return rows.flatMap(([key, text]) => (text ? { label: t(key), value: text } : []));
+}
