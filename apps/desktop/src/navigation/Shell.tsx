@@ -18,9 +18,11 @@ import { Link, Outlet, useLocation, useNavigate } from 'react-router';
 
 import { Button } from '@/components';
 import { BusinessSwitcher } from '@/features/account/components/BusinessSwitcher';
+import { useBackupSummary } from '@/features/sync/hooks/useBackupSummary';
 import { useIsOwner } from '@/providers/session';
 import { useText } from '@/providers/text';
 
+import { EntryDialogs } from './EntryDialogs';
 import { NEW_SALE } from './links';
 import classes from './Shell.module.css';
 
@@ -51,6 +53,10 @@ function AreaLink({ to, label, icon: Icon, tone, also = [] }: AreaLinkProps): Re
       {label}
     </Link>
   );
+}
+
+function SyncLink(): ReactNode {
+  return <AreaLink to="/sync" {...useBackupSummary()} />;
 }
 
 export function Shell(): ReactNode {
@@ -119,10 +125,13 @@ export function Shell(): ReactNode {
           </>
         )}
         <Space flex={1} />
+        <SyncLink />
         <AreaLink to="/settings" label={t('settings.title')} icon={IoSettingsOutline} />
       </nav>
       {/* Each address starts afresh, so one record's page never shows what another's had read. */}
-      <Outlet key={pathname} />
+      <EntryDialogs key={pathname}>
+        <Outlet />
+      </EntryDialogs>
     </div>
   );
 }

@@ -1,3 +1,5 @@
+import { whatsAppLink } from '@bahi/core/text';
+
 /** Saves a file to the person's downloads. The name must have been through `safeFileName`. */
 export function download(name: string, mimeType: string, content: Uint8Array | string): void {
   const href = URL.createObjectURL(new Blob([content.slice()], { type: mimeType }));
@@ -21,4 +23,9 @@ export function printHtml(html: string): Promise<void> {
     frame.onload = () => resolve(frame.contentWindow?.print());
     document.body.append(frame);
   });
+}
+
+/** Opens WhatsApp on this computer, or its website, with the message typed in. */
+export function sendMessage({ phone, text }: { phone: string; text: string }): void {
+  window.open(whatsAppLink(phone, text), '_blank', 'noopener');
 }

@@ -41,3 +41,13 @@ export function Loaded<Data>({
     />
   );
 }
+
+/** The same for a whole page. */
+export function LoadedPage<Data>({ query, children }: LoadedProps<Data>): ReactNode {
+  if (query.data !== undefined && !query.error) return children(query.data);
+  return (
+    <Center component="main" flex={1}>
+      <Loaded query={query}>{children}</Loaded>
+    </Center>
+  );
+}

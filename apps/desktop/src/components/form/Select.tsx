@@ -11,6 +11,8 @@ import type { ReactNode, Ref } from 'react';
 export interface Option<Value> {
   value: Value;
   label: string;
+  /** Follows the label, and can be searched for too. */
+  hint?: string;
 }
 
 export interface Choice<Value> {
@@ -22,17 +24,22 @@ export interface Choice<Value> {
 export type SelectProps<Value> = Choice<Value> &
   Omit<MantineSelectProps, 'data' | 'value' | 'onChange'> & { ref?: Ref<HTMLInputElement> };
 
-/** Our values may be numbers or null. Mantine is given them as text. */
+/** Our values may be numbers, blank or null, and Mantine takes the last two for no choice at all. */
+const keyOf = (value: unknown): string => `=${value}`;
+
 function asText<Value>({ options, value, onChange }: Choice<Value>): {
   data: Option<string>[];
   value: string;
   onChange: (text: string | null) => void;
 } {
   return {
-    data: options.map((option) => ({ value: String(option.value), label: option.label })),
-    value: String(value),
+    data: options.map(({ value, label, hint }) => ({
+      value: keyOf(value),
+      label: hint ? `${label} · ${hint}` : label,
+    })),
+    value: keyOf(value),
     onChange(text) {
-      const chosen = options.find((option) => String(option.value) === text);
+      const chosen = options.find((option) => keyOf(option.value) === text);
       if (chosen) onChange(chosen.value);
     },
   };

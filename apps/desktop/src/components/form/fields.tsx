@@ -18,8 +18,9 @@ import {
 } from 'react-hook-form';
 
 import { i18n, useText } from '@/providers/text';
-import { isGstin, stateCodes, stateName, stateOfGstin, tidyGstin } from '@bahi/core/gst';
-import { describeCode } from '@bahi/i18n';
+import { GST_RATES, isGstin, stateOfGstin, tidyGstin } from '@bahi/core/gst';
+import { formatPercent } from '@bahi/core/money';
+import { describeCode, stateOptions } from '@bahi/i18n';
 
 import { DateInput, type DateInputProps } from './DateInput';
 import { type Option, Segments, Select, type SelectProps } from './Select';
@@ -46,23 +47,35 @@ export function useField<Values extends FieldValues, Output>(
 
 /** Fields side by side, each as wide as the next. */
 export function FieldRow({ children }: PropsWithChildren): ReactNode {
+  const count = Children.toArray(children).length;
+  if (count === 0) return null;
   return (
-    <SimpleGrid cols={Children.toArray(children).length} spacing="sm">
+    <SimpleGrid cols={count} spacing="sm">
       {children}
     </SimpleGrid>
   );
 }
 
+type TextFieldProps = Unbound<TextInputProps> & { onTyped?: (text: string) => void };
+
 export function TextField<Values extends FieldValues, Output>({
   control,
   name,
+  onTyped,
   ...props
-}: Bound<Values, Output> & Unbound<TextInputProps>): ReactNode {
-  return <TextInput {...useField({ control, name })} {...props} />;
+}: Bound<Values, Output> & TextFieldProps): ReactNode {
+  const field = useField({ control, name });
+
+  function type(text: string): void {
+    field.onChange(text);
+    onTyped?.(text);
+  }
+
+  return <TextInput {...field} {...props} onChange={(event) => type(event.target.value)} />;
 }
 
 export function MoneyField<Values extends FieldValues, Output>(
-  props: Bound<Values, Output> & Unbound<TextInputProps>,
+  props: Bound<Values, Output> & TextFieldProps,
 ): ReactNode {
   return (
     <TextField inputMode="decimal" leftSection="₹" leftSectionPointerEvents="none" {...props} />
@@ -139,16 +152,16 @@ export function ToggleField<Values extends FieldValues, Output>({
   return <Switch {...field} {...props} checked={value} />;
 }
 
-export const STATE_OPTIONS: Option<string>[] = stateCodes().map((code) => ({
-  value: code,
-  label: stateName(code),
+export const GST_RATE_OPTIONS: Option<number>[] = GST_RATES.map((rate) => ({
+  value: rate,
+  label: formatPercent(rate),
 }));
 
 export function StateField<Values extends FieldValues, Output>(
   bound: Bound<Values, Output>,
 ): ReactNode {
   const t = useText();
-  return <SelectField {...bound} label={t('common.state')} options={STATE_OPTIONS} />;
+  return <SelectField {...bound} label={t('common.state')} options={stateOptions(t)} />;
 }
 
 /** Calls `onState` with the GSTIN's state as soon as a right one has been typed. */
@@ -167,11 +180,6 @@ export function GstinField<Values extends FieldValues, Output>({
   }
 
   return (
-    <TextField
-      {...props}
-      label={t('common.gstin')}
-      spellCheck={false}
-      onInput={(event) => fillInState(event.currentTarget.value)}
-    />
+    <TextField {...props} label={t('common.gstin')} spellCheck={false} onTyped={fillInState} />
   );
 }

@@ -85,3 +85,29 @@ export function FigureRow({
     </Group>
   );
 }
+
+/** The one figure that a page leads with. */
+export function HeroCard({
+  label,
+  value,
+  hint,
+}: Omit<Figure, 'tone'> & { hint?: string }): ReactNode {
+  return (
+    <Stack
+      role="group"
+      aria-label={label}
+      gap={0}
+      justify="center"
+      p="md"
+      bdrs="lg"
+      bg="var(--hero)"
+      c="var(--onHero)"
+    >
+      <div>{label}</div>
+      <Text fz={28} fw={700}>
+        {value}
+      </Text>
+      <Text size="xs">{hint}</Text>
+    </Stack>
+  );
+}

@@ -5,15 +5,27 @@
   min-width: 0;
 }
 
-.body {
+.body,
+.column {
   display: flex;
   flex: 1;
   flex-direction: column;
   gap: 12px;
-  padding: 4px 24px 24px;
   overflow-y: auto;
 }
 
-:where(.body > *) {
+.body {
+  padding: 4px 24px 24px;
+}
+
+:where(.body > *, .column > *) {
   flex-shrink: 0;
+}
+
+.split {
+  display: grid;
+  flex: 1;
+  grid-template: minmax(0, 1fr) / minmax(0, 1fr) 340px;
+  gap: 12px;
+  min-height: 260px;
 }

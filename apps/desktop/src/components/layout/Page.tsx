@@ -47,3 +47,13 @@ export function Page({ title, subtitle, back, actions, children }: PageProps): R
     </main>
   );
 }
+
+/** Fills the rest of a page with a wide column and a narrow one. Each scrolls by itself. */
+export function Split({ aside, children }: PropsWithChildren<{ aside: ReactNode }>): ReactNode {
+  return (
+    <div className={classes.split}>
+      <div className={classes.column}>{children}</div>
+      <div className={classes.column}>{aside}</div>
+    </div>
+  );
+}

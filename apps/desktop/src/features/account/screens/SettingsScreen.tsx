@@ -24,8 +24,8 @@ import {
   type BusinessFormValues,
   saveBusinessForm,
 } from '@bahi/core/business';
-import { stateName } from '@bahi/core/gst';
 import { formatPhone } from '@bahi/core/text';
+import { stateLabel } from '@bahi/i18n';
 
 import { BusinessFields } from '../components/BusinessFields';
 import { LanguageSelect } from '../components/LanguageSelect';
@@ -85,7 +85,7 @@ function BusinessCard(): ReactNode {
           <>
             <FigureRow label={t('common.name')} value={values.name} />
             {values.gstin && <FigureRow label={t('common.gstin')} value={values.gstin} />}
-            <FigureRow label={t('common.state')} value={stateName(values.stateCode)} />
+            <FigureRow label={t('common.state')} value={stateLabel(t, values.stateCode)} />
             {values.address && <FigureRow label={t('common.address')} value={values.address} />}
             {values.upiId && <FigureRow label={t('account.business.upiId')} value={values.upiId} />}
             {editing && <BusinessDialog values={values} onClose={() => setEditing(false)} />}

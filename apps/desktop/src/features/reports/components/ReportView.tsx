@@ -1,7 +1,8 @@
 import { useNavigate } from 'react-router';
 
 import { type Column, DataTable } from '@/components';
-import { reportLink } from '@/navigation/links';
+import { reportPage } from '@/navigation/links';
+import { useOpenRecord } from '@/navigation/useOpenRecord';
 import { cellText, isNumeric, type ReportRow, type ReportTable } from '@bahi/core/reports';
 
 import type { ReactNode } from 'react';
@@ -12,11 +13,10 @@ interface ReportViewProps {
   onEndReached?: () => void;
 }
 
-const linkOf = (row: ReportRow): string => (row.link && reportLink(row.link)) ?? '';
-
 /** Draws the table model that PDFs and workbooks are also made from. */
 export function ReportView({ table, ...props }: ReportViewProps): ReactNode {
   const navigate = useNavigate();
+  const records = useOpenRecord();
   const columns = table.columns.map(({ title, type }, index): Column<ReportRow> => ({
     title,
     numeric: isNumeric(type),
@@ -24,6 +24,13 @@ export function ReportView({ table, ...props }: ReportViewProps): ReactNode {
     cell: (row) => cellText(row.cells[index], type),
     total: cellText(table.totals?.[index], type),
   }));
+
+  function open({ link }: ReportRow): unknown {
+    return (
+      link &&
+      ('report' in link ? navigate(reportPage(link.report, link.period)) : records.onOpen(link))
+    );
+  }
 
   return (
     <DataTable
@@ -33,8 +40,8 @@ export function ReportView({ table, ...props }: ReportViewProps): ReactNode {
       rows={table.rows}
       keyOf={(_row, index) => index}
       lookOf={(row) => row.style}
-      opens={(row) => linkOf(row) !== ''}
-      onOpen={(row) => navigate(linkOf(row))}
+      opens={({ link }) => !!link && ('report' in link || records.opens(link))}
+      onOpen={open}
     />
   );
 }

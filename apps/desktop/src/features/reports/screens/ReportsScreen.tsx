@@ -1,0 +1,149 @@
+import { Group, NavLink, SimpleGrid, Text, ThemeIcon } from '@mantine/core';
+import { type ReactNode, useState } from 'react';
+import {
+  IoBusinessOutline,
+  IoCalculatorOutline,
+  IoCartOutline,
+  IoChevronForward,
+  IoCloudUploadOutline,
+  IoCubeOutline,
+  IoDownloadOutline,
+  IoGitCompareOutline,
+  IoHourglassOutline,
+  IoPieChartOutline,
+  IoPricetagsOutline,
+  IoReaderOutline,
+  IoStatsChartOutline,
+  IoTodayOutline,
+  IoTrendingUpOutline,
+  IoWalletOutline,
+} from 'react-icons/io5';
+import { Link } from 'react-router';
+
+import { Button, Card, Loaded, Page, Select } from '@/components';
+import { useBusiness } from '@/features/account/hooks/useBusiness';
+import { useToday } from '@/providers/session';
+import { useText } from '@/providers/text';
+import {
+  exportForAccountant,
+  filesGstr1,
+  periodText,
+  type Preset,
+  presetPeriod,
+  PRESETS,
+  REPORT_SUBJECTS,
+  type ReportGroup,
+  reportMenu,
+  type ReportSubject,
+} from '@bahi/core/reports';
+
+import { ChangedAfterFiling } from '../components/ChangedAfterFiling';
+import { useExport } from '../hooks/useExport';
+
+import type { Tone } from '@bahi/theme';
+import type { IconType } from 'react-icons';
+
+type Subject = ReportSubject | 'gstr1';
+
+const TONES: Record<ReportGroup['group'], Tone> = { trade: 'brand', books: 'good', gst: 'warning' };
+
+const ICONS: Record<Subject, IconType> = {
+  sales: IoTrendingUpOutline,
+  purchases: IoCartOutline,
+  stock: IoCubeOutline,
+  expenses: IoWalletOutline,
+  outstanding: IoHourglassOutline,
+  dayBook: IoTodayOutline,
+  profitAndLoss: IoStatsChartOutline,
+  balanceSheet: IoBusinessOutline,
+  trialBalance: IoGitCompareOutline,
+  gstr1: IoCloudUploadOutline,
+  gstr3b: IoCalculatorOutline,
+  registers: IoReaderOutline,
+  taxByRate: IoPieChartOutline,
+  hsnSummary: IoPricetagsOutline,
+  turnover: IoCalculatorOutline,
+};
+
+function SubjectLink({ subject, tone }: { subject: Subject; tone: Tone }): ReactNode {
+  const t = useText();
+  const Icon = ICONS[subject];
+  return (
+    <NavLink
+      component={Link}
+      to={subject === 'gstr1' ? '/gst-return' : `/report/${REPORT_SUBJECTS[subject][0]}`}
+      label={t(`reports.titles.${subject}`)}
+      px="xs"
+      bdrs="md"
+      fw={500}
+      leftSection={
+        <ThemeIcon variant="light" color={tone} size={36}>
+          <Icon size={20} aria-hidden />
+        </ThemeIcon>
+      }
+      rightSection={<IoChevronForward aria-hidden />}
+    />
+  );
+}
+
+function AccountantCard(): ReactNode {
+  const t = useText();
+  const { run, status } = useExport();
+  const [preset, setPreset] = useState<Preset>('lastMonth');
+  const period = presetPeriod(preset, useToday());
+  const options = PRESETS.filter((value) => value !== 'today').map((value) => ({
+    value,
+    label: t(`reports.presets.${value}`),
+  }));
+
+  return (
+    <Card title={t('reports.export.accountantHint')}>
+      <Group gap="sm">
+        <Select<Preset>
+          aria-label={t('reports.chooseDates')}
+          searchable={false}
+          options={options}
+          value={preset}
+          onChange={setPreset}
+        />
+        <Text size="sm" c="dimmed" flex={1}>
+          {periodText(period)}
+        </Text>
+        <Button
+          icon={IoDownloadOutline}
+          label={t('reports.export.accountant')}
+          onClick={() => run(exportForAccountant, period)}
+        />
+      </Group>
+      {status}
+    </Card>
+  );
+}
+
+export function ReportsScreen(): ReactNode {
+  const t = useText();
+  return (
+    <Page title={t('common.tabs.reports')}>
+      <ChangedAfterFiling />
+      <Loaded query={useBusiness()}>
+        {({ scheme }) => (
+          <SimpleGrid cols={reportMenu(scheme).length} spacing="sm">
+            {reportMenu(scheme).map(({ group, subjects }) => (
+              <Card key={group} title={t(`reports.groups.${group}`)}>
+                <div>
+                  {group === 'gst' && filesGstr1(scheme) && (
+                    <SubjectLink subject="gstr1" tone={TONES.gst} />
+                  )}
+                  {subjects.map((subject) => (
+                    <SubjectLink key={subject} subject={subject} tone={TONES[group]} />
+                  ))}
+                </div>
+              </Card>
+            ))}
+          </SimpleGrid>
+        )}
+      </Loaded>
+      <AccountantCard />
+    </Page>
+  );
+}

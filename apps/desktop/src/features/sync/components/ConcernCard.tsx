@@ -1,0 +1,56 @@
+import { Group } from '@mantine/core';
+
+import { Button, Card, confirm, Notice } from '@/components';
+import { useBooksAction } from '@/providers/queries';
+import { i18n, useText } from '@/providers/text';
+import { formatQuantity } from '@bahi/core/money';
+import { type Choice, type Concern, settleConcern } from '@bahi/core/sync';
+import { describeCode } from '@bahi/i18n';
+
+import { RecordTable } from './RecordTable';
+
+import type { ReactNode } from 'react';
+
+export function ConcernCard({ concern }: { concern: Concern }): ReactNode {
+  const t = useText();
+  const settle = useBooksAction(settleConcern);
+  const { kind, subject, others, reason, excess, choices } = concern;
+
+  async function choose(choice: Choice): Promise<void> {
+    const warning = { title: t('sync.choices.discard'), message: t('backup.discardWarning') };
+    const agreed =
+      choice !== 'discard' ||
+      (await confirm({ ...warning, confirmLabel: t('common.delete'), danger: true }));
+    if (agreed) await settle(concern, choice);
+  }
+
+  return (
+    <Card title={t(`sync.concerns.${kind}`)}>
+      {reason && <Notice tone="warning" message={describeCode(i18n, reason)} />}
+      {excess?.map(({ name, qty }, index) => (
+        <Notice
+          key={index}
+          tone="warning"
+          message={t('backup.excess', { name, qty: formatQuantity(qty) })}
+        />
+      ))}
+      <RecordTable
+        title={t('backup.needsAttention')}
+        records={[subject]}
+        inBooks={others.every((other) => other.id !== subject.id)}
+      />
+      <Group gap="xs" justify="flex-end">
+        {choices.map((choice) => (
+          <Button
+            key={choice}
+            variant="light"
+            tone={choice === 'discard' ? 'bad' : 'brand'}
+            label={t(`sync.choices.${choice}`)}
+            onClick={() => choose(choice)}
+          />
+        ))}
+      </Group>
+      <RecordTable title={t('backup.inTheBooks')} records={others} />
+    </Card>
+  );
+}
