@@ -1,26 +1,15 @@
-import {
-  type Bill,
-  type BillLine,
-  itemIdsOf,
-  lineForItem,
-  quantityIn,
-  shelfOf,
-  shelvesWithout,
-  withItem,
-  withLine,
-  withStep,
-} from '../documents';
+import { type Bill, lineAmount, lineForItem, withItem, withLine, withStep } from '../documents';
+import { type Paise, sumOf } from '../money';
 import { type DocumentLine, type Item, taxOf } from '../records';
 
-import type { Books, Saved } from '../books';
-import type { Paise, Quantity } from '../money';
+import type { Saved } from '../books';
 
 /** What the customer pays for a line. */
 export function lineTotal(line: Pick<DocumentLine, 'taxable' | 'cgst' | 'sgst' | 'igst'>): Paise {
   return line.taxable + taxOf(line);
 }
 
-/** The only discount in a cart is the one that evens out "₹20 worth", and a recount ends it. */
+/** A line's only discount is the one that evens out "₹20 worth", and a recount ends it. */
 function recounted(before: Bill, after: Bill): Bill {
   const untouched = new Set(before.lines);
   const lines = after.lines.map((line) => (untouched.has(line) ? line : { ...line, discount: 0 }));
@@ -46,13 +35,7 @@ export function addUnlisted(cart: Bill, details: Item): Bill {
   return withLine(cart, { ...line, itemId: null });
 }
 
-/** What is on the shelf that a line sells from, in the line's unit. Null unless it is stocked. */
-export async function stockBehind(
-  books: Books,
-  cartId: string,
-  line: BillLine,
-): Promise<Quantity | null> {
-  if (line.godownId === null) return null;
-  const shelves = await shelvesWithout(books, cartId, itemIdsOf([line]));
-  return quantityIn(line, shelves.get(shelfOf(line)) ?? 0);
+/** Taking goods off a bill also ends a discount that is more than what is left. */
+export function withDiscountThatFits(cart: Bill): Bill {
+  return cart.billDiscount > sumOf(cart.lines, lineAmount) ? { ...cart, billDiscount: 0 } : cart;
 }

@@ -30,6 +30,7 @@ const keptBillSchema = z.object({
   id: field.id,
   party: z.object({ id: field.id }).nullable(),
   lines: z.array(keptLineSchema),
+  billDiscount: z.int(),
 });
 
 const keptSchema = z.object({
@@ -45,7 +46,7 @@ function keyOf(books: Books): string {
 export async function upToDate(books: Books, kept: z.infer<typeof keptBillSchema>): Promise<Bill> {
   const party = kept.party && (await findRecord(books, 'party', kept.party.id));
   const bill = withParty(await startBill(books, 'cashSale'), party);
-  return { ...bill, id: kept.id, lines: kept.lines };
+  return { ...bill, id: kept.id, lines: kept.lines, billDiscount: kept.billDiscount };
 }
 
 export function keepBills(books: Books, storage: DeviceStorage, { cart, held }: OpenBills): void {

@@ -1,6 +1,6 @@
 import { expect, test } from 'vitest';
 
-import { addToCart } from './cart';
+import { addToCart, stepInCart } from './cart';
 import { changeGiven, exactCash, likelyCash, NO_TENDER } from './tender';
 import { openTill } from './till';
 import { openTestShop, rupees, units } from '../../test/shop';
@@ -166,4 +166,23 @@ test.each([
   [1000, []],
 ])('for a bill of ₹%i the notes offered are %j', (total, notes) => {
   expect(likelyCash(rupees(total))).toEqual(notes.map(rupees));
+});
+
+test('a discount on the bill is still there after the app is killed', async () => {
+  const { shop, storage, till } = await openCounter();
+  await till.change((cart) => ({ ...cart, billDiscount: rupees(40) }));
+
+  const reopened = await openTill(shop.books, storage);
+
+  expect(reopened.state.getState().priced.grandTotal).toBe(rupees(700));
+});
+
+test('a discount ends when the goods that it was given on are taken off', async () => {
+  const { till, mixer, add } = await openCounter();
+  await till.change((cart) => ({ ...cart, billDiscount: rupees(40) }));
+
+  await till.change((cart) => stepInCart(cart, cart.lines[0].key, -1));
+  await add(mixer);
+
+  expect(till.state.getState().priced.grandTotal).toBe(rupees(740));
 });

@@ -12,6 +12,7 @@ import {
 } from '../documents';
 import { formatRupees, type Paise } from '../money';
 import { Problem } from '../problems';
+import { withDiscountThatFits } from './cart';
 import {
   type DeviceStorage,
   keepBills,
@@ -61,7 +62,7 @@ export async function openTill(books: Books, storage: DeviceStorage): Promise<Ti
   const inTurn = takeTurns();
 
   async function put(bill: Bill, rest: Partial<TillState> = {}): Promise<TillState> {
-    const cart = await withBatches(books, bill);
+    const cart = withDiscountThatFits(await withBatches(books, bill));
     const next = { ...state.getState(), lastSale: null, ...rest, cart, priced: priceBill(cart) };
     state.setState(next);
     keepBills(books, storage, next);

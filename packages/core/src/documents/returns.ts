@@ -46,7 +46,7 @@ export async function withReturnable(books: Books, bill: Bill): Promise<Bill> {
 }
 
 /** A supplier knows a purchase by their own number for it. */
-function knownAs(document: Document): { number: string; date: Day } {
+export function knownAs(document: Document): { number: string; date: Day } {
   if (document.supplierBill?.number) return document.supplierBill;
   return { number: numberText(document.number), date: document.date };
 }

@@ -1,4 +1,8 @@
+import { sql } from 'kysely';
+
 import { type Books, listOf } from '../books';
+import { quantityIn } from './line-units';
+import { itemIdsOf } from './lines';
 
 import type { BillLine } from './bill';
 import type { Quantity } from '../money';
@@ -49,4 +53,25 @@ export async function shelvesWithout(
   const shelves = new Map(levels.map((level) => [shelfKey(level), level.qty]));
   for (const move of ownMoves) takeFrom(shelves, shelfKey(move), move.qty);
   return shelves;
+}
+
+/** What is on the shelf that a line sells from, in the line's unit. Null unless it is stocked. */
+export async function stockBehind(
+  books: Books,
+  billId: string,
+  line: BillLine,
+): Promise<Quantity | null> {
+  if (line.godownId === null) return null;
+  const shelves = await shelvesWithout(books, billId, itemIdsOf([line]));
+  return quantityIn(line, shelves.get(shelfOf(line)) ?? 0);
+}
+
+/** Those of some items that stock was ever entered for. A customer's return does not count. */
+export async function everStocked({ db }: Books, itemIds: string[]): Promise<string[]> {
+  const { rows } = await sql<{ id: string }>`
+    select id from items where id in ${listOf(itemIds)} and exists (
+      select 1 from stockMoves left join documents using (source)
+      where itemId = items.id and qty > 0 and kind is not 'creditNote'
+    )`.execute(db);
+  return rows.map((row) => row.id);
 }

@@ -73,6 +73,22 @@ test('two lines that together pass the stock warn once', async () => {
   expect(await reasons(withLine(bill, bill.lines[0]))).toEqual(['negativeStock']);
 });
 
+test('an item that never had stock entered does not warn, even after a return', async () => {
+  const { shop, bulb, reasons } = await writing({ item: { openingStock: 0 } });
+  await shop.sell(bulb, 2);
+  await shop.issue('creditNote', [[bulb, 1]]);
+
+  expect(await reasons()).toEqual([]);
+});
+
+test('an item that was bought and has sold out warns', async () => {
+  const { shop, bulb, reasons } = await writing({ item: { openingStock: 0 } });
+  await shop.buy(bulb, 2, rupees(60));
+  await shop.sell(bulb, 2);
+
+  expect(await reasons()).toEqual(['negativeStock']);
+});
+
 test('a service is never short', async () => {
   const { reasons } = await writing({ item: { stocked: false, openingStock: 0 } });
 

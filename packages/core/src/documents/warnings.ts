@@ -11,7 +11,7 @@ import { guardBatches, guardBill } from './guards';
 import { itemIdsOf } from './lines';
 import { moneyOf } from './money';
 import { lineAmount, type PricedDocument } from './pricing';
-import { shelfOf, shelvesWithout, takeFrom } from './shelves';
+import { everStocked, shelfOf, shelvesWithout, takeFrom } from './shelves';
 import { Problem, type ProblemDetails } from '../problems';
 
 /** Something to confirm before saving. Its words are `documents.warnings.<reason>`. */
@@ -28,6 +28,10 @@ export interface BillWarning {
   details: ProblemDetails;
 }
 
+export interface WarningOptions {
+  checksStock?: boolean;
+}
+
 type Priced = PricedDocument<BillLine>;
 
 /** From this taxable value, GST rule 46 wants an unregistered buyer's name and address too. */
@@ -41,6 +45,7 @@ async function creditLimit(books: Books, bill: Bill, priced: Priced): Promise<Bi
   return [{ reason: 'creditLimit', details: { name: bill.party.name, over: formatRupees(over) } }];
 }
 
+/** Many shops never enter stock, and are not asked about it on every bill. */
 async function negativeStock(books: Books, bill: Bill): Promise<BillWarning[]> {
   if (!takesFromStock(bill)) return [];
   const lines = bill.lines.filter((line) => line.itemId !== null && line.godownId !== null);
@@ -49,11 +54,12 @@ async function negativeStock(books: Books, bill: Bill): Promise<BillWarning[]> {
   for (const line of lines) takeFrom(after, shelfOf(line), baseQuantity(line));
 
   const short = lines.filter((line) => (after.get(shelfOf(line)) ?? 0) < 0);
-  const items = await findRecords(books, 'item', itemIdsOf(short));
+  const items = await findRecords(books, 'item', await everStocked(books, itemIdsOf(short)));
   const byShelf = new Map(short.map((line) => [shelfOf(line), line]));
-  return [...byShelf].map(([shelf, line]) => {
-    const unit = items.get(line.itemId ?? '')?.unit ?? line.unit;
-    const stock = `${formatQuantity(before.get(shelf) ?? 0)} ${unit}`;
+  return [...byShelf].flatMap(([shelf, line]) => {
+    const item = items.get(line.itemId ?? '');
+    if (!item) return [];
+    const stock = `${formatQuantity(before.get(shelf) ?? 0)} ${item.unit}`;
     const name = line.batch ? `${line.name} (${line.batch.code})` : line.name;
     return { reason: 'negativeStock', details: { name, stock } };
   });
@@ -134,7 +140,11 @@ function doubtfulCreditNote(bill: Bill, priced: Priced): BillWarning[] {
 }
 
 /** What a person should confirm before this bill is saved. Throws for what they may not override. */
-export async function billWarnings(books: Books, bill: Bill): Promise<BillWarning[]> {
+export async function billWarnings(
+  books: Books,
+  bill: Bill,
+  { checksStock = true }: WarningOptions = {},
+): Promise<BillWarning[]> {
   if (bill.lines.length === 0) throw new Problem('common.noLines');
   const priced = priceBill(bill);
   guardBill(bill, priced.grandTotal);
@@ -146,6 +156,6 @@ export async function billWarnings(books: Books, bill: Bill): Promise<BillWarnin
     ...noAddress(bill, priced),
     ...doubtfulCreditNote(bill, priced),
     ...aboveMrp(bill, priced),
-    ...(await negativeStock(books, bill)),
+    ...(checksStock ? await negativeStock(books, bill) : []),
   ];
 }

@@ -101,7 +101,11 @@ const BLANK_ITEM: ItemFormValues = {
   openingExpiry: '',
 };
 
-/** A business that charges GST must choose each item's rate: a guess would be a wrong tax. */
+/** A guess would be a wrong tax, even for a composition dealer, whose levy spares exempt goods. */
+export function mustChooseGstRate(scheme: Business['scheme']): boolean {
+  return scheme !== 'unregistered';
+}
+
 export function newItemFormValues(
   business: Pick<Business, 'scheme' | 'shopType'>,
   typed: Partial<ItemFormValues> = {},
@@ -109,7 +113,7 @@ export function newItemFormValues(
   return {
     ...BLANK_ITEM,
     stocked: business.shopType !== 'services',
-    gstRate: business.scheme === 'regular' ? null : 0,
+    gstRate: mustChooseGstRate(business.scheme) ? null : 0,
     ...typed,
   };
 }

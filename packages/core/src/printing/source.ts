@@ -1,9 +1,11 @@
 import { type Books, findRecord, getRecord, readMedia, type Saved } from '../books';
 import { getBusiness } from '../business';
+import { knownAs } from '../documents';
 import { type Paise, sumOf } from '../money';
 import { wentOutProvisional } from '../sync';
 import { getPrintSetup } from './setup';
-import { type Document, numberText, type PrintSetup } from '../records';
+
+import type { Document, PrintSetup } from '../records';
 
 /** What a bill takes from the business as it is today, so that money goes to today's account. */
 export interface Stationery extends PrintSetup {
@@ -52,12 +54,12 @@ async function readReturned({ db }: Books, id: string): Promise<Paise> {
 /** A return made offline holds its bill's provisional number, and must print the confirmed one. */
 async function readDocument(books: Books, id: string): Promise<Saved<Document>> {
   const document = await getRecord(books, 'document', id);
-  const { kind, original } = document;
-  if (kind !== 'creditNote' || !original?.id) return document;
+  const { original } = document;
+  if (!original?.id) return document;
 
   const bill = await findRecord(books, 'document', original.id);
   if (!bill) return document;
-  return { ...document, original: { ...original, number: numberText(bill.number) } };
+  return { ...document, original: { ...original, number: knownAs(bill).number } };
 }
 
 export async function readPrintSource(books: Books, id: string): Promise<PrintSource> {

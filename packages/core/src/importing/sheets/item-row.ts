@@ -7,7 +7,7 @@ import {
   readYesOrNo,
   readZeroTreatment,
 } from './words';
-import { inBaseUnit, unitsOf } from '../../items';
+import { inBaseUnit, mustChooseGstRate, unitsOf } from '../../items';
 import { HUNDRED_PERCENT, ONE_UNIT, type Paise, type Quantity, shareOf } from '../../money';
 import { checked, Problem } from '../../problems';
 import { type Item, itemSchema } from '../../records';
@@ -80,7 +80,7 @@ function pricesIn(cells: Cells, before: Item | undefined, scheme: Scheme): Parti
     cells.read('gstRate', readGstRate) ??
     cells.read('cgstRate', readCgstRate) ??
     before?.gstRate ??
-    (chargesTax ? cells.ask('gstRate') : 0);
+    (mustChooseGstRate(scheme) ? cells.ask('gstRate') : 0);
 
   // Other apps write 0 for a price that was never set.
   function priceIn(field: 'salePrice' | 'purchasePrice' | 'mrp'): Paise | undefined {

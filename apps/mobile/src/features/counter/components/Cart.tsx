@@ -3,9 +3,12 @@ import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
 
 import { Chip, Column, confirm, Divider, IconButton, LongList, Row, Text } from '@/components';
+import { dotted } from '@/features/documents/wording';
 import { useText } from '@/providers/text';
 import { layout } from '@/theme';
+import { formatRupees } from '@bahi/core/money';
 
+import { CartDiscount } from './CartDiscount';
 import { CartLine } from './CartLine';
 import { MeasureSheet } from './MeasureSheet';
 
@@ -16,6 +19,12 @@ import type { FlashListRef } from '@shopify/flash-list';
 function CartHeading({ till, count }: { till: Till; count: number }): ReactNode {
   const t = useText();
   const customer = useStore(till.state, ({ cart }) => cart.party?.name);
+  const discount = useStore(till.state, ({ cart }) => cart.billDiscount);
+  const [discounting, setDiscounting] = useState(false);
+  const remarks = dotted(
+    discount > 0 && `${t('documents.line.discount')}: ${formatRupees(discount)}`,
+    customer,
+  );
 
   async function clear(): Promise<void> {
     const agreed = await confirm({
@@ -31,14 +40,20 @@ function CartHeading({ till, count }: { till: Till; count: number }): ReactNode 
     <Row gap="xs" style={layout.gutter}>
       <Column gap="none" fill>
         <Text variant="strong">{t('counter.items', { count })}</Text>
-        {!!customer && (
+        {remarks !== '' && (
           <Text variant="label" tone="secondary" numberOfLines={1}>
-            {customer}
+            {remarks}
           </Text>
         )}
       </Column>
+      <IconButton
+        icon="pricetag-outline"
+        label={t('documents.totals.discount')}
+        onPress={() => setDiscounting(true)}
+      />
       <Chip icon="pause" label={t('counter.hold')} onPress={till.hold} />
       <IconButton icon="trash-outline" label={t('counter.clear')} onPress={clear} />
+      {discounting && <CartDiscount till={till} onClose={() => setDiscounting(false)} />}
     </Row>
   );
 }

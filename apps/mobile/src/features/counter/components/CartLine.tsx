@@ -2,13 +2,10 @@ import { StyleSheet } from 'react-native';
 import { useStore } from 'zustand';
 
 import { Row, showError, Stepper, Tappable, Text } from '@/components';
-import { useText } from '@/providers/text';
+import { ShortStock } from '@/features/documents/components/ShortStock';
 import { layout, space, TOUCH_SIZE } from '@/theme';
 import { countText, lineTotal, stepInCart, type Till } from '@bahi/core/counter';
-import { stockText } from '@bahi/core/items';
 import { formatRupees } from '@bahi/core/money';
-
-import { useStockBehind } from '../hooks/useStockBehind';
 
 import type { BillLine } from '@bahi/core/documents';
 import type { ReactNode } from 'react';
@@ -19,20 +16,9 @@ interface CartLineProps {
   onOpen: (line: BillLine) => void;
 }
 
-function ShortStock({ till, line }: { till: Till; line: BillLine }): ReactNode {
-  const t = useText();
-  const cartId = useStore(till.state, ({ cart }) => cart.id);
-  const stock = useStockBehind(cartId, line);
-  if (stock === null || line.qty <= stock) return null;
-  return (
-    <Text variant="label" tone="warning" numberOfLines={1}>
-      {t('counter.picker.inStock', { stock: stockText(line, stock) })}
-    </Text>
-  );
-}
-
 /** Watches its own line of the cart, so that a step draws no other. */
 export function CartLine({ till, lineKey, onOpen }: CartLineProps): ReactNode {
+  const cartId = useStore(till.state, ({ cart }) => cart.id);
   const line = useStore(till.state, ({ cart }) => cart.lines.find(({ key }) => key === lineKey));
   const total = useStore(till.state, ({ priced }) => {
     const figures = priced.lines.find(({ key }) => key === lineKey);
@@ -54,7 +40,7 @@ export function CartLine({ till, lineKey, onOpen }: CartLineProps): ReactNode {
         <Text variant="small" tone="secondary" numberOfLines={1}>
           {line.batch ? `${formatRupees(total)} · ${line.batch.code}` : formatRupees(total)}
         </Text>
-        <ShortStock key={line.itemId} till={till} line={line} />
+        <ShortStock key={line.itemId} billId={cartId} line={line} />
       </Tappable>
       <Stepper
         name={line.name}

@@ -1,11 +1,13 @@
+import { type ReactNode, useState } from 'react';
+
 import { Chips, Select } from '@/components';
+import { useIsOwner } from '@/providers/session';
 import { useText } from '@/providers/text';
 import { type Bill, type BillLine, inBatch, inUnit } from '@bahi/core/documents';
 import { expiryText, stockText, unitsOf } from '@bahi/core/items';
 
+import { NewBatchSheet } from './NewBatchSheet';
 import { useLineChoices } from '../hooks/useLineChoices';
-
-import type { ReactNode } from 'react';
 
 interface LineChoicesProps {
   cart: Bill;
@@ -16,6 +18,8 @@ interface LineChoicesProps {
 /** A line's unit and batch, for an item that has a choice of them. */
 export function LineChoices({ cart, line, onChange }: LineChoicesProps): ReactNode {
   const t = useText();
+  const isOwner = useIsOwner();
+  const [naming, setNaming] = useState(false);
   const { item, batches = [] } = useLineChoices(cart, line).data ?? {};
   if (!item) return null;
 
@@ -23,6 +27,8 @@ export function LineChoices({ cart, line, onChange }: LineChoicesProps): ReactNo
     const batch = batches.find((each) => each.id === id);
     if (item && batch) onChange({ ...inBatch(line, item, batch), autoBatch: undefined });
   }
+
+  const newBatch = { label: t('documents.line.newBatch'), onPress: () => setNaming(true) };
 
   return (
     <>
@@ -34,7 +40,7 @@ export function LineChoices({ cart, line, onChange }: LineChoicesProps): ReactNo
           onChange={(unit) => onChange(inUnit(line, item, unit))}
         />
       )}
-      {item.batchTracked && batches.length > 0 && (
+      {item.batchTracked && (isOwner || batches.length > 0) && (
         <Select
           label={t('items.fields.batch')}
           options={batches.map(({ id, code, expiry, qty }) => ({
@@ -43,9 +49,12 @@ export function LineChoices({ cart, line, onChange }: LineChoicesProps): ReactNo
             hint: t('counter.picker.inStock', { stock: stockText(item, qty) }),
           }))}
           value={line.batch?.id}
+          placeholder={line.batch?.code}
+          addNew={isOwner ? newBatch : undefined}
           onChange={chooseBatch}
         />
       )}
+      {naming && <NewBatchSheet line={line} onDone={onChange} onClose={() => setNaming(false)} />}
     </>
   );
 }

@@ -12,7 +12,7 @@ export function useSell(till: Till): (total: Paise, tender: Tender) => Promise<b
   const sell = useBooksAction((_books, checkout: Checkout) => till.sell(checkout));
 
   // Short stock is already marked on its line, and is too common to stop the queue for.
-  const approve: Checkout['approve'] = (bill) => confirmWarnings(bill, { skip: ['negativeStock'] });
+  const approve: Checkout['approve'] = (bill) => confirmWarnings(bill, { checksStock: false });
 
   return async (total, tender) => {
     const sale = await sell({ total, tender, approve });

@@ -13,6 +13,7 @@ import {
   SearchBox,
   Segments,
 } from '@/components';
+import { PendingBanner } from '@/features/sync/components/PendingBanner';
 import { useIsOwner } from '@/providers/session';
 import { useText } from '@/providers/text';
 import { layout } from '@/theme';
@@ -84,6 +85,7 @@ export function BillsTab(): ReactNode {
           </Row>
         )}
         <Segments options={filterOptions} value={filter} onChange={setFilter} />
+        <PendingBanner />
       </Column>
       <List
         query={bills}

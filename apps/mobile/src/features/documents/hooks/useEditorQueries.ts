@@ -4,16 +4,18 @@ import {
   batchChoices,
   type BatchOnShelf,
   type Bill,
+  type BillLine,
   itemIdsOf,
   itemsLackingBatch,
   type LastRate,
   lastRates,
   type NewLine,
+  stockBehind,
 } from '@bahi/core/documents';
 import { recentParties } from '@bahi/core/parties';
 
 import type { Option } from '@/components';
-import type { Paise } from '@bahi/core/money';
+import type { Paise, Quantity } from '@bahi/core/money';
 import type { Party } from '@bahi/core/records';
 
 // These only help with a bill, so the editor goes on without them while they are being read.
@@ -51,6 +53,11 @@ export function useItemIdsLackingBatch(bill: Bill): string[] {
 export function useBatchChoices(bill: Bill, line: NewLine): BatchOnShelf[] {
   const key = ['batchChoices', bill.id, line.itemId, line.godownId, line.batch?.id];
   return useBooksQuery(key, (books) => batchChoices(books, bill, line)).data ?? [];
+}
+
+export function useStockBehind(billId: string, line: BillLine): Quantity | null {
+  const key = ['stockBehind', billId, line.itemId, line.godownId, line.batch?.id, line.unit];
+  return useBooksQuery(key, (books) => stockBehind(books, billId, line)).data ?? null;
 }
 
 /** Empty for a shop with one godown, which never sees the word. */

@@ -1,4 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
+import { type ReactNode, useState } from 'react';
 import { useForm } from 'react-hook-form';
 
 import { Button, Pair, Sheet, TextField, ToggleField } from '@/components';
@@ -8,11 +9,18 @@ import { UnitField } from '@/features/items/components/UnitField';
 import { useBooksAction } from '@/providers/queries';
 import { useIsOwner } from '@/providers/session';
 import { useText } from '@/providers/text';
-import { type ItemEntry, itemFormSchema, newItemFormValues, saveItem } from '@bahi/core/items';
+import {
+  type ItemEntry,
+  itemFormSchema,
+  mustChooseGstRate,
+  newItemFormValues,
+  saveItem,
+} from '@bahi/core/items';
 import { type Business, type Item, itemSchema } from '@bahi/core/records';
 
+import { GiveBarcodeSheet } from './GiveBarcodeSheet';
+
 import type { Saved } from '@bahi/core/books';
-import type { ReactNode } from 'react';
 
 interface NewItemSheetProps {
   name?: string;
@@ -34,10 +42,16 @@ function NewItemForm({
   const t = useText();
   const isOwner = useIsOwner();
   const save = useBooksAction(saveItem);
+  const [isListed, setIsListed] = useState(false);
   const { control, handleSubmit, setError } = useForm({
     resolver: zodResolver(itemFormSchema),
     defaultValues: newItemFormValues(business, { name, barcode, taxIncluded: true }),
   });
+
+  async function finish(item: Saved<Item>): Promise<void> {
+    onClose();
+    await onAdded(item);
+  }
 
   async function add(item: ItemEntry): Promise<void> {
     if (!isOwner && onUnlisted) {
@@ -46,9 +60,13 @@ function NewItemForm({
       await onUnlisted(itemSchema.parse(item));
       return;
     }
-    const saved = await save(item);
-    onClose();
-    await onAdded(saved);
+    await finish(await save(item));
+  }
+
+  if (isListed) {
+    return (
+      <GiveBarcodeSheet barcode={barcode} onGiven={finish} onClose={() => setIsListed(false)} />
+    );
   }
 
   return (
@@ -57,6 +75,14 @@ function NewItemForm({
       onClose={onClose}
       footer={<Button label={t('counter.picker.addToBill')} onPress={handleSubmit(add)} />}
     >
+      {isOwner && barcode !== '' && (
+        <Button
+          variant="tinted"
+          icon="search"
+          label={t('counter.scan.giveToItem')}
+          onPress={() => setIsListed(true)}
+        />
+      )}
       <TextField
         control={control}
         name="name"
@@ -74,11 +100,9 @@ function NewItemForm({
         />
         <UnitField control={control} />
       </Pair>
+      {mustChooseGstRate(business.scheme) && <GstRateField control={control} />}
       {business.scheme === 'regular' && (
-        <>
-          <GstRateField control={control} />
-          <ToggleField control={control} name="taxIncluded" label={t('items.fields.taxIncluded')} />
-        </>
+        <ToggleField control={control} name="taxIncluded" label={t('items.fields.taxIncluded')} />
       )}
     </Sheet>
   );

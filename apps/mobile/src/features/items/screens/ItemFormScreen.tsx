@@ -21,6 +21,7 @@ import {
   type ItemEntry,
   itemFormSchema,
   itemFormValues,
+  mustChooseGstRate,
   newItemFormValues,
   saveItem,
 } from '@bahi/core/items';
@@ -92,6 +93,7 @@ function ItemForm({ item, moved, business, categories }: ItemToEdit): ReactNode 
   const { control } = form;
   const stocked = useWatch({ control, name: 'stocked' });
   const chargesGst = business.scheme === 'regular';
+  const needsRate = mustChooseGstRate(business.scheme);
   const kinds = [
     { value: true, label: t('items.goods') },
     { value: false, label: t('items.service') },
@@ -130,7 +132,7 @@ function ItemForm({ item, moved, business, categories }: ItemToEdit): ReactNode 
           label={t('items.fields.purchasePrice')}
           hint={chargesGst ? t('items.hints.purchasePrice') : undefined}
         />
-        {chargesGst && <GstRateField control={control} />}
+        {needsRate && <GstRateField control={control} />}
       </Pair>
       {chargesGst && (
         <ToggleField control={control} name="taxIncluded" label={t('items.fields.taxIncluded')} />
@@ -146,8 +148,9 @@ function ItemForm({ item, moved, business, categories }: ItemToEdit): ReactNode 
           <FindingFields form={form} categories={categories} />
           <SecondUnitFields control={control} />
           {stocked && <BatchFields control={control} takesOpening={!moved} />}
-          {/* A shop that charges no GST still pays it on purchases. */}
-          {chargesGst ? <TaxDetailFields control={control} /> : <GstRateField control={control} />}
+          {chargesGst && <TaxDetailFields control={control} />}
+          {/* An unregistered shop still pays GST on purchases. */}
+          {!needsRate && <GstRateField control={control} />}
         </Section>
       ) : (
         <Button

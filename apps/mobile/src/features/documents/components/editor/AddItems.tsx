@@ -70,7 +70,13 @@ export function AddItems({ bill, change, picking, onPicking }: AddItemsProps): R
         onPress={() => setFresh({ line: unlistedLine(bill), item: null })}
       />
 
-      {picking && <ItemPicker onPick={add} onClose={() => onPicking(false)} />}
+      {picking && (
+        <ItemPicker
+          price={isPurchase(bill) ? 'purchasePrice' : 'salePrice'}
+          onPick={add}
+          onClose={() => onPicking(false)}
+        />
+      )}
       {scanning && (
         <ScanSheet onItem={add} paused={!!unpriced || !!fresh} onClose={() => setScanning(false)} />
       )}

@@ -13,11 +13,13 @@ import { formatPercent, type Percent } from '@bahi/core/money';
 
 import { LineCard } from './LineCard';
 import { dotted, expiryWords, lastRateText, rateText } from '../../wording';
+import { ShortStock } from '../ShortStock';
 
 import type { Editing } from '../../hooks/useEditedBill';
 import type { Day } from '@bahi/core/dates';
 
 interface GoodsLineProps extends Pick<Editing, 'change'> {
+  billId: string;
   line: BillLine;
   date: Day;
   /** The rate that is charged, which is zero on a bill with no tax. */
@@ -25,17 +27,20 @@ interface GoodsLineProps extends Pick<Editing, 'change'> {
   godown: string | undefined;
   lastRate: LastRate | undefined;
   lacksBatch: boolean;
+  takesStock: boolean;
   onOpen: (line: BillLine) => unknown;
 }
 
 /** A tap on one stepper draws that line again, and none of the others. */
 export const GoodsLine = memo(function GoodsLine({
+  billId,
   line,
   date,
   gstRate,
   godown,
   lastRate,
   lacksBatch,
+  takesStock,
   change,
   onOpen,
 }: GoodsLineProps): ReactNode {
@@ -58,6 +63,7 @@ export const GoodsLine = memo(function GoodsLine({
               {dotted(batch.code, expiryWords(t, batch, date))}
             </Text>
           )}
+          {takesStock && <ShortStock key={line.itemId} billId={billId} line={line} />}
           {lacksBatch && (
             <Text variant="small" tone="bad">
               {t('documents.line.needsBatch')}

@@ -2,7 +2,13 @@ import { type ReactElement, type ReactNode, useState } from 'react';
 
 import { Section } from '@/components';
 import { useText } from '@/providers/text';
-import { type BillLine, taxSplitOf, withChangedLine, withoutLine } from '@bahi/core/documents';
+import {
+  type BillLine,
+  takesFromStock,
+  taxSplitOf,
+  withChangedLine,
+  withoutLine,
+} from '@bahi/core/documents';
 
 import { AddItems } from './AddItems';
 import { GoodsLine } from './GoodsLine';
@@ -31,12 +37,14 @@ export function GoodsList({ bill, change, priced, above, below }: LinesProps): R
   function renderLine(line: BillLine, index: number): ReactElement {
     return (
       <GoodsLine
+        billId={bill.id}
         line={line}
         date={bill.date}
         gstRate={isTaxed ? (priced?.[index] ?? line).gstRate : 0}
         godown={godowns.find(({ value }) => value === line.godownId)?.label}
         lastRate={lastRates?.get(line.itemId ?? '')}
         lacksBatch={!line.batch && lackingBatch.includes(line.itemId ?? '')}
+        takesStock={takesFromStock(bill)}
         change={change}
         onOpen={open}
       />
