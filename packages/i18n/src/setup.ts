@@ -1,6 +1,6 @@
 import { createInstance, type i18n as I18n } from 'i18next';
 
-import { type Language, LANGUAGES } from './languages';
+import { isLanguage, type Language, LANGUAGES } from './languages';
 import english from './locales/en';
 
 import type { Translate } from './text';
@@ -20,7 +20,9 @@ export function createI18n(): I18n {
 }
 
 /** Text in one language whatever the screen's is, as for printed bills. */
-export async function textIn(i18n: I18n, language: Language): Promise<Translate> {
+export async function textIn(i18n: I18n, wanted: string): Promise<Translate> {
+  // A newer app on another device may have chosen a language that this one lacks.
+  const language = isLanguage(wanted) ? wanted : 'en';
   if (!i18n.hasResourceBundle(language, 'translation')) {
     const texts = await LANGUAGES[language].load();
     i18n.addResourceBundle(language, 'translation', texts.default);

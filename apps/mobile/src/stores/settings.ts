@@ -26,13 +26,24 @@ export function readSetting<Value>(
   return decode(schema, settings.get(key));
 }
 
+/** The same store, with screens told of what is written to it. */
+export function watched(settings: SettingsStore): SettingsStore {
+  return {
+    get: (key) => settings.get(key),
+    remove: (key) => settings.remove(key),
+    set(key, json) {
+      settings.set(key, json);
+      useWrites.setState(({ count }) => ({ count: count + 1 }));
+    },
+  };
+}
+
 export function writeSetting<Value>(
   settings: SettingsStore,
   { key }: Setting<Value>,
   value: Value,
 ): void {
-  settings.set(key, JSON.stringify(value));
-  useWrites.setState(({ count }) => ({ count: count + 1 }));
+  watched(settings).set(key, JSON.stringify(value));
 }
 
 export function useSetting<Value>({

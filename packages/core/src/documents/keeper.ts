@@ -4,11 +4,18 @@ import { DOCUMENT_KINDS } from '../records';
 import { type BillRequest, billRequestSchema } from './open';
 import { unfinishedText } from './unfinished';
 
-import type { Books, SettingsStore } from '../books';
+import type { Books } from '../books';
 import type { Bill } from './bill';
 
 // Each unfinished bill is kept under the link that opened it. A short list names them all, so
 // that a notice need not read a long bill again on each change to it.
+
+/** Storage that is written at once, so that it outlives the app. */
+interface DeviceStore {
+  get(key: string): string | undefined;
+  set(key: string, value: string): void;
+  remove(key: string): void;
+}
 
 const entrySchema = z.object({
   key: z.string(),
@@ -25,7 +32,7 @@ export function unfinishedListKey({ user, businessId }: Books): string {
   return `unfinishedBills.${user.phone}.${businessId}`;
 }
 
-export function listUnfinished(books: Books, settings: SettingsStore): UnfinishedBill[] {
+export function listUnfinished(books: Books, settings: DeviceStore): UnfinishedBill[] {
   return unfinishedListSchema.parse(JSON.parse(settings.get(unfinishedListKey(books)) ?? '[]'));
 }
 
@@ -35,7 +42,7 @@ export interface Keeper {
   drop: () => void;
 }
 
-export function keeperFor(books: Books, settings: SettingsStore, request: BillRequest): Keeper {
+export function keeperFor(books: Books, settings: DeviceStore, request: BillRequest): Keeper {
   const listKey = unfinishedListKey(books);
   const { kind, partyId, id, copyId, convertId, returnId } = request;
   const key = [listKey, id ?? kind, partyId, copyId, convertId, returnId].join('.');
@@ -56,8 +63,8 @@ export function keeperFor(books: Books, settings: SettingsStore, request: BillRe
   };
 }
 
-/** For a shared computer that is being cleared. */
-export function forgetUnfinished(books: Books, settings: SettingsStore): void {
+/** For when the books are taken off the device. */
+export function forgetUnfinished(books: Books, settings: DeviceStore): void {
   for (const { key } of listUnfinished(books, settings)) settings.remove(key);
   settings.remove(unfinishedListKey(books));
 }

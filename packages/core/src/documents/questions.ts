@@ -1,11 +1,11 @@
 import { formatRupees, type Paise } from '../money';
-import { type Document, moneyWith, numberText, type Saved } from '../records';
+import { type Document, moneyWith, numberText } from '../records';
 import { type Bill, takesFromStock } from './bill';
 import { guardCancel, guardDelete } from './cancel';
 import { ITEM_PRICES, type NewPrices } from './new-prices';
-import { type BillWarning, billWarnings } from './warnings';
+import { type BillWarning, billWarnings, type WarningOptions } from './warnings';
 
-import type { Books } from '../books';
+import type { Books, Saved } from '../books';
 import type { Labels } from '../text';
 
 /** What an app asks in a dialog before it goes on. */
@@ -46,11 +46,11 @@ export async function warningsQuestion(
   books: Books,
   t: QuestionLabels,
   bill: Bill,
-  skip: readonly BillWarning['reason'][] = [],
+  options?: WarningOptions,
 ): Promise<Question | null> {
-  const warnings = (await billWarnings(books, bill))
-    .filter(({ reason }) => !skip.includes(reason))
-    .map(({ reason, details }) => t(`documents.warnings.${reason}`, details));
+  const warnings = (await billWarnings(books, bill, options)).map(({ reason, details }) =>
+    t(`documents.warnings.${reason}`, details),
+  );
   if (warnings.length === 0) return null;
 
   return {
@@ -67,7 +67,7 @@ export async function cancelQuestion(
   document: Saved<Document>,
 ): Promise<Question> {
   await guardCancel(books, document.id);
-  const lines = [t('documents.cancel.message'), t('documents.cancel.final')];
+  const lines = [t('documents.cancel.message')];
   if (moneyWith(document) > 0) {
     const way = takesFromStock(document) ? 'handBack' : 'takeBack';
     lines.unshift(t(`documents.cancel.${way}`, { amount: formatRupees(moneyWith(document)) }));

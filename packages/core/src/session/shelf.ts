@@ -1,4 +1,5 @@
 import { type Books, openBooks, type Role } from '../books';
+import { forgetUnfinished } from '../documents';
 import {
   createSyncEngine,
   openReplica,
@@ -95,6 +96,7 @@ export function createShelf(services: SessionServices, owner: ShelfOwner): Shelf
     await close(shelved);
     await databases.remove(fileName(businessId));
     removeBookmark(settings, shelved.books);
+    forgetUnfinished(shelved.books, settings);
     notebook.write({ files: notebook.read().files.filter((id) => id !== businessId) });
   }
 

@@ -7,7 +7,7 @@ import {
   readPrintSource,
   type Stationery,
 } from '@bahi/core/printing';
-import { isLanguage, textIn, type Translate } from '@bahi/i18n';
+import { textIn, type Translate } from '@bahi/i18n';
 
 import type { Books, Saved } from '@bahi/core/books';
 import type { Document } from '@bahi/core/records';
@@ -18,9 +18,8 @@ export interface PrintedBill {
   message: ChatMessage;
 }
 
-/** A newer app on another device may have chosen a language that this one lacks. */
 export function paperText({ language }: Pick<Stationery, 'language'>): Promise<Translate> {
-  return textIn(i18n, isLanguage(language) ? language : 'en');
+  return textIn(i18n, language);
 }
 
 /** A document in the language of printed bills. */

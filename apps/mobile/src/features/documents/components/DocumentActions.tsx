@@ -17,17 +17,16 @@ import {
 import { useText } from '@/providers/text';
 import { space } from '@/theme';
 import { formatDay } from '@bahi/core/dates';
+import { dotted, type Standing } from '@bahi/core/documents';
 import { formatRupees } from '@bahi/core/money';
 
 import { useStanding } from '../hooks/useBills';
 import { useDocumentActions } from '../hooks/useDocumentActions';
 import { openDocument } from '../links';
-import { dotted } from '../wording';
 import { KIND_ICONS } from './kind-icons';
 import { StatusPill } from './StatusPill';
 
 import type { Saved } from '@bahi/core/books';
-import type { Standing } from '@bahi/core/documents';
 import type { Document } from '@bahi/core/records';
 
 interface StandingProps {

@@ -6,19 +6,18 @@ import { useBooksAction } from '@/providers/queries';
 import { useBooks } from '@/providers/session';
 import { useText } from '@/providers/text';
 import {
+  actionLabel,
   cancelDocument,
+  cancelQuestion,
   deleteDocument,
+  deleteQuestion,
   type DocumentAction,
-  guardCancel,
-  guardDelete,
   isPurchase,
   isReadyToIssue,
   issueBill,
   startConversion,
-  takesFromStock,
 } from '@bahi/core/documents';
-import { formatRupees } from '@bahi/core/money';
-import { type Document, moneyWith, numberText } from '@bahi/core/records';
+import { type Document } from '@bahi/core/records';
 
 import { openDocument, openEditor } from '../links';
 import { useConfirmWarnings } from './useConfirmWarnings';
@@ -44,20 +43,7 @@ function useCancel(document: Saved<Document>): () => Promise<void> {
   const cancel = useBooksAction(cancelDocument);
 
   return async () => {
-    await guardCancel(books, document.id);
-    const lines = [t('documents.cancel.message'), t('documents.cancel.final')];
-    if (moneyWith(document) > 0) {
-      const way = takesFromStock(document) ? 'handBack' : 'takeBack';
-      lines.unshift(t(`documents.cancel.${way}`, { amount: formatRupees(moneyWith(document)) }));
-    }
-    const agreed = await confirm({
-      title: t('documents.cancel.title', { number: numberText(document.number) }),
-      message: lines.join('\n\n'),
-      confirmLabel: t('documents.actions.cancel'),
-      cancelLabel: t('documents.cancel.keep'),
-      danger: true,
-    });
-    if (agreed) await cancel(document.id);
+    if (await confirm(await cancelQuestion(books, t, document))) await cancel(document.id);
   };
 }
 
@@ -67,17 +53,7 @@ function useDelete(document: Saved<Document>): () => Promise<void> {
   const remove = useBooksAction(deleteDocument);
 
   return async () => {
-    await guardDelete(books, document);
-    const agreed = await confirm({
-      title: document.number
-        ? t('documents.cancel.deleteTitle', { number: numberText(document.number) })
-        : t('documents.cancel.deleteDraftTitle'),
-      message: t('documents.cancel.final'),
-      confirmLabel: t('common.delete'),
-      cancelLabel: t('documents.cancel.keep'),
-      danger: true,
-    });
-    if (!agreed) return;
+    if (!(await confirm(await deleteQuestion(books, t, document)))) return;
     await remove(document.id);
     showToast(t('common.deleted'));
     goBack();
@@ -95,45 +71,49 @@ export function useDocumentActions(
   return {
     pay: {
       icon: 'cash-outline',
-      label: t(buying ? 'documents.actions.pay' : 'documents.actions.takePayment'),
+      label: actionLabel(t, 'pay', document),
       onPress: () => router.push({ pathname: '/edit-payment', params: payment }),
     },
     convert: {
       icon: 'swap-horizontal',
-      label: t(buying ? 'documents.actions.toPurchaseBill' : 'documents.actions.toInvoice'),
+      label: actionLabel(t, 'convert', document),
       onPress: useConvert(document),
     },
-    edit: { icon: 'create-outline', label: t('common.edit'), onPress: () => openEditor({ id }) },
+    edit: {
+      icon: 'create-outline',
+      label: actionLabel(t, 'edit', document),
+      onPress: () => openEditor({ id }),
+    },
     return: {
       icon: 'return-down-back-outline',
-      label: t('documents.actions.return'),
+      label: actionLabel(t, 'return', document),
       onPress: () => openEditor({ returnId: id }),
     },
     duplicate: {
       icon: 'copy-outline',
-      label: t('documents.actions.duplicate'),
+      label: actionLabel(t, 'duplicate', document),
       onPress: () => openEditor({ copyId: id }),
     },
     repeat: {
       icon: 'repeat',
-      label: t('documents.actions.repeat'),
+      label: actionLabel(t, 'repeat', document),
       onPress: () => router.push(`/edit-recurring?templateId=${id}`),
     },
     history: {
       icon: 'time-outline',
-      label: t('documents.actions.history'),
+      label: actionLabel(t, 'history', document),
       onPress: () => router.push(`/history/${id}`),
     },
     cancel: {
       icon: 'close-circle-outline',
       tone: 'bad',
-      label: t('documents.actions.cancel'),
+      label: actionLabel(t, 'cancel', document),
       onPress: useCancel(document),
     },
     delete: {
       icon: 'trash-outline',
       tone: 'bad',
-      label: t('common.delete'),
+      label: actionLabel(t, 'delete', document),
       onPress: useDelete(document),
     },
   };

@@ -3,9 +3,7 @@ import { createStore, useStore } from 'zustand';
 
 import { showError } from '@/components';
 import { useBooks } from '@/providers/session';
-import { type Bill, withBatches } from '@bahi/core/documents';
-
-import type { Keeper } from './useUnfinished';
+import { type Bill, type Keeper, withBatches } from '@bahi/core/documents';
 
 /** What every part of the editor is handed. */
 export interface Editing {

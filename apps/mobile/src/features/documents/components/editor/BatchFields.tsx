@@ -4,11 +4,10 @@ import { useController, useWatch } from 'react-hook-form';
 import { errorText, Pair, Select, TextField } from '@/components';
 import { useIsOwner } from '@/providers/session';
 import { useText } from '@/providers/text';
-import { type Bill, inBatch } from '@bahi/core/documents';
+import { type Bill, dotted, expiryWords, inBatch } from '@bahi/core/documents';
 import { expiryText, stockText } from '@bahi/core/items';
 
 import { useBatchChoices } from '../../hooks/useEditorQueries';
-import { dotted, expiryWords } from '../../wording';
 
 import type { LineForm } from '../../hooks/useLineForm';
 import type { Item } from '@bahi/core/records';

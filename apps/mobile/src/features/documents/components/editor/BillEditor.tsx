@@ -5,7 +5,13 @@ import { Button, Column, confirm, Notice, Screen, showToast, useLeaveGuard } fro
 import { goBack } from '@/navigation/go-back';
 import { useBooksAction } from '@/providers/queries';
 import { useText } from '@/providers/text';
-import { liveFigures, saveDraft } from '@bahi/core/documents';
+import {
+  type Keeper,
+  liveFigures,
+  type OpenedBill,
+  saveDraft,
+  startAgainQuestion,
+} from '@bahi/core/documents';
 
 import { DateChip } from './DateChip';
 import { DetailsRow } from './DetailsRow';
@@ -17,9 +23,6 @@ import { SaveBar } from './SaveBar';
 import { TotalsCard } from './TotalsCard';
 import { useEditedBill } from '../../hooks/useEditedBill';
 import { useIssue } from '../../hooks/useIssue';
-
-import type { OpenedBill } from '../../hooks/useOpenedBill';
-import type { Keeper } from '../../hooks/useUnfinished';
 
 interface BillEditorProps {
   opened: OpenedBill;
@@ -59,14 +62,7 @@ export function BillEditor({ opened, keeper, onStartAgain }: BillEditorProps): R
   }
 
   async function startAgain(): Promise<void> {
-    const agreed = await confirm({
-      title: t('documents.editor.startAgain'),
-      message: t('common.leave.message'),
-      confirmLabel: t('documents.editor.startAgain'),
-      cancelLabel: t('common.leave.stay'),
-      danger: true,
-    });
-    if (!agreed) return;
+    if (!(await confirm(startAgainQuestion(t)))) return;
     keeper.drop();
     onStartAgain();
   }

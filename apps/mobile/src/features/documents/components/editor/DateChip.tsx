@@ -4,9 +4,7 @@ import { Chip } from '@/components';
 import { useServices } from '@/providers/services';
 import { useText } from '@/providers/text';
 import { type Day, formatDay } from '@bahi/core/dates';
-import { withDate } from '@bahi/core/documents';
-
-import type { Editing } from '../../hooks/useEditedBill';
+import { type Editing, withDate } from '@bahi/core/documents';
 
 export function DateChip({ bill, change }: Editing): ReactNode {
   const t = useText();

@@ -12,19 +12,20 @@ import {
   ToggleField,
 } from '@/components';
 import { useText } from '@/providers/text';
-import { type Bill, detailsFormSchema, detailsFormValues, isPurchase } from '@bahi/core/documents';
+import {
+  detailsFormSchema,
+  detailsFormValues,
+  dotted,
+  type Editing,
+  hasPlaceOfSupply,
+  mayClaimCredit,
+} from '@bahi/core/documents';
 import { stateName } from '@bahi/core/gst';
 
 import { useGodownOptions } from '../../hooks/useEditorQueries';
-import { dotted } from '../../wording';
 import { FormSheet } from '../FormSheet';
 
 import type { BillSheetProps } from './TotalSheets';
-import type { Editing } from '../../hooks/useEditedBill';
-
-function hasPlaceOfSupply(bill: Bill): boolean {
-  return !isPurchase(bill) && bill.shop.gstin !== '';
-}
 
 function DetailsSheet({ bill, change, onClose }: BillSheetProps): ReactNode {
   const t = useText();
@@ -50,7 +51,7 @@ function DetailsSheet({ bill, change, onClose }: BillSheetProps): ReactNode {
           options={STATE_OPTIONS}
         />
       )}
-      {isPurchase(bill) && bill.shop.scheme === 'regular' && !bill.returnable && (
+      {mayClaimCredit(bill) && (
         <ToggleField
           control={control}
           name="claimsCredit"

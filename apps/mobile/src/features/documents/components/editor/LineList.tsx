@@ -4,8 +4,7 @@ import { StyleSheet } from 'react-native';
 import { Column, LongList } from '@/components';
 import { space, TOUCH_SIZE } from '@/theme';
 
-import type { Editing } from '../../hooks/useEditedBill';
-import type { BillLine } from '@bahi/core/documents';
+import type { BillLine, Editing } from '@bahi/core/documents';
 import type { FlashListRef } from '@shopify/flash-list';
 
 export interface LinesProps extends Editing {

@@ -4,6 +4,7 @@ import { useText } from '@/providers/text';
 import {
   asksForBatch,
   type Bill,
+  lastRateText,
   lineAmount,
   type NewLine,
   rateUnit,
@@ -16,7 +17,6 @@ import { BatchFields } from './BatchFields';
 import { QuantityField, UnitSwitch } from './QuantityFields';
 import { useGodownOptions, useLastRates } from '../../hooks/useEditorQueries';
 import { useLineForm } from '../../hooks/useLineForm';
-import { lastRateText } from '../../wording';
 import { FormSheet } from '../FormSheet';
 
 import type { Saved } from '@bahi/core/books';

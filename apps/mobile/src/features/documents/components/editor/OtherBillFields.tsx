@@ -3,7 +3,7 @@ import { useText } from '@/providers/text';
 import { type Day, formatDay } from '@bahi/core/dates';
 import { DOCUMENT_RULES } from '@bahi/core/records';
 
-import type { Editing } from '../../hooks/useEditedBill';
+import type { Editing } from '@bahi/core/documents';
 import type { ReactNode } from 'react';
 
 interface NumberAndDate {

@@ -3,15 +3,13 @@ import { type ReactNode, useState } from 'react';
 import { Column, PickerButton } from '@/components';
 import { PartyPicker } from '@/features/parties/components/PartyPicker';
 import { useText } from '@/providers/text';
-import { isPurchase, withParty } from '@bahi/core/documents';
+import { dotted, type Editing, isPurchase, partyTypeOf, withParty } from '@bahi/core/documents';
 import { stateName } from '@bahi/core/gst';
 import { formatRupees } from '@bahi/core/money';
 
 import { QuickPicks } from './QuickPicks';
 import { usePartyBalance, useRecentParties } from '../../hooks/useEditorQueries';
-import { dotted, partyTypeOf } from '../../wording';
 
-import type { Editing } from '../../hooks/useEditedBill';
 import type { Saved } from '@bahi/core/books';
 import type { Party } from '@bahi/core/records';
 

@@ -2,30 +2,32 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { type ReactNode, useState } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 
-import { Chips, type Option, Segments, TextField } from '@/components';
+import { Chips, Segments, TextField } from '@/components';
 import { AccountField } from '@/features/banking/components/AccountField';
 import { PartyPicker } from '@/features/parties/components/PartyPicker';
 import { useBooks } from '@/providers/session';
 import { useText } from '@/providers/text';
 import { accountForMode, accountKindOf } from '@bahi/core/banking';
 import {
-  type Bill,
-  paidInFullBy,
+  type Editing,
   paidNowFormSchema,
   paidNowFormValues,
+  paidNowLabel,
+  partyTypeOf,
+  type PayOption,
+  payOptionOf,
+  payOptions,
   payWayFor,
   withFullPayment,
   withMoney,
   withParty,
 } from '@bahi/core/documents';
-import { formatRupees, type Paise } from '@bahi/core/money';
-import { DOCUMENT_RULES, moneyWith, PAYMENT_MODES, type PaymentMode } from '@bahi/core/records';
+import { type Paise } from '@bahi/core/money';
+import { PAYMENT_MODES, type PaymentMode } from '@bahi/core/records';
 
-import { paidNowLabel, partyTypeOf } from '../../wording';
 import { FormSheet } from '../FormSheet';
 
 import type { BillSheetProps } from './TotalSheets';
-import type { Editing } from '../../hooks/useEditedBill';
 
 function PaidNowSheet({
   bill,
@@ -72,23 +74,13 @@ function PaidNowSheet({
   );
 }
 
-type Choice = 'khata' | 'cash' | 'upi' | 'other';
-
-function choiceOf(bill: Bill): Choice {
-  const mode = paidInFullBy(bill)?.mode;
-  if (bill.money.length > 0) return 'other';
-  if (!mode) return 'khata';
-  return mode === 'cash' || mode === 'upi' ? mode : 'other';
-}
-
 /** How the bill is paid, always in sight above Save. */
 export function PayChoice({ bill, change, total }: Editing & { total: Paise }): ReactNode {
   const t = useText();
   const books = useBooks();
   const [sheet, setSheet] = useState<'party' | 'other' | null>(null);
-  const choice = choiceOf(bill);
 
-  async function choose(chosen: Choice): Promise<void> {
+  async function choose(chosen: PayOption): Promise<void> {
     if (chosen === 'other') setSheet('other');
     else if (chosen !== 'khata') {
       const way = await payWayFor(books, chosen);
@@ -97,28 +89,9 @@ export function PayChoice({ bill, change, total }: Editing & { total: Paise }): 
     else setSheet('party');
   }
 
-  function otherLabel(): string {
-    const way = paidInFullBy(bill);
-    if (choice !== 'other' || (way && bill.money.length > 0)) return t('documents.money.other');
-    return way
-      ? t(`common.modes.${way.mode}`)
-      : t('documents.money.partPaid', { amount: formatRupees(moneyWith(bill)) });
-  }
-
-  const { isReturn } = DOCUMENT_RULES[bill.kind];
-  const options: Option<Choice>[] = [
-    {
-      value: 'khata',
-      label: t(isReturn ? 'documents.money.adjust' : 'documents.statuses.onCredit'),
-    },
-    { value: 'cash', label: t('common.modes.cash') },
-    { value: 'upi', label: t('common.modes.upi') },
-    { value: 'other', label: otherLabel() },
-  ];
-
   return (
     <>
-      <Segments options={options} value={choice} onChange={choose} />
+      <Segments options={payOptions(t, bill)} value={payOptionOf(bill)} onChange={choose} />
       {sheet === 'other' && (
         <PaidNowSheet bill={bill} change={change} total={total} onClose={() => setSheet(null)} />
       )}

@@ -2,6 +2,8 @@ import { Section, SelectField, Text, TextField } from '@/components';
 import { useText } from '@/providers/text';
 import {
   type BillLine,
+  dotted,
+  rateText,
   withAllReturned,
   withReturnLine,
   withReturnStep,
@@ -15,7 +17,6 @@ import { QuantityField, UnitSwitch } from './QuantityFields';
 import { useGodownOptions } from '../../hooks/useEditorQueries';
 import { useLineForm } from '../../hooks/useLineForm';
 import { useOpenLine } from '../../hooks/useOpenLine';
-import { dotted, rateText } from '../../wording';
 import { FormSheet } from '../FormSheet';
 
 import type { Quantity } from '@bahi/core/money';

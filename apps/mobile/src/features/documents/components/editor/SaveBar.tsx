@@ -6,8 +6,7 @@ import { describeError } from '@bahi/i18n';
 
 import { PayChoice } from './PayChoice';
 
-import type { Editing } from '../../hooks/useEditedBill';
-import type { LiveFigures } from '@bahi/core/documents';
+import type { Editing, LiveFigures } from '@bahi/core/documents';
 import type { ReactNode } from 'react';
 
 interface SaveBarProps extends Editing {

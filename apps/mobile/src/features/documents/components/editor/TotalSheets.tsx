@@ -6,13 +6,13 @@ import { useText } from '@/providers/text';
 import {
   discountFormSchema,
   discountFormValues,
+  type Editing,
   printedTotalFormSchema,
   printedTotalFormValues,
 } from '@bahi/core/documents';
 
 import { FormSheet } from '../FormSheet';
 
-import type { Editing } from '../../hooks/useEditedBill';
 import type { ReactNode } from 'react';
 
 export interface BillSheetProps extends Editing {

@@ -5,51 +5,18 @@ import { Card, DateInput, Divider, FigureRow, Row, Tappable, Text } from '@/comp
 import { useText } from '@/providers/text';
 import { layout, space, TOUCH_SIZE } from '@/theme';
 import {
-  type Bill,
   type BillTotals,
-  isPayable,
-  paidInFullBy,
-  taxSplitOf,
+  type Editing,
+  figureRows,
+  hasDueDate,
+  partPaymentRows,
+  type TotalRow,
 } from '@bahi/core/documents';
-import { stateTaxName } from '@bahi/core/gst';
 import { formatMoney, type Paise } from '@bahi/core/money';
 
 import { DiscountSheet, PrintedTotalSheet } from './TotalSheets';
-import { paidNowLabel } from '../../wording';
 
-import type { Editing } from '../../hooks/useEditedBill';
-import type { Translate } from '@bahi/i18n';
-
-function figureRows(t: Translate, bill: Bill, totals: BillTotals): [string, Paise][] {
-  const split = taxSplitOf(bill);
-  const rows: [string, Paise][] = [];
-  if (bill.returnable && totals.billDiscount > 0) {
-    rows.push([t('documents.totals.discount'), -totals.billDiscount]);
-  }
-  rows.push([
-    t(split === 'none' ? 'common.amount' : 'documents.totals.taxable'),
-    totals.taxableTotal,
-  ]);
-  if (split === 'intraState') {
-    rows.push(['CGST', totals.cgst], [stateTaxName(bill.placeOfSupply), totals.sgst]);
-  }
-  if (split === 'interState') rows.push(['IGST', totals.igst]);
-  if (totals.roundOff !== 0) rows.push([t('documents.totals.roundOff'), totals.roundOff]);
-  return rows;
-}
-
-/** Nothing when the bill is paid in full or not at all, which the bar below already says. */
-function partPaymentRows(t: Translate, bill: Bill, totals: BillTotals): [string, Paise][] {
-  if (totals.paid === 0 || totals.paid === totals.grandTotal) return [];
-  return [
-    [paidNowLabel(t, bill), totals.paid],
-    totals.advance > 0
-      ? [t('documents.totals.advance'), totals.advance]
-      : [t('documents.money.adjust'), totals.unpaid],
-  ];
-}
-
-function Figures({ rows }: { rows: [string, Paise][] }): ReactNode {
+function Figures({ rows }: { rows: TotalRow[] }): ReactNode {
   return rows.map(([label, amount]) => (
     <FigureRow key={label} label={label} value={formatMoney(amount)} />
   ));
@@ -112,7 +79,7 @@ export function TotalsCard({
           />
         )}
       </Card>
-      {isPayable(bill) && !paidInFullBy(bill) && (
+      {hasDueDate(bill) && (
         <DateInput
           label={t('documents.dueDate')}
           value={bill.dueDate}

@@ -5,7 +5,7 @@ import { paidInFullBy } from './money';
 import type { Labels } from '../text';
 import type { Bill } from './bill';
 
-export type PayChoice = 'khata' | 'cash' | 'upi' | 'other';
+export type PayOption = 'khata' | 'cash' | 'upi' | 'other';
 
 type PayLabels = Labels<
   | `common.modes.${PaymentMode}`
@@ -13,7 +13,7 @@ type PayLabels = Labels<
   | 'documents.statuses.onCredit'
 >;
 
-export function payChoiceOf(bill: Bill): PayChoice {
+export function payOptionOf(bill: Bill): PayOption {
   const mode = paidInFullBy(bill)?.mode;
   if (bill.money.length > 0) return 'other';
   if (!mode) return 'khata';
@@ -22,14 +22,14 @@ export function payChoiceOf(bill: Bill): PayChoice {
 
 function otherLabel(t: PayLabels, bill: Bill): string {
   const way = paidInFullBy(bill);
-  if (payChoiceOf(bill) !== 'other' || (way && bill.money.length > 0))
+  if (payOptionOf(bill) !== 'other' || (way && bill.money.length > 0))
     return t('documents.money.other');
   return way
     ? t(`common.modes.${way.mode}`)
     : t('documents.money.partPaid', { amount: formatRupees(moneyWith(bill)) });
 }
 
-export function payChoices(t: PayLabels, bill: Bill): { value: PayChoice; label: string }[] {
+export function payOptions(t: PayLabels, bill: Bill): { value: PayOption; label: string }[] {
   const { isReturn } = DOCUMENT_RULES[bill.kind];
   return [
     {
