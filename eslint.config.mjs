@@ -23,7 +23,16 @@ const CORE_LAYERS = [
     'expenses',
     'payroll',
   ],
-  ['sync', 'reports', 'printing', 'importing', 'reconciliation', 'catalogues', 'session'],
+  [
+    'sync',
+    'reports',
+    'printing',
+    'payslips',
+    'importing',
+    'reconciliation',
+    'catalogues',
+    'session',
+  ],
 ];
 
 const coreFolder = (name) => `./packages/core/src/${name}`;

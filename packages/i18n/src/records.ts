@@ -12,6 +12,10 @@ const NAMELESS_RECORDS: Partial<Record<Table, TextKey>> = {
   stockAdjustment: 'backup.stockEntry',
   stockTransfer: 'backup.stockEntry',
   manufacture: 'backup.stockEntry',
+  attendance: 'desktop.attendance',
+  payslip: 'payroll.entries.payslip',
+  salaryAdvance: 'payroll.entries.given',
+  salaryPayment: 'payroll.entries.payment',
 };
 
 /** What to call a record of any kind in a list. */

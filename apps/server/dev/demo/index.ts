@@ -3,6 +3,7 @@ import { type Books, inTransaction } from '@bahi/core/books';
 import { giveOnKhata, supplyHostel, tidyStock, writeOrders } from './odd-jobs';
 import { emptyDrawer, payRunningCosts } from './running-costs';
 import { setUpShop } from './set-up';
+import { employStaff } from './staff';
 import { restock, sellAtCounter, sellOnCredit, settleUp } from './trade';
 
 const DAYS_OF_TRADE = 90;
@@ -35,5 +36,6 @@ export function tradeDemoShop(books: Books): Promise<void> {
     await supplyHostel(lately);
     await giveOnKhata(lately);
     await tidyStock(lately);
+    await employStaff(books);
   });
 }

@@ -22,10 +22,12 @@ type EntryKind =
   | 'moneyBorrowed'
   | 'transfer'
   | 'expense'
-  | 'gstPayment'
-  | 'staff';
+  | 'gstPayment';
 
-export type EntryTitle = `common.kinds.${DocumentKind}` | `parties.entries.${EntryKind}`;
+export type EntryTitle =
+  | `common.kinds.${DocumentKind}`
+  | `parties.entries.${EntryKind}`
+  | `payroll.entries.${'given' | 'returned' | 'payslip' | 'payment'}`;
 export type EntryKey = EntryTitle | `common.modes.${PaymentMode}`;
 
 /** A record as a line of a khata or a cash book tells of it. */
@@ -49,9 +51,6 @@ export function khataEntryTitle(entry: Pick<KhataEntry, 'direction' | 'accountId
 
 function describe({ table, data }: Version): Description {
   switch (table) {
-    case 'party':
-    case 'moneyAccount':
-      return { title: 'parties.entries.opening' };
     case 'openingStock':
       return { title: 'parties.entries.opening', nameIds: [data.itemId] };
     case 'payment':
@@ -75,9 +74,19 @@ function describe({ table, data }: Version): Description {
       return { title: `parties.entries.${data.purpose}`, note: data.note };
     case 'gstPayment':
       return { title: 'parties.entries.gstPayment', note: data.note };
+    case 'salaryAdvance':
+      return {
+        title: `payroll.entries.${data.direction}`,
+        note: data.note,
+        nameIds: [data.employeeId],
+      };
+    case 'payslip':
+      return { title: 'payroll.entries.payslip', nameIds: [data.employeeId] };
+    case 'salaryPayment':
+      return { title: 'payroll.entries.payment', note: data.note, nameIds: [data.employeeId] };
     default:
-      // Salaries and advances are all else that moves money.
-      return { title: 'parties.entries.staff' };
+      // A party and a money account are all else that posts.
+      return { title: 'parties.entries.opening' };
   }
 }
 

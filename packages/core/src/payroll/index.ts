@@ -1,0 +1,10 @@
+export * from './adjust';
+export { addAdvance, advanceFormSchema, advanceFormValues, deleteAdvance } from './advances';
+export * from './attendance';
+export * from './employee-form';
+export * from './employees';
+export * from './finalise';
+export * from './history';
+export * from './pay';
+export * from './review';
+export { countDays, isWeeklyOff, overtimeOf } from './work-days';

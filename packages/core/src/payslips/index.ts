@@ -1,0 +1,3 @@
+export * from './payslip';
+export * from './register';
+export type { PayrollSource } from './source';
