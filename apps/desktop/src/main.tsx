@@ -7,13 +7,14 @@ import './theme/global.css';
 import { createRoot } from 'react-dom/client';
 import { registerSW } from 'virtual:pwa-register';
 
-import { OtherWindowScreen } from './features/account/screens/OtherWindowScreen';
+import { Doorway } from './features/account/components/Doorway';
 import { App } from './navigation/App';
-import { loadLanguage } from './providers/text';
+import { i18n, loadLanguage } from './providers/text';
 import { becomeOnlyWindow } from './services/only-window';
 import { createDesktopSession } from './services/session';
 import { ThemeProvider } from './theme/ThemeProvider';
 
+import type { Translate } from '@bahi/i18n';
 import type { ReactNode } from 'react';
 
 const root = createRoot(document.body.appendChild(document.createElement('div')));
@@ -23,13 +24,22 @@ function show(screen: ReactNode): void {
 }
 
 async function start(): Promise<void> {
+  await loadLanguage();
+  const t: Translate = i18n.t;
+  // Browsers give files, locks and service workers only to https and localhost.
+  if (!window.isSecureContext)
+    return show(<Doorway title={t('common.couldNotLoad')} message={t('desktop.needsHttps')} />);
+
   // A new version is fetched in the background, and takes over the next time the app is opened.
   registerSW();
   // Without this, a browser that is short of space may delete the books.
   void navigator.storage.persist();
 
-  await loadLanguage();
-  await becomeOnlyWindow(() => show(<OtherWindowScreen />));
+  await becomeOnlyWindow(() =>
+    show(
+      <Doorway title={t('desktop.otherWindow.title')} message={t('desktop.otherWindow.message')} />,
+    ),
+  );
 
   const session = createDesktopSession();
   show(<App session={session} />);

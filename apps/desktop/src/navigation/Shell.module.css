@@ -32,6 +32,10 @@
   text-decoration: none;
 }
 
+.link[href$='/sync'] {
+  font-size: var(--mantine-font-size-xs);
+}
+
 .link:hover {
   background: var(--page);
 }

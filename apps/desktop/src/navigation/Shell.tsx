@@ -95,7 +95,7 @@ export function Shell(): ReactNode {
           <>
             <AreaLink
               to="/parties"
-              also={['/party', '/payment', '/khata-entry']}
+              also={['/party', '/payment']}
               label={t('common.tabs.parties')}
               icon={IoPeopleOutline}
             />
@@ -105,12 +105,7 @@ export function Shell(): ReactNode {
               label={t('common.tabs.items')}
               icon={IoCubeOutline}
             />
-            <AreaLink
-              to="/expenses"
-              also={['/expense']}
-              label={t('common.tabs.expenses')}
-              icon={IoWalletOutline}
-            />
+            <AreaLink to="/expenses" label={t('common.tabs.expenses')} icon={IoWalletOutline} />
             <AreaLink
               to="/reports"
               also={['/report', '/gst-return']}

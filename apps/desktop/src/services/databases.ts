@@ -1,4 +1,4 @@
-import { wrap } from 'comlink';
+import { type Endpoint, wrap } from 'comlink';
 
 import { databaseOver } from '@bahi/core/books';
 
@@ -6,10 +6,8 @@ import type { SqliteWorker } from './sqlite.worker';
 import type { Databases } from '@bahi/core/session';
 
 /** SQLite runs in a worker, on files that the browser keeps for this app alone. */
-export function openDatabases(): Databases {
-  const sqlite = wrap<SqliteWorker>(
-    new Worker(new URL('./sqlite.worker.ts', import.meta.url), { type: 'module' }),
-  );
+export function databasesIn(worker: Endpoint): Databases {
+  const sqlite = wrap<SqliteWorker>(worker);
   return {
     async open(name) {
       await sqlite.open(name);

@@ -2,7 +2,7 @@ import { v7 } from 'uuid';
 
 import { createSession, type Session } from '@bahi/core/session';
 
-import { openDatabases } from './databases';
+import { databasesIn } from './databases';
 import { secrets, settings } from './storage';
 
 import type { Network } from '@bahi/core/sync';
@@ -15,12 +15,13 @@ const network: Network = {
 };
 
 export function createDesktopSession(): Session {
+  const worker = new Worker(new URL('./sqlite.worker.ts', import.meta.url), { type: 'module' });
   return createSession({
     serverUrl: window.location.origin,
     deviceName: `Desktop (${navigator.platform})`,
     clock: { now: () => Date.now() },
     newId: () => v7(),
-    databases: openDatabases(),
+    databases: databasesIn(worker),
     settings,
     secrets,
     network,

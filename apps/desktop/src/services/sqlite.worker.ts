@@ -1,4 +1,4 @@
-import sqlite3InitModule, { type Database } from '@sqlite.org/sqlite-wasm';
+import sqlite3InitModule, { type Database, type SAHPoolUtil } from '@sqlite.org/sqlite-wasm';
 import { expose } from 'comlink';
 
 import type { SqlValue } from '@bahi/core/books';
@@ -6,14 +6,32 @@ import type { SqlValue } from '@bahi/core/books';
 /** A database takes three files of the pool: itself, its log, and a journal while it is made. */
 const FILES_PER_DATABASE = 3;
 
-const filePool = sqlite3InitModule().then((sqlite) =>
-  sqlite.installOpfsSAHPoolVfs({ name: 'pakki-bahi' }),
-);
+const POOL_OPTIONS = {
+  name: 'pakki-bahi',
+  // Without this, a pool that fails to start deletes its files, and the books with them.
+  preserveOnInitFailure: true,
+  forceReinitIfPreviouslyFailed: true,
+};
+const RETRIES = 20;
+const RETRY_AFTER_MS = 250;
+
+const engine = sqlite3InitModule();
 const openDatabases = new Map<string, Database>();
+
+/** The worker of a window that has just closed or reloaded can hold the files a moment longer. */
+async function filePool(retries = RETRIES): Promise<SAHPoolUtil> {
+  try {
+    return await (await engine).installOpfsSAHPoolVfs(POOL_OPTIONS);
+  } catch (error) {
+    if (retries === 0) throw error;
+    await new Promise((resolve) => setTimeout(resolve, RETRY_AFTER_MS));
+    return filePool(retries - 1);
+  }
+}
 
 const sqlite = {
   async open(name: string): Promise<void> {
-    const pool = await filePool;
+    const pool = await filePool();
     await pool.reserveMinimumCapacity(pool.getFileCount() + FILES_PER_DATABASE);
     const database = new pool.OpfsSAHPoolDb(`/${name}`);
     // A browser has no shared memory, and without it WAL mode needs the file to itself.
@@ -34,7 +52,7 @@ const sqlite = {
   },
 
   async remove(name: string): Promise<void> {
-    (await filePool).unlink(`/${name}`);
+    (await filePool()).unlink(`/${name}`);
   },
 };
 

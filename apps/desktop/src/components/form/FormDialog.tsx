@@ -1,5 +1,13 @@
 import { Box, Group, type ModalProps, Stack } from '@mantine/core';
+import {
+  type PropsWithChildren,
+  type ReactNode,
+  type SyntheticEvent,
+  useEffect,
+  useEffectEvent,
+} from 'react';
 import { type FieldValues, type UseFormReturn, useFormState } from 'react-hook-form';
+import { NavigationType, useBlocker } from 'react-router';
 
 import { useText } from '@/providers/text';
 import { Problem } from '@bahi/core/problems';
@@ -9,8 +17,6 @@ import { confirmLeaving, useCloseGuard } from './leaving';
 import { showError, showToast } from '../feedback/toast';
 import { Dialog } from '../layout/Dialog';
 import { usePress } from '../usePress';
-
-import type { PropsWithChildren, ReactNode, SyntheticEvent } from 'react';
 
 /** A column of fields in which Enter submits. */
 export function Form({
@@ -29,6 +35,19 @@ export function Form({
       <Stack gap="sm">{children}</Stack>
     </form>
   );
+}
+
+/** Takes the browser's Back, which would drop the dialog with its page, as a wish to close it. */
+function BackGuard({ onBack }: { onBack: () => unknown }): null {
+  const { reset } = useBlocker(({ historyAction }) => historyAction === NavigationType.Pop);
+  const back = useEffectEvent(onBack);
+
+  useEffect(() => {
+    if (!reset) return;
+    reset();
+    back();
+  }, [reset]);
+  return null;
 }
 
 interface FormDialogProps<Values extends FieldValues, Output, Result> extends PropsWithChildren {
@@ -81,6 +100,7 @@ export function FormDialog<Values extends FieldValues, Output, Result>({
 
   return (
     <Dialog title={title} size={size} closeOnClickOutside={false} onClose={leave}>
+      {isDirty && <BackGuard onBack={leave} />}
       <Form onSubmit={press}>
         {children}
         <Group

@@ -26,8 +26,8 @@ interface LookupProps<Row> extends LookupInputProps {
 }
 
 /**
- * Finds a record as its name is typed, and Enter picks the first. While nothing is typed or
- * highlighted, Enter goes to `onKeyDown` like any other key.
+ * Finds a record as its name is typed, and Enter or Tab picks the first. While nothing is typed
+ * or highlighted, they go to `onKeyDown` like any other key.
  */
 export function Lookup<Row extends { id: string; name: string }>({
   chosen = '',
@@ -75,14 +75,17 @@ export function Lookup<Row extends { id: string; name: string }>({
   }
 
   function pressKey(event: KeyboardEvent<HTMLInputElement>): void {
+    const picks = event.key === 'Enter' || (event.key === 'Tab' && !event.shiftKey);
     const isChoosing = search !== '' || combobox.getSelectedOptionIndex() >= 0;
-    if (event.key !== 'Enter' || !dropdownOpened || !isChoosing) return onKeyDown?.(event);
+    if (!picks || !dropdownOpened || !isChoosing) return onKeyDown?.(event);
 
     event.preventDefault();
     event.stopPropagation();
     // A scanner, or a quick typist, presses Enter before the list has caught up.
     if (data?.search !== search || combobox.getSelectedOptionIndex() < 0) {
       pick(find(books, search).then(([first]) => first)).catch(showError);
+    } else if (event.key === 'Tab') {
+      combobox.clickSelectedOption();
     }
   }
 

@@ -25,6 +25,16 @@
   padding: 4px 12px;
 }
 
+/* A register has a dozen columns. It is set closer, and scrolls sideways before it wraps. */
+.frame[data-wide] :where(th, td) {
+  padding-inline: 6px;
+}
+
+.frame[data-wide] td {
+  font-size: 13px;
+  white-space: nowrap;
+}
+
 .frame :is(th, td):first-child {
   padding-left: 16px;
 }

@@ -7,6 +7,8 @@ import { Loaded } from '../feedback/Loaded';
 import type { PagedQuery, Query } from '@/providers/queries';
 import type { KeyboardEvent, MouseEvent, ReactNode } from 'react';
 
+const ROOMY_COLUMNS = 9;
+
 export interface Column<Row> {
   title: string;
   cell: (row: Row) => ReactNode;
@@ -82,7 +84,7 @@ export function DataTable<Row>({
   }
 
   return (
-    <div className={classes.frame}>
+    <div className={classes.frame} data-wide={columns.length > ROOMY_COLUMNS || undefined}>
       <Table aria-label={label} stickyHeader>
         <Table.Thead>
           <tr>

@@ -1,5 +1,6 @@
 import { Box, Group, Text, Title } from '@mantine/core';
 import { useDocumentTitle } from '@mantine/hooks';
+import { type PropsWithChildren, type ReactNode, useState } from 'react';
 import { IoArrowBack } from 'react-icons/io5';
 import { useLocation, useNavigate } from 'react-router';
 
@@ -7,8 +8,6 @@ import { useText } from '@/providers/text';
 
 import { IconButton } from '../Button';
 import classes from './Page.module.css';
-
-import type { PropsWithChildren, ReactNode } from 'react';
 
 interface PageProps extends PropsWithChildren {
   title: string;
@@ -22,7 +21,7 @@ interface PageProps extends PropsWithChildren {
 export function Page({ title, subtitle, back, actions, children }: PageProps): ReactNode {
   const t = useText();
   const navigate = useNavigate();
-  const isFirstPage = useLocation().key === 'default';
+  const [isFirstPage] = useState(useLocation().key === 'default');
   useDocumentTitle(`${title} · ${t('common.appName')}`);
 
   return (

@@ -11,7 +11,7 @@ import { openReport, type ReportChoice } from '@bahi/core/reports';
 
 import type { ReactNode } from 'react';
 
-const CHART_HEIGHT = 220;
+const CHART_HEIGHT = 270;
 
 /** A report's headline and chart, without its rows. */
 export function ReportCard({ name, period }: ReportChoice): ReactNode {
@@ -42,7 +42,7 @@ export function ReportCard({ name, period }: ReportChoice): ReactNode {
                 {formatRupees(headline.amount)}
               </Text>
               <Text size="xs" c="dimmed">
-                {subtitles[0]}
+                {[subtitles[0], headline.caption].filter(Boolean).join(' · ')}
               </Text>
             </Group>
             {chart && <ReportChart chart={chart} height={CHART_HEIGHT} />}

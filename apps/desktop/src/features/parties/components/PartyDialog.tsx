@@ -117,14 +117,14 @@ function PartyForm({
             <DateField control={control} name="openingDate" label={t('parties.openingDate')} />
           </FieldRow>
           <FieldRow>
-            <TextField control={control} name="creditDays" label={t('parties.creditDays')} />
             <SegmentsField
               control={control}
               name="type"
-              label={t('sync.parts.party')}
+              label={t('reports.columns.type')}
               options={PARTY_TYPES.map((value) => ({ value, label: t(`parties.types.${value}`) }))}
               onChosen={suggestSide}
             />
+            <TextField control={control} name="creditDays" label={t('parties.creditDays')} />
             <MoneyField
               control={control}
               name="creditLimit"

@@ -51,6 +51,7 @@ export function ReportChart({
   return (
     <BarChart
       h={height}
+      pl="xs"
       data={points}
       dataKey="label"
       series={[{ name: 'amount', label: t('common.amount'), color: 'var(--accent)' }]}

@@ -1,6 +1,6 @@
 import { Box, Group, Space, Text } from '@mantine/core';
 import { IoCalendarOutline, IoDownloadOutline, IoPrintOutline } from 'react-icons/io5';
-import { Navigate, useNavigate, useParams, useSearchParams } from 'react-router';
+import { Navigate, useParams, useSearchParams } from 'react-router';
 
 import {
   Button,
@@ -41,6 +41,8 @@ import { type ShownReport, useReport } from '../hooks/useReport';
 
 import type { Period } from '@bahi/core/dates';
 import type { ReactNode } from 'react';
+
+const STATEMENT_COLUMNS = 3;
 
 function Dates({
   name,
@@ -83,25 +85,27 @@ function Answer({
   onEndReached: () => void;
 }): ReactNode {
   const t = useText();
-  const { headline, chart, note, subtitles } = report;
+  const { headline, chart, note, subtitles, columns } = report;
 
-  return (
+  const summary = (
     <>
-      <Box display="grid" style={{ gridTemplateColumns: chart && '300px minmax(0, 1fr)', gap: 12 }}>
-        <HeroCard
-          label={headline.label}
-          value={formatRupees(headline.amount)}
-          hint={headline.caption}
-        />
-        {chart && (
-          <Card py="sm">
-            <ReportChart chart={chart} height={96} />
-          </Card>
-        )}
-      </Box>
+      <HeroCard
+        label={headline.label}
+        value={formatRupees(headline.amount)}
+        hint={headline.caption}
+      />
+      {chart && (
+        <Card py="sm">
+          <ReportChart chart={chart} height={96} />
+        </Card>
+      )}
+    </>
+  );
+  const table = (
+    <>
       {/* Other dates start from the top. */}
       <ReportView
-        key={subtitles[0]}
+        key={report.title + subtitles[0]}
         table={report}
         onEndReached={onEndReached}
         empty={
@@ -119,12 +123,22 @@ function Answer({
       )}
     </>
   );
+
+  // Across the whole page, a statement's words would stand too far from their figures.
+  if (columns.length <= STATEMENT_COLUMNS) return <Split aside={summary}>{table}</Split>;
+  return (
+    <>
+      <Box display="grid" style={{ gridTemplateColumns: chart && '300px minmax(0, 1fr)', gap: 12 }}>
+        {summary}
+      </Box>
+      {table}
+    </>
+  );
 }
 
 function ChosenReport({ subject, name }: { subject: ReportSubject; name: ReportName }): ReactNode {
   const t = useText();
   const today = useToday();
-  const navigate = useNavigate();
   const { run, status } = useExport();
   const [params, setParams] = useSearchParams();
   const period =
@@ -136,6 +150,10 @@ function ChosenReport({ subject, name }: { subject: ReportSubject; name: ReportN
     value,
     label: t(REPORTS[value].view ?? `reports.titles.${value}`),
   }));
+
+  function change(chosen: Period | { view: ReportName }): void {
+    setParams({ ...Object.fromEntries(params), ...chosen }, { replace: true });
+  }
 
   const actions = (
     <>
@@ -162,14 +180,10 @@ function ChosenReport({ subject, name }: { subject: ReportSubject; name: ReportN
       actions={actions}
     >
       <Group gap="xs">
-        <Dates {...choice} onChange={(dates) => setParams({ ...dates }, { replace: true })} />
+        <Dates {...choice} onChange={change} />
         <Space flex={1} />
         {views.length > 1 && (
-          <Segments
-            options={views}
-            value={name}
-            onChange={(view) => navigate(`/report/${view}?${params}`, { replace: true })}
-          />
+          <Segments options={views} value={name} onChange={(view) => change({ view })} />
         )}
       </Group>
       {status}
@@ -183,10 +197,11 @@ function ChosenReport({ subject, name }: { subject: ReportSubject; name: ReportN
 /** Every report is shown by this one page. */
 export function ReportScreen(): ReactNode {
   const { name } = useParams();
+  const [params] = useSearchParams();
   return (
     <LoadedPage query={useBusiness()}>
       {({ scheme }) => {
-        const found = findReport(scheme, name);
+        const found = findReport(scheme, params.get('view') ?? name);
         return found ? <ChosenReport {...found} /> : <Navigate to="/reports" replace />;
       }}
     </LoadedPage>
