@@ -3,9 +3,9 @@ import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
 
 import { Chip, Column, confirm, Divider, IconButton, LongList, Row, Text } from '@/components';
-import { dotted } from '@/features/documents/wording';
 import { useText } from '@/providers/text';
 import { layout } from '@/theme';
+import { type BillLine, dotted } from '@bahi/core/documents';
 import { formatRupees } from '@bahi/core/money';
 
 import { CartDiscount } from './CartDiscount';
@@ -13,7 +13,6 @@ import { CartLine } from './CartLine';
 import { MeasureSheet } from './MeasureSheet';
 
 import type { Till } from '@bahi/core/counter';
-import type { BillLine } from '@bahi/core/documents';
 import type { FlashListRef } from '@shopify/flash-list';
 
 function CartHeading({ till, count }: { till: Till; count: number }): ReactNode {

@@ -14,10 +14,10 @@ import {
   Segments,
 } from '@/components';
 import { PendingBanner } from '@/features/sync/components/PendingBanner';
-import { useIsOwner } from '@/providers/session';
+import { useBooks } from '@/providers/session';
 import { useText } from '@/providers/text';
 import { layout } from '@/theme';
-import { type BillFilter, filtersFor, isPurchase } from '@bahi/core/documents';
+import { type BillFilter, filtersFor, kindsFor } from '@bahi/core/documents';
 import { DOCUMENT_KINDS, type DocumentKind } from '@bahi/core/records';
 
 import { useBills } from '../hooks/useBills';
@@ -32,15 +32,15 @@ function startNew(kind: DocumentKind): void {
 
 export function BillsTab(): ReactNode {
   const t = useText();
-  const isOwner = useIsOwner();
+  const { role } = useBooks().user;
   const [search, setSearch] = useState('');
   const [onlyKind, setOnlyKind] = useState<DocumentKind | null>(null);
   const [chosenFilter, setFilter] = useState<BillFilter>('all');
   const [sheet, setSheet] = useState<'kind' | 'new' | null>(null);
 
-  const allKinds = DOCUMENT_KINDS.filter((kind) => isOwner || !isPurchase({ kind }));
+  const allKinds = kindsFor(role);
   const kinds = onlyKind ? [onlyKind] : DOCUMENT_KINDS;
-  const filters = filtersFor(kinds, isOwner ? 'owner' : 'biller');
+  const filters = filtersFor(kinds, role);
   const filter = filters.includes(chosenFilter) ? chosenFilter : 'all';
   const bills = useBills({ search, kinds, filter });
 

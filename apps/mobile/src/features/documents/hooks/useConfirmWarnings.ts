@@ -1,9 +1,7 @@
 import { confirm } from '@/components';
 import { useBooks } from '@/providers/session';
 import { useText } from '@/providers/text';
-import { type Bill, billWarnings, type WarningOptions } from '@bahi/core/documents';
-
-import { firstFew } from '../wording';
+import { type Bill, type WarningOptions, warningsQuestion } from '@bahi/core/documents';
 
 type ConfirmWarnings = (bill: Bill, options?: WarningOptions) => Promise<boolean>;
 
@@ -13,15 +11,7 @@ export function useConfirmWarnings(): ConfirmWarnings {
   const books = useBooks();
 
   return async (bill, options) => {
-    const warnings = (await billWarnings(books, bill, options)).map(({ reason, details }) =>
-      t(`documents.warnings.${reason}`, details),
-    );
-    if (warnings.length === 0) return true;
-
-    return confirm({
-      title: t('documents.warnings.title'),
-      message: firstFew(t, warnings),
-      confirmLabel: t('documents.warnings.confirm'),
-    });
+    const question = await warningsQuestion(books, t, bill, options);
+    return question ? confirm(question) : true;
   };
 }

@@ -1,10 +1,11 @@
 import { useBooksQuery } from '@/providers/queries';
-import { balanceOf, listRecords, type Saved } from '@bahi/core/books';
+import { balanceOf, type Saved } from '@bahi/core/books';
 import {
   batchChoices,
   type BatchOnShelf,
   type Bill,
   type BillLine,
+  godownOptions,
   itemIdsOf,
   itemsLackingBatch,
   type LastRate,
@@ -60,9 +61,6 @@ export function useStockBehind(billId: string, line: BillLine): Quantity | null 
   return useBooksQuery(key, (books) => stockBehind(books, billId, line)).data ?? null;
 }
 
-/** Empty for a shop with one godown, which never sees the word. */
 export function useGodownOptions(): Option<string>[] {
-  const godowns = useBooksQuery(['billGodowns'], (books) => listRecords(books, 'godown')).data;
-  const inUse = godowns?.filter((godown) => !godown.archived) ?? [];
-  return inUse.length > 1 ? inUse.map(({ id, name }) => ({ value: id, label: name })) : [];
+  return useBooksQuery(['billGodowns'], godownOptions).data ?? [];
 }

@@ -8,6 +8,7 @@ import { useBestSellers } from '@/features/item-picker/hooks/useBestSellers';
 import { useText } from '@/providers/text';
 import {
   asksForBatch,
+  type Editing,
   isPurchase,
   lineForItem,
   type NewLine,
@@ -19,7 +20,6 @@ import {
 import { LineSheet } from './LineSheet';
 import { QuickPicks } from './QuickPicks';
 
-import type { Editing } from '../../hooks/useEditedBill';
 import type { Saved } from '@bahi/core/books';
 import type { Item } from '@bahi/core/records';
 

@@ -4,18 +4,22 @@ import { Text } from '@/components';
 import { useText } from '@/providers/text';
 import {
   type BillLine,
+  dotted,
+  type Editing,
+  expiryWords,
+  gstText,
   isExpiredOn,
   isSameRate,
   type LastRate,
+  lastRateText,
+  rateText,
   withStep,
 } from '@bahi/core/documents';
-import { formatPercent, type Percent } from '@bahi/core/money';
+import { type Percent } from '@bahi/core/money';
 
 import { LineCard } from './LineCard';
-import { dotted, expiryWords, lastRateText, rateText } from '../../wording';
 import { ShortStock } from '../ShortStock';
 
-import type { Editing } from '../../hooks/useEditedBill';
 import type { Day } from '@bahi/core/dates';
 
 interface GoodsLineProps extends Pick<Editing, 'change'> {
@@ -46,10 +50,7 @@ export const GoodsLine = memo(function GoodsLine({
 }: GoodsLineProps): ReactNode {
   const t = useText();
   const { batch } = line;
-  const gst = t(line.taxIncluded ? 'documents.line.withGst' : 'documents.line.plusGst', {
-    percent: formatPercent(gstRate),
-  });
-  const extras = dotted(gstRate > 0 && gst, godown, line.note);
+  const extras = dotted(gstText(t, { ...line, gstRate }), godown, line.note);
 
   return (
     <LineCard
