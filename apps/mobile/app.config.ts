@@ -2,6 +2,7 @@ import type { ExpoConfig } from 'expo/config';
 
 const BRAND_BLUE = '#1563C7';
 const CAMERA_REASON = 'Pakki Bahi uses the camera to scan barcodes.';
+const LANGUAGES = ['en', 'as', 'bn', 'gu', 'hi', 'kn', 'ml', 'mr', 'or', 'pa', 'ta', 'te'];
 
 const config: ExpoConfig = {
   name: 'Pakki Bahi',
@@ -9,6 +10,8 @@ const config: ExpoConfig = {
   version: '1.0.0',
   scheme: 'pakkibahi',
   platforms: ['android', 'ios'],
+  // On its side, a phone has no room for a form between the header and the keyboard.
+  orientation: 'portrait',
   userInterfaceStyle: 'automatic',
   icon: './assets/icon.png',
   ios: {
@@ -17,6 +20,8 @@ const config: ExpoConfig = {
     infoPlist: {
       LSApplicationQueriesSchemes: ['whatsapp'],
       NSLocalNetworkUsageDescription: 'Pakki Bahi prints receipts on printers in your network.',
+      // The share sheet's "Save Image" needs this.
+      NSPhotoLibraryAddUsageDescription: 'Pakki Bahi saves the picture of a bill when you ask.',
     },
   },
   android: {
@@ -75,8 +80,10 @@ const config: ExpoConfig = {
       },
     ],
     'expo-background-task',
-    'expo-localization',
+    // No language of ours runs right to left, so a phone set to Urdu must not mirror the screens.
+    ['expo-localization', { supportedLocales: LANGUAGES, supportsRTL: false }],
     'expo-secure-store',
+    './plugins/shop-hardware',
     './plugins/whatsapp-query',
   ],
 };

@@ -1,4 +1,8 @@
-const { withAndroidManifest, withEntitlementsPlist } = require('expo/config-plugins');
+const {
+  withAndroidManifest,
+  withEntitlementsPlist,
+  withInfoPlist,
+} = require('expo/config-plugins');
 
 const LOCATION = [
   'android.permission.ACCESS_FINE_LOCATION',
@@ -25,6 +29,14 @@ function withoutPush(config) {
   });
 }
 
+/** The background check is a processing task, so the older fetch mode goes unused. */
+function withoutBackgroundFetch(config) {
+  return withInfoPlist(config, (ios) => {
+    ios.modResults.UIBackgroundModes = ['processing'];
+    return ios;
+  });
+}
+
 module.exports = function withLeastPermissions(config) {
-  return withoutPush(withLocationOnOldAndroidOnly(config));
+  return withoutBackgroundFetch(withoutPush(withLocationOnOldAndroidOnly(config)));
 };

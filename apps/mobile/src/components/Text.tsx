@@ -6,6 +6,9 @@ import type { ReactNode } from 'react';
 
 export type Ink = Tone | 'text' | 'secondary' | 'placeholder' | 'onFill' | 'onHero';
 
+/** Android enlarges text this far. An iPhone goes past three times, where no total fits its row. */
+export const LARGEST_TEXT_SCALE = 2;
+
 export interface TextProps extends NativeTextProps {
   variant?: keyof typeof typography;
   tone?: Ink;
@@ -22,6 +25,7 @@ export function Text({
   const { colors } = useTheme();
   return (
     <NativeText
+      maxFontSizeMultiplier={LARGEST_TEXT_SCALE}
       style={[
         styles.figures,
         typography[variant],

@@ -19,6 +19,14 @@ import { openSettings } from './storage/settings';
 
 import type { Services } from './types';
 
+let idsMade = 0;
+
+/** Hermes has no Web Crypto, and with our own random bytes uuid keeps ids in order only if we count. */
+function newId(): string {
+  idsMade += 1;
+  return v7({ random: accountServices.randomBytes(16), seq: idsMade });
+}
+
 /** The real services of an Android phone or an iPhone. */
 export function createPhoneServices(serverUrl: string): Services {
   const basics = { clock: { now: () => Date.now() }, settings: openSettings(), secrets };
@@ -26,7 +34,7 @@ export function createPhoneServices(serverUrl: string): Services {
     ...basics,
     serverUrl,
     deviceName: Constants.deviceName ?? Platform.OS,
-    newId: () => v7({ random: accountServices.randomBytes(16) }),
+    newId,
     databases,
     network,
   });

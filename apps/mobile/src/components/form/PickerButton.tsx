@@ -1,5 +1,7 @@
+import { StyleSheet, View } from 'react-native';
+
 import { useText } from '@/providers/text';
-import { layout, useTheme } from '@/theme';
+import { layout, TOUCH_SIZE, useTheme } from '@/theme';
 
 import { Icon, type IconName } from '../Icon';
 import { Tappable } from '../Tappable';
@@ -30,25 +32,38 @@ export function PickerButton({
 }: PickerButtonProps): ReactNode {
   const t = useText();
   const { colors } = useTheme();
+  const clear = text ? onClear : undefined;
+
   return (
     <Labelled {...labels}>
-      <Tappable
-        aria-label={labels.label}
-        aria-valuetext={text}
-        onPress={onPress}
-        style={controlStyle(colors, { invalid: !!labels.error })}
-      >
-        <Text tone={text ? 'text' : 'placeholder'} numberOfLines={2} style={layout.fill}>
-          {text || (placeholder ?? t('common.choose'))}
-        </Text>
-        {text && onClear ? (
-          <Tappable aria-label={t('common.clear')} hitSlop={14} onPress={onClear}>
+      <View>
+        <Tappable
+          aria-label={labels.label}
+          aria-valuetext={text}
+          onPress={onPress}
+          style={[controlStyle(colors, { invalid: !!labels.error }), clear && styles.clearable]}
+        >
+          <Text tone={text ? 'text' : 'placeholder'} numberOfLines={2} style={layout.fill}>
+            {text || (placeholder ?? t('common.choose'))}
+          </Text>
+          {!clear && <Icon name={icon} />}
+        </Tappable>
+        {/* Laid over the box, since VoiceOver cannot reach a button inside another. */}
+        {clear && (
+          <Tappable
+            aria-label={t('common.clear')}
+            onPress={clear}
+            style={[styles.clear, layout.centre]}
+          >
             <Icon name="close-circle" />
           </Tappable>
-        ) : (
-          <Icon name={icon} />
         )}
-      </Tappable>
+      </View>
     </Labelled>
   );
 }
+
+const styles = StyleSheet.create({
+  clearable: { paddingRight: TOUCH_SIZE },
+  clear: { position: 'absolute', top: 0, right: 0, bottom: 0, width: TOUCH_SIZE },
+});

@@ -3,6 +3,7 @@ import { StyleSheet, TextInput, type TextInputProps, View } from 'react-native';
 
 import { space, TOUCH_SIZE, typography, useTheme } from '@/theme';
 
+import { LARGEST_TEXT_SCALE } from '../Text';
 import { controlStyle } from './control-style';
 
 export interface TextBoxProps extends TextInputProps {
@@ -28,6 +29,7 @@ export function TextBox({
     <View style={controlStyle(colors, { invalid, focused })}>
       {before}
       <TextInput
+        maxFontSizeMultiplier={LARGEST_TEXT_SCALE}
         placeholderTextColor={colors.placeholder}
         keyboardAppearance={isDark ? 'dark' : 'light'}
         style={[styles.input, input.multiline && styles.multiline, { color: colors.text }, style]}

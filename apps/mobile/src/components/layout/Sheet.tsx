@@ -3,9 +3,8 @@ import {
   type BottomSheetBackdropProps,
   BottomSheetModal,
 } from '@gorhom/bottom-sheet';
-import { type ReactNode, useEffect, useRef, useState } from 'react';
-import { Keyboard, ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
-import { useKeyboardState } from 'react-native-keyboard-controller';
+import { type PropsWithChildren, type ReactNode, useEffect, useRef, useState } from 'react';
+import { Keyboard, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useText } from '@/providers/text';
@@ -14,7 +13,9 @@ import { layout, space, useTheme } from '@/theme';
 import { IconButton } from '../IconButton';
 import { Text } from '../Text';
 import { useBackButton } from '../useBackButton';
+import { SheetScroll } from './SheetScroll';
 import { Row } from './Stacks';
+import { useKeyboardHeight } from './useKeyboardHeight';
 
 export interface SheetProps {
   title: string;
@@ -27,6 +28,18 @@ export interface SheetProps {
 }
 
 const HANDLE_HEIGHT = 24;
+
+/** The library's spring on iOS is slow to come to rest, and its backdrop takes every tap till then. */
+const SLIDE = { duration: 200 };
+
+/** VoiceOver skips only the siblings of a modal view, so this must be the sheet's outermost one. */
+function Layer({ children }: PropsWithChildren): ReactNode {
+  return (
+    <View aria-modal style={[StyleSheet.absoluteFill, styles.layer]}>
+      {children}
+    </View>
+  );
+}
 
 function Backdrop(props: BottomSheetBackdropProps): ReactNode {
   return (
@@ -43,14 +56,16 @@ export function Sheet({ title, onClose, footer, scroll = true, children }: Sheet
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
   const window = useWindowDimensions();
-  const keyboardHeight = useKeyboardState((keyboard) => keyboard.height);
+  const keyboardHeight = useKeyboardHeight();
   const [heights, setHeights] = useState({ header: 0, content: 0, footer: 0 });
   const modal = useRef<BottomSheetModal>(null);
+  const presented = useRef<BottomSheetModal>(null);
 
   useBackButton(onClose);
   useEffect(() => {
     Keyboard.dismiss();
-    modal.current?.present();
+    presented.current = modal.current;
+    presented.current?.present();
     return () => Keyboard.dismiss();
   }, []);
 
@@ -58,9 +73,18 @@ export function Sheet({ title, onClose, footer, scroll = true, children }: Sheet
     setHeights((known) => ({ ...known, [part]: height }));
   }
 
+  /** It then slides out, and must neither take a second tap nor close its successor. */
+  function wasTakenAway(): boolean {
+    return modal.current === null;
+  }
+
   function dismissed(): void {
-    // A sheet that its parent took away slides out afterwards, and must not close its successor.
-    if (modal.current) onClose();
+    if (!wasTakenAway()) onClose();
+  }
+
+  function cameToRest(): void {
+    // The library goes on opening a sheet that was taken away before it had begun to move.
+    if (wasTakenAway()) presented.current?.close();
   }
 
   const bottom = Math.max(insets.bottom, keyboardHeight);
@@ -76,12 +100,19 @@ export function Sheet({ title, onClose, footer, scroll = true, children }: Sheet
       enableOverDrag={false}
       stackBehavior="push"
       accessible={false}
+      animationConfigs={SLIDE}
+      onChange={cameToRest}
       onDismiss={dismissed}
+      containerComponent={Layer}
       backdropComponent={Backdrop}
       backgroundStyle={{ backgroundColor: colors.card }}
       handleIndicatorStyle={{ backgroundColor: colors.border }}
     >
-      <View aria-modal style={[layout.fill, { paddingBottom: bottom }]}>
+      <View
+        style={[layout.fill, { paddingBottom: bottom }]}
+        onStartShouldSetResponderCapture={wasTakenAway}
+        onAccessibilityEscape={onClose}
+      >
         <Row
           style={styles.header}
           onLayout={(event) => measured('header', event.nativeEvent.layout.height)}
@@ -92,13 +123,12 @@ export function Sheet({ title, onClose, footer, scroll = true, children }: Sheet
           <IconButton icon="close" label={t('common.close')} onPress={onClose} />
         </Row>
         {scroll ? (
-          <ScrollView
-            keyboardShouldPersistTaps="handled"
-            contentContainerStyle={styles.content}
-            onContentSizeChange={(_width, height) => measured('content', height)}
+          <SheetScroll
+            style={styles.content}
+            onLayout={(event) => measured('content', event.nativeEvent.layout.height)}
           >
             {children}
-          </ScrollView>
+          </SheetScroll>
         ) : (
           <View style={layout.fill}>{children}</View>
         )}
@@ -114,6 +144,7 @@ export function Sheet({ title, onClose, footer, scroll = true, children }: Sheet
 }
 
 const styles = StyleSheet.create({
+  layer: { pointerEvents: 'box-none' },
   header: { paddingLeft: space.lg, paddingRight: space.xs },
   content: {
     gap: space.md,

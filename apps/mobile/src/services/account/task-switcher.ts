@@ -4,13 +4,14 @@ import { Platform } from 'react-native';
 const FULL_BLUR = 1;
 
 /** Android has one flag for this and for screenshots, so it stops both. */
-export function hideInTaskSwitcher(hidden: boolean): Promise<void> {
+export async function hideInTaskSwitcher(hidden: boolean): Promise<void> {
   if (Platform.OS === 'android') {
-    return hidden
-      ? ScreenCapture.preventScreenCaptureAsync()
-      : ScreenCapture.allowScreenCaptureAsync();
+    // A reopened app has a new window, while the library remembers the flag from the old one.
+    await ScreenCapture.allowScreenCaptureAsync();
+    if (hidden) await ScreenCapture.preventScreenCaptureAsync();
+  } else if (hidden) {
+    await ScreenCapture.enableAppSwitcherProtectionAsync(FULL_BLUR);
+  } else {
+    await ScreenCapture.disableAppSwitcherProtectionAsync();
   }
-  return hidden
-    ? ScreenCapture.enableAppSwitcherProtectionAsync(FULL_BLUR)
-    : ScreenCapture.disableAppSwitcherProtectionAsync();
 }

@@ -8,6 +8,8 @@ import type { Databases } from '@bahi/core/session';
 export const databases: Databases = {
   async open(name) {
     const sqlite = await openDatabaseAsync(`${name}.sqlite`);
+    // On an iPhone a plain fsync leaves the commit in the drive's cache. Android ignores this.
+    await sqlite.execAsync('pragma fullfsync = on');
     return databaseOver({
       run: (sql, parameters) => sqlite.getAllAsync(sql, parameters),
       close: () => sqlite.closeAsync(),

@@ -30,7 +30,12 @@ export function AppLock({ children }: PropsWithChildren): ReactNode {
 
   return (
     <>
-      <View aria-hidden={locked} style={[layout.fill, locked && styles.covered]}>
+      {/* If it were flattened away, locking would move every native screen to a new parent. */}
+      <View
+        collapsable={false}
+        aria-hidden={locked}
+        style={[layout.fill, locked && styles.covered]}
+      >
         {children}
       </View>
       {locked && (

@@ -62,9 +62,11 @@ export function PinPad({ title, error, onComplete, corner }: PinPadProps): React
           />
         ))}
       </Row>
-      <Text aria-live="assertive" variant="small" tone="bad" align="center" style={styles.error}>
-        {error}
-      </Text>
+      <View aria-live="assertive" collapsable={false}>
+        <Text variant="small" tone="bad" align="center" style={styles.error}>
+          {error}
+        </Text>
+      </View>
       {DIGIT_ROWS.map((digits) => (
         <Row key={digits}>{[...digits].map(digitKey)}</Row>
       ))}

@@ -72,6 +72,7 @@ export function PostingChecklist({ days, ticked, onToggle }: PostingChecklistPro
       keyExtractor={(row) => row.key}
       renderItem={({ item }) => renderRow(item)}
       ItemSeparatorComponent={Divider}
+      keyboardDismissMode="on-drag"
       ListEmptyComponent={
         <EmptyState
           icon="search-outline"

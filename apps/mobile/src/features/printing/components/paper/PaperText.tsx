@@ -16,6 +16,9 @@ const kinds = StyleSheet.create({
 
 export const SERIF = { fontFamily: Platform.select({ ios: 'Georgia', default: 'serif' }) };
 
+/** The paper is also the picture that a customer gets, and larger text would break its columns. */
+const LARGEST_SCALE = 1.3;
+
 interface PaperTextProps extends Omit<TextProps, 'variant' | 'tone'> {
   kind?: keyof typeof kinds;
   color?: string;
@@ -29,5 +32,13 @@ export function PaperText({
   style,
   ...props
 }: PaperTextProps): ReactNode {
-  return props.children !== '' && <Text style={[kinds[kind], { color }, style]} {...props} />;
+  return (
+    props.children !== '' && (
+      <Text
+        maxFontSizeMultiplier={LARGEST_SCALE}
+        style={[kinds[kind], { color }, style]}
+        {...props}
+      />
+    )
+  );
 }
