@@ -1,0 +1,59 @@
+import { readdirSync, readFileSync } from 'node:fs';
+import path from 'node:path';
+
+import { expect, test } from 'vitest';
+
+import { textsOf } from '../test/texts';
+
+const ROOT = path.join(import.meta.dirname, '../../..');
+const SOURCE_FOLDERS = [
+  'apps/desktop/src',
+  'apps/mobile/src',
+  'apps/server/src',
+  'packages/core/src',
+  'packages/i18n/src',
+];
+
+const source = SOURCE_FOLDERS.flatMap((folder) =>
+  readdirSync(path.join(ROOT, folder), { recursive: true })
+    .filter((file) => /\.tsx?$/.test(file) && !file.includes('.test.'))
+    .map((file) => readFileSync(path.join(ROOT, folder, file), 'utf8')),
+).join('\n');
+
+const keys = [
+  ...new Set(Object.keys(await textsOf('en')).map((key) => key.replace(/_(one|other)$/, ''))),
+];
+
+/** A key built as `common.kinds.${kind}` stands for every key of that shape. */
+const keyShapes = [...source.matchAll(/`(\w+\.[\w.]*\$\{[^`]*)`/g)].map(
+  ([, template]) =>
+    new RegExp(
+      `^${template
+        .split(/\$\{.*?\}/)
+        .map((part) => part.replace(/\W/g, '\\$&'))
+        .join('\\w+')}$`,
+    ),
+);
+
+function isUsed(key) {
+  const problemCode = key.replace('.problems.', '.');
+  return [key, problemCode].some(
+    (name) =>
+      source.includes(`'${name}'`) ||
+      source.includes(`"${name}"`) ||
+      keyShapes.some((shape) => shape.test(name)),
+  );
+}
+
+test('every text is used', () => {
+  expect(keys.filter((key) => !isUsed(key))).toEqual([]);
+});
+
+// The type checker finds any other key that is missing.
+test('every problem that the code can raise has its text', () => {
+  const codes = [...source.matchAll(/(?:Problem\(|error: |addIssue\()\s*'(\w+\.\w+)'/g)].map(
+    ([, code]) => code,
+  );
+
+  expect(codes.filter((code) => !keys.includes(code.replace('.', '.problems.')))).toEqual([]);
+});
