@@ -4,8 +4,9 @@ import { Text } from '@/components';
 import { getRecord, listRecords } from '@bahi/core/books';
 import { rupees } from '@bahi/core/test/shop';
 
+import { showBarcode, tapAll } from '../chores';
 import { billersPhone, ownersPhone, signedInPhone } from '../phone';
-import { choose, countTaps, see, seeFigure, seeNo, settle, tap, type } from '../user';
+import { choose, countTaps, see, seeFigure, seeNo, tap, type } from '../user';
 
 // Every word on a screen is drawn by Text, so its calls tell what a tap has drawn again.
 jest.mock('@/components/Text', () => ({
@@ -22,15 +23,6 @@ async function kirana(details = {}) {
   await stock('Tea', 150);
   await stock('Sugar', 46, { unit: 'kg' });
   return { phone, shop };
-}
-
-async function tapAll(...names) {
-  for (const name of names) await tap(name);
-}
-
-async function show(code) {
-  fireEvent(await screen.findByTestId('viewfinder'), 'code', code);
-  await settle();
 }
 
 test('check 8: a cash sale made offline is pending, then reaches a second phone', async () => {
@@ -147,6 +139,20 @@ test.each([
   await seeFigure('Total', total);
 });
 
+test('a discount on the bill lessens that sale, and not the next', async () => {
+  const { phone, shop } = await kirana();
+  await phone.launch('/cash-sale');
+
+  await tapAll('Tea', 'Soap', 'Discount on the bill', '%');
+  await type('Discount', '10');
+  await tap('Done');
+  await see('Discount: ₹19');
+  await tapAll('Got cash', 'Tea');
+
+  await seeFigure('Total', '₹150');
+  expect(await shop.cash()).toBe(rupees(171));
+});
+
 test('the cart and a held bill are still there after the app is killed', async () => {
   const { phone } = await kirana();
   await phone.launch('/cash-sale');
@@ -164,11 +170,11 @@ test('a code counts once each time it is shown, with a tick', async () => {
   await phone.launch('/cash-sale');
   await tap('Scan barcode');
 
-  await show(SOAP_CODE);
-  await show(SOAP_CODE);
+  await showBarcode(SOAP_CODE);
+  await showBarcode(SOAP_CODE);
   await seeFigure('Total', '₹40');
   phone.clock.advance(2000);
-  await show(SOAP_CODE);
+  await showBarcode(SOAP_CODE);
 
   await seeFigure('Total', '₹80');
   expect(phone.haptics.tick).toHaveBeenCalledTimes(2);
@@ -179,7 +185,7 @@ test('the camera adds nothing while the customer is paying', async () => {
   await phone.launch('/cash-sale');
   await tapAll('Tea', 'Scan barcode', 'UPI & more');
 
-  await show(SOAP_CODE);
+  await showBarcode(SOAP_CODE);
 
   await see('Take ₹150');
 });
@@ -209,7 +215,7 @@ test('a keyboard-type scanner works in the search box too', async () => {
 
 async function describeUnknownCode() {
   await tap('Scan barcode');
-  await show('8909999999994');
+  await showBarcode('8909999999994');
   await tap(/No item has the barcode/);
   await type('Item name', 'Candles');
   await type('Sale price', '60');

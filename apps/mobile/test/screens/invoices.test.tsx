@@ -224,6 +224,19 @@ test('a line can take its goods from another godown', async () => {
   expect(await listRecords(shop.books, 'document')).toMatchObject([{ lines: [{ godownId }] }]);
 });
 
+test('an item that never had stock entered says so on its line, and saves with no question', async () => {
+  const { phone, shop } = await ownersPhone();
+  await shop.addItem();
+  await shop.addParty();
+  await phone.launch();
+
+  await writeTwoBulbs();
+  await see('0 pcs in stock');
+  await tap('Save');
+
+  await see('Unpaid');
+});
+
 test('a bill of 1,000 lines is edited and saved, with only its first lines drawn', async () => {
   const { phone, shop, party } = await stockedShop();
   const screw = await shop.addItem({ openingStock: 2000, salePrice: rupees(1), gstRate: 0 });

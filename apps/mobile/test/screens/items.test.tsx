@@ -56,6 +56,16 @@ test('a medicine is added by the strip, with its first batch', async () => {
   await see('Expiry 08/2027');
 });
 
+test("a composition dealer must choose a new item's GST rate, which decides the levy", async () => {
+  const { phone } = await ownersPhone({ scheme: 'composition' });
+  await phone.launch('/edit-item');
+
+  await type('Item name', 'Candles');
+  await tap('Save');
+
+  await see('Choose a GST rate from the list.');
+});
+
 test('a repeated barcode names the item that has it, and keeps what was typed', async () => {
   const { phone, shop } = await ownersPhone();
   await shop.addItem({ barcode: '8901234567890' });

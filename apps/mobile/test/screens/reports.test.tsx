@@ -1,9 +1,10 @@
 import { fireEvent, screen } from 'expo-router/testing-library';
 
-import { GSTINS, rupees, shopOver } from '@bahi/core/test/shop';
+import { GSTINS, shopOver } from '@bahi/core/test/shop';
 
+import { addItem, addParty, addSaleLine, fromHome, openReport, save, takePayment } from '../chores';
 import { billersPhone, ownersPhone, signedInPhone } from '../phone';
-import { pickDate, see, seeFigure, seeNo, tap, type } from '../user';
+import { choose, pickDate, see, seeFigure, seeNo, tap, type } from '../user';
 
 async function shopWithASale(date, item = {}) {
   const { phone, shop } = await ownersPhone();
@@ -21,24 +22,40 @@ async function sharedFile(phone) {
   return phone.sharing.sharedFiles[0];
 }
 
-test('check 10: after sales in and out of the state, a cash sale and a payment, debits equal credits', async () => {
-  const { phone, shop, bulb, party, bill } = await shopWithASale('2027-01-07');
-  await shop.sell(bulb, 2, {
-    party: await shop.addParty({ name: 'Hubli Traders', stateCode: '29' }),
-  });
-  await shop.issue('estimate', [[bulb, 1]], { party });
-  await shop.addParty({ name: 'Old customer', openingBalance: rupees(900) });
-  await shop.pay(party, rupees(236), { allocations: [{ debtId: bill.id, amount: rupees(236) }] });
-  await shop.issue('cashSale', [[bulb, 1]]);
-  await phone.launch();
+async function writeBulbs(kind, customer, quantity) {
+  await fromHome('Books', 'New bill', kind);
+  await choose('Customer', customer);
+  await addSaleLine('LED bulb', { Quantity: quantity });
+  await save();
+}
 
-  await tap('Books');
-  await tap('Reports');
-  await tap('Trial Balance');
+test('check 10: after sales in and out of the state, a conversion, a cash sale and a payment, debits equal credits', async () => {
+  const { phone } = await ownersPhone();
+  await phone.launch();
+  await addItem({
+    'Item name': 'LED bulb',
+    Unit: 'pcs',
+    'GST rate': '18%',
+    'Sale price': '100',
+    'Purchase price': '60',
+    'Opening stock': '10',
+  });
+  await addParty('Customer', { Name: 'Ganesh Stores', 'Opening balance': '900' });
+  await addParty('Customer', { Name: 'Hubli Traders', GSTIN: GSTINS.karnataka, Address: 'Hubli' });
+  await writeBulbs('Invoice', 'Ganesh Stores', '2');
+  await writeBulbs('Invoice', 'Hubli Traders', '2');
+  await writeBulbs('Estimate', 'Ganesh Stores', '1');
+  await tap('Convert to invoice');
+  await see('Unpaid');
+  await takePayment('Ganesh Stores', '236', 'Cash');
+  await fromHome('Cash sale', 'LED bulb', 'Got cash');
+
+  await openReport('Trial Balance');
 
   await seeFigure('Cash', 'Debit ₹354.00');
-  await seeFigure('Sales', 'Credit ₹500.00');
-  await seeFigure('Total', 'Debit ₹2,090.00 Credit ₹2,090.00');
+  await seeFigure('Sales', 'Credit ₹600.00');
+  // Cash 354, debtors 1,254 and stock 600, against capital 1,500, sales 600 and tax 108.
+  await seeFigure('Total', 'Debit ₹2,208.00 Credit ₹2,208.00');
 });
 
 test('a preset or any dates change what a report covers', async () => {

@@ -1,6 +1,6 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 
-import { saveRecipe } from '@bahi/core/stock';
+import { saveGodown, saveRecipe } from '@bahi/core/stock';
 import { rupees, units } from '@bahi/core/test/shop';
 
 import { ownersPhone } from '../phone';
@@ -106,6 +106,20 @@ describe('godowns', () => {
     await tap('Back');
 
     await see('Shop: 6 · Loft: 4');
+  });
+
+  test('choosing the far godown as the source turns a move around', async () => {
+    const { phone, shop } = await ownersPhone();
+    const bulb = await shop.addItem();
+    await shop.buy(bulb, 10, rupees(60), { godownId: await saveGodown(shop.books, 'Loft') });
+    await phone.launch(`/item/${bulb.id}`);
+
+    await tap('Move');
+    await choose('From', '10 pcs');
+    await type('Quantity', '4');
+    await tap('Save');
+
+    await seeFigure('Shop', '4 pcs');
   });
 
   test('a godown is renamed', async () => {

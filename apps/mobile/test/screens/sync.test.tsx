@@ -1,5 +1,7 @@
+import { waitFor } from '@testing-library/react-native';
+
 import { getRecord, saveRecord } from '@bahi/core/books';
-import { cancelDocument } from '@bahi/core/documents';
+import { cancelDocument, issueBill, startReturn, withAllReturned } from '@bahi/core/documents';
 import { noteCopySent } from '@bahi/core/sync';
 import { GSTINS, rupees } from '@bahi/core/test/shop';
 
@@ -59,6 +61,35 @@ test('a GSTIN buyer who got a provisional number is sent the confirmed copy in o
 
   await seeNo(/with its final number/);
   expect(phone.sharing.sharedFiles[0].html).toMatch(/first issued as/i);
+});
+
+test('the Bills tab shows what is waiting too', async () => {
+  const { phone, shop } = await ownersPhone();
+  await phone.syncNow();
+  phone.link.goOffline();
+  await shop.addParty();
+
+  await phone.launch('/books?tab=bills');
+
+  await see('1 change waiting to be backed up');
+});
+
+test.each([
+  ['invoice', 'INV-0001'],
+  ['purchaseBill', 'PB-0001'],
+])('a return made before its %s was confirmed prints %s afterwards', async (kind, number) => {
+  const { phone, shop } = await ownersPhone();
+  await phone.syncNow();
+  const bill = await shop.issue(kind, [[await shop.addItem(), 1]]);
+  const note = await issueBill(shop.books, withAllReturned(await startReturn(shop.books, bill.id)));
+  expect(note.original.number).toBe(`${number}-A`);
+  await phone.launch(`/document/${note.id}`);
+
+  await tap('Share');
+
+  await waitFor(() =>
+    expect(phone.sharing.sharedFiles[0]?.html).toContain(`${number} (07/01/2027)`),
+  );
 });
 
 test("a bill's history shows each save", async () => {

@@ -9,6 +9,9 @@ export async function walk({ t, open, tap, type, shot }: Tour) {
   await tap('1 kg');
   await shot('measure');
   await tap('250 g');
+  await tap(t('documents.totals.discount'));
+  await type(t('documents.line.discount'), '15');
+  await tap(t('common.done'));
   await shot('cart');
   await tap(t('counter.held', { bills: 1 }));
   await shot('held');
@@ -31,6 +34,9 @@ export async function walk({ t, open, tap, type, shot }: Tour) {
   await shot('scan');
   await tap(t('counter.scan.unknownAdd', { code: '8901234567890' }));
   await shot('new-item');
+  await tap(t('counter.scan.giveToItem'));
+  await shot('give-barcode');
+  await tap(t('common.close'));
   await tap(t('common.close'));
   await tap(t('counter.showItems'));
 

@@ -145,6 +145,14 @@ describe('what a sheet leaves unsaid is asked', () => {
     await expect(bringIn(textFile(...lines), {})).rejects.toThrow('importing.unanswered');
   });
 
+  test('a composition dealer is asked for the GST rate too', async () => {
+    shop = await openTestShop({ scheme: 'composition' });
+
+    const { questions } = await preview(textFile('Name,Price', 'Fan,900'), {});
+
+    expect(questions).toEqual([{ question: 'gstRate', name: 'Fan' }]);
+  });
+
   test('a footnote is not made an item', async () => {
     const file = textFile('Name,GST', 'Fan,18', 'Printed on Monday');
 

@@ -1,6 +1,6 @@
-import { type Control, useWatch } from 'react-hook-form';
+import { type Control, useController, useWatch } from 'react-hook-form';
 
-import { Card, FigureRow, Pair, SelectField } from '@/components';
+import { Card, FigureRow, Pair, Select, SelectField } from '@/components';
 import { NewBatchFields } from '@/features/items/components/NewBatchFields';
 import { useText } from '@/providers/text';
 import { stockText } from '@bahi/core/items';
@@ -25,6 +25,8 @@ interface ShelfFieldsProps {
 export function ShelfFields({ control, kind, stock }: ShelfFieldsProps): ReactNode {
   const t = useText();
   const [godownId, batchId] = useWatch({ control, name: ['godownId', 'batchId'] });
+  const from = useController({ control, name: 'godownId' }).field;
+  const to = useController({ control, name: 'toGodownId' }).field;
   const batches = batchOptions(stock, t);
   const godowns = stock.godowns.map(({ id, name, qty, archived }) => ({
     value: id,
@@ -34,15 +36,21 @@ export function ShelfFields({ control, kind, stock }: ShelfFieldsProps): ReactNo
   }));
   const onShelf = stockText(stock.item, qtyAt(stock.shelves, { godownId, batchId }));
 
+  /** Choosing where the goods were going turns the move around. */
+  function chooseGodown(id: string): void {
+    from.onChange(id);
+    if (id === to.value) to.onChange(godownId);
+  }
+
   return (
     <>
       {godowns.length > 1 && (
         <Pair>
-          <SelectField
-            control={control}
-            name="godownId"
+          <Select
             label={t(kind === 'transfer' ? 'common.from' : 'stock.godowns.one')}
             options={godowns}
+            value={godownId}
+            onChange={chooseGodown}
           />
           {kind === 'transfer' && (
             <SelectField
