@@ -87,7 +87,7 @@ export function Shell(): ReactNode {
         {isOwner && <AreaLink to="/" label={t('common.tabs.home')} icon={IoHomeOutline} />}
         <AreaLink
           to="/bills"
-          also={['/document', '/edit-document']}
+          also={['/document', '/edit-document', '/history']}
           label={t('common.tabs.bills')}
           icon={IoReceiptOutline}
         />

@@ -31,8 +31,10 @@ function allOf(selector: string): HTMLElement[] {
   return [...document.querySelectorAll<HTMLElement>(`main :is(${selector})`)];
 }
 
+/** From the party or a date, Enter passes over the lines that are already there. */
 function stopAfter(box: Element): HTMLElement | undefined {
-  return allOf('[data-stop]').find(
+  const skipsLines = !box.closest('td') && document.getElementById(BOXES.item);
+  return allOf(skipsLines ? '[data-stop]:not(td *)' : '[data-stop]').find(
     (stop) => box.compareDocumentPosition(stop) === Node.DOCUMENT_POSITION_FOLLOWING,
   );
 }

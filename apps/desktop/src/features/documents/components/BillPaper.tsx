@@ -12,6 +12,8 @@ export function BillPaper({ html, page }: Printable): ReactNode {
 
   return (
     <Paper
+      // A frame that is given a new page adds a step to the window's history.
+      key={html}
       component="iframe"
       title={t('printing.paper.bill')}
       sandbox="allow-same-origin"

@@ -10,8 +10,8 @@ import {
 } from '@bahi/core/documents';
 import { type CopyToSend, type HistoryEntry, listCopiesToSend } from '@bahi/core/sync';
 
-import type { Document } from '@bahi/core/records';
 import type { Saved } from '@bahi/core/books';
+import type { Document } from '@bahi/core/records';
 
 export function useBills(query: BillQuery): PagedQuery<BillRow> {
   return useBooksPages(['bills', query], (books, page) => listBills(books, query, page));

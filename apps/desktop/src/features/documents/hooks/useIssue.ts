@@ -4,8 +4,8 @@ import { useBooks } from '@/providers/session';
 import { useText } from '@/providers/text';
 import { type Bill, issueBill, warningsQuestion, withBatches } from '@bahi/core/documents';
 
-import type { Document } from '@bahi/core/records';
 import type { Saved } from '@bahi/core/books';
+import type { Document } from '@bahi/core/records';
 
 /** Warns and saves. Null when the person turned back at a warning. */
 export function useIssue(): (bill: Bill) => Promise<Saved<Document> | null> {

@@ -42,7 +42,8 @@ export function useScanner(onCode: (code: string) => Promise<void>): void {
 
   function listen(event: KeyboardEvent): void {
     const { key, timeStamp, target } = event;
-    if (key === 'Shift') return;
+    const isAskedFor = target instanceof HTMLInputElement && target.name === 'barcode';
+    if (key === 'Shift' || isAskedFor) return;
 
     const running =
       burst.current && timeStamp - burst.current.lastKeyAt <= LONGEST_GAP

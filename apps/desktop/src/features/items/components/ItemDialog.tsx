@@ -23,6 +23,8 @@ import type { ReactNode } from 'react';
 interface ItemFormProps {
   /** Becomes a new item's name or barcode. */
   searched?: string;
+  /** A scanned code, which may have letters. */
+  barcode?: string;
   onSaved?: (item: Saved<Item>) => unknown;
   onClose: () => void;
 }
@@ -30,6 +32,7 @@ interface ItemFormProps {
 function ItemForm({
   start,
   searched = '',
+  barcode,
   ...dialog
 }: ItemFormProps & { start: ItemToEdit }): ReactNode {
   const t = useText();
@@ -39,7 +42,7 @@ function ItemForm({
     resolver: zodResolver(itemFormSchema),
     defaultValues: item
       ? itemFormValues(item)
-      : newItemFormValues(business, nameOrBarcode(searched)),
+      : newItemFormValues(business, barcode ? { barcode } : nameOrBarcode(searched)),
   });
 
   return (

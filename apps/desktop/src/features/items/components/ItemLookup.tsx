@@ -9,11 +9,13 @@ import type { Books } from '@bahi/core/books';
 
 interface ItemLookupProps extends LookupInputProps {
   onPick: (item: ItemOnOffer) => unknown;
+  /** The price that the list shows. */
+  price?: 'salePrice' | 'purchasePrice';
   addNew?: { label: string; onAdd: (searched: string) => unknown };
 }
 
 /** Finds an item by name or barcode, best sellers first. */
-export function ItemLookup(props: ItemLookupProps): ReactNode {
+export function ItemLookup({ price = 'salePrice', ...props }: ItemLookupProps): ReactNode {
   const t = useText();
   const ranking = useRef<string[]>(undefined);
 
@@ -25,10 +27,10 @@ export function ItemLookup(props: ItemLookupProps): ReactNode {
       : (await findSimilarItems(books, search)).slice(0, LOOKUP_PAGE.limit);
   }
 
-  function hintOf({ salePrice, stock, unit }: ItemOnOffer): string {
+  function hintOf({ [price]: rate, stock, unit }: ItemOnOffer): string {
     const inStock =
       stock !== 0 && t('counter.picker.inStock', { stock: `${formatQuantity(stock)} ${unit}` });
-    return [inStock, salePrice !== null && formatRupees(salePrice)].filter(Boolean).join(' · ');
+    return [inStock, rate !== null && formatRupees(rate)].filter(Boolean).join(' · ');
   }
 
   return <Lookup {...props} find={find} hintOf={hintOf} />;

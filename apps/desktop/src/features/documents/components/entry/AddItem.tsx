@@ -24,8 +24,8 @@ import { BOXES, focusBox, quantityBox, takeInTyping } from '../../focus';
 import { useScanner } from '../../hooks/useScanner';
 
 import type { OpenLine } from '../../hooks/useOpenLine';
-import type { Item } from '@bahi/core/records';
 import type { Saved } from '@bahi/core/books';
+import type { Item } from '@bahi/core/records';
 
 /** An item picked by name goes on to its quantity. After a scan, the next item is awaited. */
 type Way = 'picked' | 'scanned';
@@ -48,7 +48,7 @@ export function AddItem({ bill, change, onOpen }: Editing & { onOpen: OpenLine }
     );
     if (!line) return;
     document.getElementById(quantityBox(line.key))?.scrollIntoView({ block: 'nearest' });
-    if (way === 'picked') focusBox(quantityBox(line.key));
+    focusBox(way === 'picked' ? quantityBox(line.key) : BOXES.item);
   }
 
   async function add(item: Saved<Item>, way: Way): Promise<void> {
@@ -86,12 +86,14 @@ export function AddItem({ bill, change, onOpen }: Editing & { onOpen: OpenLine }
         placeholder={t('entry.findItem')}
         leftSection={<IoBarcodeOutline size={18} aria-hidden />}
         autoFocus={bill.kind === 'cashSale' || bill.party !== null || bill.lines.length > 0}
+        price={isPurchase(bill) ? 'purchasePrice' : 'salePrice'}
         addNew={addNew}
         onPick={(item) => add(item, 'picked')}
       />
       {missing && isOwner && (
         <ItemDialog
           searched={missing.searched}
+          barcode={missing.way === 'scanned' ? missing.searched : undefined}
           onSaved={(item) => add(item, missing.way)}
           onClose={forgetMissing}
         />

@@ -15,13 +15,13 @@ import {
 } from '@bahi/core/documents';
 import { formatRupees } from '@bahi/core/money';
 import { DOCUMENT_RULES, type Party } from '@bahi/core/records';
-import type { Saved } from '@bahi/core/books';
 import { stateLabel } from '@bahi/i18n';
 
 import classes from './BillEntry.module.css';
 import { BOXES, focusAfter } from '../../focus';
 import { usePartyBalance } from '../../hooks/useEntryQueries';
 
+import type { Saved } from '@bahi/core/books';
 import type { Day } from '@bahi/core/dates';
 
 const LONGEST_NUMBER = 40;

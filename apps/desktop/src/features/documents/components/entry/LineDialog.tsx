@@ -63,6 +63,7 @@ function QuantityFields({ form, line, rework, bill, item }: FieldsProps): ReactN
 
 function PriceFields({ form: { control }, line, bill, item }: FieldsProps): ReactNode {
   const t = useText();
+  const unit = unitLabel(t, rateUnit(line).unit);
   const isTaxed = taxSplitOf(bill) !== 'none';
 
   return (
@@ -71,7 +72,7 @@ function PriceFields({ form: { control }, line, bill, item }: FieldsProps): Reac
         <MoneyField
           control={control}
           name="rate"
-          label={t('documents.line.ratePer', { unit: unitLabel(t, rateUnit(line).unit) })}
+          label={item ? t('documents.line.ratePer', { unit }) : t('documents.line.rate')}
         />
         {item && bill.kind === 'purchaseBill' && (
           <MoneyField control={control} name="mrp" label={t('items.fields.mrp')} />

@@ -9,8 +9,8 @@ import { namePrice, priceFormSchema, priceFormValues } from '@bahi/core/counter'
 import { priceUnit } from '@bahi/core/items';
 import { unitLabel } from '@bahi/i18n';
 
-import type { Item } from '@bahi/core/records';
 import type { Saved } from '@bahi/core/books';
+import type { Item } from '@bahi/core/records';
 import type { ReactNode } from 'react';
 
 interface PriceDialogProps {

@@ -1,4 +1,5 @@
 import { Divider, Group, Paper, Space, Text } from '@mantine/core';
+import { type ReactNode, useState } from 'react';
 
 import { Failure, FigureRow } from '@/components';
 import { useText } from '@/providers/text';
@@ -20,11 +21,10 @@ import { stateLabel } from '@bahi/i18n';
 import { ShortcutButton } from '../ShortcutButton';
 import classes from './BillEntry.module.css';
 import { PayChoices } from './PayChoices';
+import { PrintedTotalDialog } from './TotalDialogs';
+import { finishTyping } from '../../focus';
 
 import type { SaveWay } from '../../hooks/useSaving';
-import { type ReactNode, useState } from 'react';
-import { finishTyping } from '../../focus';
-import { PrintedTotalDialog } from './TotalDialogs';
 
 function Figures({ rows }: { rows: TotalRow[] }): ReactNode {
   return rows.map(([label, amount]) => (
