@@ -62,6 +62,10 @@ export function userAt(page: Page) {
     async printed() {
       return tidy(await page.frameLocator('#print-frame').locator('body:has(*)').textContent());
     },
+    async upload(button: string, file) {
+      const [chooser] = await Promise.all([page.waitForEvent('filechooser'), user.press(button)]);
+      await chooser.setFiles(file);
+    },
     async download(button: string) {
       const [file] = await Promise.all([page.waitForEvent('download'), user.press(button)]);
       return { name: file.suggestedFilename(), bytes: await readFile(await file.path()) };

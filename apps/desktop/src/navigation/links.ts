@@ -9,6 +9,10 @@ const PATHS: Partial<Record<Table, string>> = {
   party: '/party',
   payment: '/payment',
   item: '/item',
+  employee: '/employees',
+  salaryAdvance: '/employees',
+  payslip: '/employees',
+  salaryPayment: '/employees',
 };
 
 /** A record's own page. Null for one that has none. */

@@ -6,7 +6,7 @@ import {
 
 import { useText } from '@/providers/text';
 
-import type { ReactNode, Ref } from 'react';
+import type { KeyboardEvent, ReactNode, Ref } from 'react';
 
 export interface Option<Value> {
   value: Value;
@@ -45,7 +45,7 @@ function asText<Value>({ options, value, onChange }: Choice<Value>): {
   };
 }
 
-/** Type a few letters and press Enter, or use the arrow keys. */
+/** Type a few letters and press Enter or Tab, or use the arrow keys. */
 export function Select<Value>({
   options,
   value,
@@ -53,6 +53,17 @@ export function Select<Value>({
   ...props
 }: SelectProps<Value>): ReactNode {
   const t = useText();
+  const list = asText({ options, value, onChange });
+
+  function chooseOnTab({ key, currentTarget }: KeyboardEvent<HTMLInputElement>): void {
+    const chosen = list.data.find((option) => option.value === list.value);
+    const typed = currentTarget.value.trim().toLowerCase();
+    if (key !== 'Tab' || typed === '' || currentTarget.value === chosen?.label) return;
+    list.onChange(
+      list.data.find(({ label }) => label.toLowerCase().includes(typed))?.value ?? null,
+    );
+  }
+
   return (
     <MantineSelect
       searchable
@@ -62,7 +73,8 @@ export function Select<Value>({
       nothingFoundMessage={t('common.noMatch')}
       openOnFocus={false}
       onFocus={(event) => event.target.select()}
-      {...asText({ options, value, onChange })}
+      onKeyDownCapture={chooseOnTab}
+      {...list}
       {...props}
     />
   );

@@ -3,6 +3,7 @@ import { IoLogOutOutline } from 'react-icons/io5';
 import { Button, confirm } from '@/components';
 import { useSession } from '@/providers/session';
 import { i18n, useText } from '@/providers/text';
+import { forgetSettingsOf } from '@/services/storage';
 import { Problem } from '@bahi/core/problems';
 import { describeError } from '@bahi/i18n';
 
@@ -25,6 +26,12 @@ export function SignOutButton(): ReactNode {
     if (agreed) await session.signOut();
   }
 
+  async function wipe(): Promise<void> {
+    const { phone } = session.state.getState();
+    await session.signOutAndWipe();
+    if (phone) forgetSettingsOf(phone);
+  }
+
   async function signOut(): Promise<void> {
     const agreed = await confirm({
       title: t('account.signOut.title'),
@@ -32,7 +39,7 @@ export function SignOutButton(): ReactNode {
       confirmLabel: label,
       danger: true,
     });
-    if (agreed) await session.signOutAndWipe().catch(offerToKeepBooks);
+    if (agreed) await wipe().catch(offerToKeepBooks);
   }
 
   return <Button variant="default" icon={IoLogOutOutline} label={label} onClick={signOut} />;

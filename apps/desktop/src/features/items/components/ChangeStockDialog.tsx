@@ -14,7 +14,7 @@ import {
 import { useBooksAction } from '@/providers/queries';
 import { useToday } from '@/providers/session';
 import { useText } from '@/providers/text';
-import { stockText, unitsOf } from '@bahi/core/items';
+import { stockLabel, unitsOf } from '@bahi/core/items';
 import { WRITE_OFF_REASONS } from '@bahi/core/records';
 import {
   batchOptions,
@@ -61,7 +61,7 @@ function ShelfFields({
           <SelectField
             control={control}
             name="godownId"
-            label={t(kind === 'transfer' ? 'common.from' : 'stock.godowns.one')}
+            label={t(kind === 'transfer' ? 'stock.godowns.from' : 'stock.godowns.one')}
             options={godowns}
           />
         )}
@@ -69,7 +69,7 @@ function ShelfFields({
           <SelectField
             control={control}
             name="toGodownId"
-            label={t('common.to')}
+            label={t('stock.godowns.to')}
             options={godowns.filter((godown) => !godown.archived)}
           />
         )}
@@ -95,7 +95,7 @@ function ShelfFields({
       ) : (
         <FigureRow
           label={t('stock.inBooks')}
-          value={stockText(stock.item, qtyAt(stock.shelves, { godownId, batchId }))}
+          value={stockLabel(t, stock.item, qtyAt(stock.shelves, { godownId, batchId }))}
         />
       )}
     </>

@@ -4,7 +4,7 @@ import { IoArchiveOutline, IoCreateOutline, IoCubeOutline } from 'react-icons/io
 import { Button, confirm, MoreMenu } from '@/components';
 import { useBooksAction } from '@/providers/queries';
 import { useText } from '@/providers/text';
-import { stockText, updateItem } from '@bahi/core/items';
+import { stockLabel, updateItem } from '@bahi/core/items';
 
 import { ChangeStockDialog } from './ChangeStockDialog';
 import { ItemDialog } from './ItemDialog';
@@ -33,7 +33,7 @@ export function ItemActions({ stock }: { stock: ItemStock }): ReactNode {
   async function toggleArchived(): Promise<void> {
     const question = {
       title: t('items.archive.title', { name: item.name }),
-      message: t('items.archive.message', { stock: stockText(item, qty) }),
+      message: t('items.archive.message', { stock: stockLabel(t, item, qty) }),
       confirmLabel: t('common.archive'),
     };
     if (item.archived || qty <= 0 || (await confirm(question)))

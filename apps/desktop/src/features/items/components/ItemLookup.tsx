@@ -3,7 +3,8 @@ import { type ReactNode, useRef } from 'react';
 import { Lookup, LOOKUP_PAGE, type LookupInputProps } from '@/components';
 import { useText } from '@/providers/text';
 import { findItems, findSimilarItems, type ItemOnOffer, rankBestSellers } from '@bahi/core/counter';
-import { formatQuantity, formatRupees } from '@bahi/core/money';
+import { stockLabel } from '@bahi/core/items';
+import { formatRupees } from '@bahi/core/money';
 
 import type { Books } from '@bahi/core/books';
 
@@ -29,7 +30,7 @@ export function ItemLookup({ price = 'salePrice', ...props }: ItemLookupProps): 
 
   function hintOf({ [price]: rate, stock, unit }: ItemOnOffer): string {
     const inStock =
-      stock !== 0 && t('counter.picker.inStock', { stock: `${formatQuantity(stock)} ${unit}` });
+      stock !== 0 && t('counter.picker.inStock', { stock: stockLabel(t, { unit }, stock) });
     return [inStock, rate !== null && formatRupees(rate)].filter(Boolean).join(' · ');
   }
 

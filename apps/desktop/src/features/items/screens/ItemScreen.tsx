@@ -19,7 +19,7 @@ import { useOpenRecord } from '@/navigation/useOpenRecord';
 import { useBooksPages, useBooksQuery } from '@/providers/queries';
 import { useText } from '@/providers/text';
 import { formatDay } from '@bahi/core/dates';
-import { expiryText, itemFacts, packsText, stockText } from '@bahi/core/items';
+import { expiryText, itemFacts, packsText, stockLabel } from '@bahi/core/items';
 import { formatQuantity } from '@bahi/core/money';
 import {
   changeText,
@@ -45,7 +45,7 @@ function Summary({ stock }: { stock: ItemStock }): ReactNode {
       {item.stocked && (
         <HeroCard
           label={t('items.inStock')}
-          value={stockText(item, qty)}
+          value={stockLabel(t, item, qty)}
           hint={packsText(item, qty) ?? undefined}
         />
       )}
@@ -58,7 +58,11 @@ function Summary({ stock }: { stock: ItemStock }): ReactNode {
       {godowns.length > 1 && (
         <Card title={t('stock.godowns.title')}>
           {godowns.map((godown) => (
-            <FigureRow key={godown.id} label={godown.name} value={stockText(item, godown.qty)} />
+            <FigureRow
+              key={godown.id}
+              label={godown.name}
+              value={stockLabel(t, item, godown.qty)}
+            />
           ))}
         </Card>
       )}
@@ -70,7 +74,7 @@ function Summary({ stock }: { stock: ItemStock }): ReactNode {
               label={[batch.code, expiryText(batch.expiry), batch.expired && t('items.expired')]
                 .filter(Boolean)
                 .join(' · ')}
-              value={stockText(item, batch.qty)}
+              value={stockLabel(t, item, batch.qty)}
               tone={batch.expired ? 'bad' : undefined}
             />
           ))}

@@ -28,7 +28,7 @@ import {
   type ListedItem,
   listItems,
   priceText,
-  stockText,
+  stockLabel,
 } from '@bahi/core/items';
 import { formatPercent } from '@bahi/core/money';
 
@@ -99,7 +99,9 @@ export function ItemsScreen(): ReactNode {
       numeric: true,
       width: 130,
       cell: ({ item, qty }) =>
-        item.stocked && <Strong tone={qty < 0 ? 'bad' : undefined}>{stockText(item, qty)}</Strong>,
+        item.stocked && (
+          <Strong tone={qty < 0 ? 'bad' : undefined}>{stockLabel(t, item, qty)}</Strong>
+        ),
     },
     { title: '', width: 150, cell: (listed) => <Pills {...listed} /> },
   ];

@@ -13,6 +13,7 @@ import {
   Page,
   Segments,
   Select,
+  Split,
 } from '@/components';
 import { useBusiness } from '@/features/account/hooks/useBusiness';
 import { useToday } from '@/providers/session';
