@@ -1,4 +1,4 @@
-import { stateCodes, stateName, UNITS } from '@bahi/core/gst';
+import { stateCodes, stateName, unitLabel, UNITS } from '@bahi/core/gst';
 
 import english from './locales/en';
 
@@ -29,10 +29,7 @@ export function stateOptions(t: Translate): NameOption[] {
   return stateCodes().map((code) => option(code, stateLabel(t, code), stateName(code)));
 }
 
-/** An imported item may have a unit that is not one of ours. It stays as it was written. */
-export function unitLabel(t: Translate, unit: string): string {
-  return isKeyOf(english.common.units, unit) ? t(`common.units.${unit}`) : unit;
-}
+export { unitLabel };
 
 export function unitOptions(t: Translate, chosen: string): NameOption[] {
   const units = chosen === '' || UNITS.includes(chosen) ? UNITS : [chosen, ...UNITS];

@@ -4,11 +4,14 @@ import { parseArgs } from 'node:util';
 
 import { launchChromium } from '@bahi/core/test/chromium';
 import { createI18n, textIn } from '@bahi/i18n';
+import { DEMO_CODE, DEMO_OWNER } from '@bahi/server/dev/logins';
 
+import { photograph } from './camera.mts';
 import { createTour } from './tour.mts';
 
 // Walks the demo shop in the browser preview, so `npm run dev` must be running.
-// npm run screenshots -- [--language en,hi] [--theme light,dark] [--size 360x800] [walk …]
+// npm run screenshots -- [--language en,hi] [--theme light,dark] [--size 360x800,320x640]
+//                        [--scale 2] [walk …]
 
 const { values, positionals } = parseArgs({
   allowPositionals: true,
@@ -16,21 +19,22 @@ const { values, positionals } = parseArgs({
     language: { type: 'string', default: 'en' },
     theme: { type: 'string', default: 'light,dark' },
     size: { type: 'string', default: '360x800' },
+    scale: { type: 'string', default: '1' },
     url: { type: 'string', default: 'http://localhost:8081' },
     out: { type: 'string', default: path.join(import.meta.dirname, '../../../../screenshots') },
   },
 });
 
+const looks = { themes: values.theme.split(','), sizes: values.size.split(',') };
 const allWalks = readdirSync(new URL('walks', import.meta.url)).map(
   (file) => path.parse(file).name,
 );
 const browser = await launchChromium();
 
-async function openDemoShop({ language, theme, size }) {
-  const [width, height] = size.split('x').map(Number);
+async function openDemoShop(language, login) {
   const page = await browser.newPage({
-    viewport: { width, height },
-    colorScheme: theme,
+    viewport: { width: 360, height: 800 },
+    deviceScaleFactor: Number(values.scale),
     locale: language,
   });
   page.on('pageerror', (error) => console.error(error.message));
@@ -41,36 +45,59 @@ async function openDemoShop({ language, theme, size }) {
   await page.waitForFunction(
     () => globalThis.preview?.session.state.getState().stage === 'signedOut',
   );
-  await page.evaluate(async () => {
-    await preview.session.requestCode('+919800000001');
-    await preview.session.signIn('+919800000001', '123456');
-  });
+  await page.evaluate(
+    async ([phone, code]) => {
+      await preview.session.requestCode(phone);
+      await preview.session.signIn(phone, code);
+    },
+    [login, DEMO_CODE],
+  );
   await page.getByRole('tab').first().waitFor({ timeout: 120_000 });
   return page;
 }
 
-async function runWalk(name, look) {
-  const page = await openDemoShop(look);
-  const folder = path.join(values.out, `${look.language}-${look.theme}-${look.size}`);
-  const t = await textIn(createI18n(), look.language);
-  const tour = createTour(page, t, (shot) => path.join(folder, `${name}-${shot}.png`));
+/** Resolves to whether the walk reached its end. */
+async function runWalk(page, language, name, walk) {
+  const t = await textIn(createI18n(), language);
+  const tour = createTour(page, t, (stop) =>
+    photograph(page, looks, (look) =>
+      path.join(values.out, `${language}-${look}`, `${name}-${stop}.png`),
+    ),
+  );
   try {
-    const { walk } = await import(`./walks/${name}.mts`);
     await walk(tour);
+    return true;
   } catch (error) {
     console.error(`The ${name} walk got stuck: ${error.message}`);
     await tour.shot('stuck');
     process.exitCode = 1;
+    return false;
   }
-  await page.close();
 }
 
-for (const language of values.language.split(',')) {
-  for (const theme of values.theme.split(',')) {
-    for (const size of values.size.split(',')) {
-      for (const name of positionals.length > 0 ? positionals : allWalks)
-        await runWalk(name, { language, theme, size });
+/**
+ * Restoring the shop is slow, so the walks share one phone. A walk that would spoil it for the
+ * next exports `ownLogin`, and gets a phone of its own, signed in with that number.
+ */
+async function walkIn(language) {
+  let sharedPage = null;
+  for (const name of positionals.length > 0 ? positionals : allWalks) {
+    const { walk, ownLogin } = await import(`./walks/${name}.mts`);
+    if (ownLogin) {
+      const page = await openDemoShop(language, ownLogin);
+      await runWalk(page, language, name, walk);
+      await page.close();
+      continue;
+    }
+
+    sharedPage ??= await openDemoShop(language, DEMO_OWNER);
+    if (!(await runWalk(sharedPage, language, name, walk))) {
+      await sharedPage.close();
+      sharedPage = null;
     }
   }
+  await sharedPage?.close();
 }
+
+for (const language of values.language.split(',')) await walkIn(language);
 await browser.close();

@@ -1,16 +1,17 @@
-import path from 'node:path';
+import { SETTLE_MS } from './camera.mts';
 
 import type { Translate } from '@bahi/i18n';
 import type { Page } from 'playwright-core';
 
-/** Long enough for a sheet to slide in. */
-const SETTLE_MS = 700;
+/** A tab that was left stays in the page, underneath. */
+const NOT_COVERED = ':not([aria-hidden=true] *)';
 
 /** What a file in `walks/` moves about with. Labels come from `t`, so a walk works in any language. */
-export function createTour(page: Page, t: Translate, fileFor: (name: string) => string) {
+export function createTour(page: Page, t: Translate, shot: (name: string) => Promise<void>) {
   return {
     page,
     t,
+    shot,
 
     /** Opens a route on top of Home. A form with changes in it must be saved or left first. */
     async open(route: string) {
@@ -26,6 +27,7 @@ export function createTour(page: Page, t: Translate, fileFor: (name: string) => 
       await page
         .getByLabel(name, exact)
         .or(page.getByText(name, exact))
+        .and(page.locator(NOT_COVERED))
         .filter({ visible: true })
         .last()
         .click();
@@ -52,10 +54,19 @@ export function createTour(page: Page, t: Translate, fileFor: (name: string) => 
       );
     },
 
-    async shot(name: string) {
-      await page.waitForTimeout(SETTLE_MS);
-      await page.screenshot({ path: fileFor(name) });
-      console.log(path.basename(fileFor(name)));
+    /** Scrolls down by this many points, or to the end. */
+    async scroll(distance = 10_000) {
+      await page.mouse.move(160, 360);
+      await page.mouse.wheel(0, distance);
+    },
+
+    /** Cuts the phone off for good, so that what a walk saves never reaches the demo shop. */
+    async goOffline() {
+      const bundler = new URL(page.url()).origin;
+      await page.route(
+        (url) => url.origin !== bundler,
+        (route) => route.abort(),
+      );
     },
   };
 }

@@ -5,6 +5,7 @@ import { layout, radius, space, type Tone, TOUCH_SIZE, useTheme } from '@/theme'
 import { Icon, type IconName } from './Icon';
 import { Tappable } from './Tappable';
 import { Text } from './Text';
+import { useIsNarrow } from './useIsNarrow';
 
 import type { ReactNode } from 'react';
 
@@ -19,7 +20,7 @@ interface ButtonProps extends Action {
   variant?: 'filled' | 'tinted' | 'plain';
   tone?: Tone;
   disabled?: boolean;
-  /** Shares a row equally with its neighbours. */
+  /** Shares a row equally with its neighbours. On a narrow screen that leaves no room for an icon. */
   fill?: boolean;
 }
 
@@ -35,6 +36,7 @@ export function Button({
   const { colors } = useTheme();
   const grounds = { filled: colors[tone], tinted: colors.tint[tone], plain: 'transparent' };
   const ink = variant === 'filled' ? 'onFill' : tone;
+  const isCramped = useIsNarrow() && fill;
 
   return (
     <Tappable
@@ -51,7 +53,7 @@ export function Button({
       {(working) => (
         <>
           {working && <ActivityIndicator color={colors[ink]} />}
-          {!working && icon && <Icon name={icon} tone={ink} />}
+          {!working && !isCramped && icon && <Icon name={icon} tone={ink} />}
           <Text variant="strong" tone={ink} align="center" style={layout.shrink}>
             {label}
           </Text>

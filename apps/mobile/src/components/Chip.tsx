@@ -5,17 +5,20 @@ import { layout, radius, space, TOUCH_SIZE, useTheme } from '@/theme';
 import { Icon } from './Icon';
 import { Tappable } from './Tappable';
 import { Text } from './Text';
+import { useIsNarrow } from './useIsNarrow';
 
 import type { Action } from './Button';
 import type { ReactNode } from 'react';
 
-export function Chip({
-  label,
-  icon,
-  onPress,
-  selected,
-}: Action & { selected?: boolean }): ReactNode {
+interface ChipProps extends Action {
+  selected?: boolean;
+  /** Drawn in place of the label on a narrow screen. */
+  shortLabel?: string;
+}
+
+export function Chip({ label, shortLabel = label, icon, onPress, selected }: ChipProps): ReactNode {
   const { colors } = useTheme();
+  const isNarrow = useIsNarrow();
   const ink = selected ? 'brand' : 'secondary';
   const look = selected
     ? { backgroundColor: colors.tint.brand, borderColor: colors.brand }
@@ -26,7 +29,7 @@ export function Chip({
       <View style={[styles.chip, layout.centre, look]}>
         {icon && <Icon name={icon} tone={ink} size={16} />}
         <Text variant="smallStrong" tone={ink} style={layout.shrink}>
-          {label}
+          {isNarrow ? shortLabel : label}
         </Text>
       </View>
     </Tappable>
@@ -34,12 +37,19 @@ export function Chip({
 }
 
 const styles = StyleSheet.create({
-  target: { minHeight: TOUCH_SIZE, minWidth: TOUCH_SIZE, maxWidth: 280, justifyContent: 'center' },
+  target: {
+    minHeight: TOUCH_SIZE,
+    minWidth: TOUCH_SIZE,
+    maxWidth: 252,
+    paddingVertical: space.xs,
+    justifyContent: 'center',
+  },
   chip: {
     flexDirection: 'row',
     gap: space.xs,
     minHeight: 38,
     paddingHorizontal: space.md,
+    paddingVertical: space.xs,
     borderRadius: radius.round,
     borderWidth: 1,
   },

@@ -1,6 +1,6 @@
 import { Text as NativeText, StyleSheet, type TextProps as NativeTextProps } from 'react-native';
 
-import { type Tone, typography, useTheme } from '@/theme';
+import { type Tone, typography, useTheme, wideScriptTypography } from '@/theme';
 
 import type { ReactNode } from 'react';
 
@@ -8,6 +8,8 @@ export type Ink = Tone | 'text' | 'secondary' | 'placeholder' | 'onFill' | 'onHe
 
 /** Android enlarges text this far. An iPhone goes past three times, where no total fits its row. */
 export const LARGEST_TEXT_SCALE = 2;
+
+const TAMIL_OR_MALAYALAM = /[\u0b80-\u0bff]|[\u0d00-\u0d7f]/;
 
 export interface TextProps extends NativeTextProps {
   variant?: keyof typeof typography;
@@ -23,12 +25,14 @@ export function Text({
   ...props
 }: TextProps): ReactNode {
   const { colors } = useTheme();
+  const isWide = typeof props.children === 'string' && TAMIL_OR_MALAYALAM.test(props.children);
   return (
     <NativeText
       maxFontSizeMultiplier={LARGEST_TEXT_SCALE}
       style={[
         styles.figures,
         typography[variant],
+        isWide && wideScriptTypography[variant],
         { color: colors[tone], textAlign: align },
         style,
       ]}

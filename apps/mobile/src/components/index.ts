@@ -50,4 +50,5 @@ export * from './Pill';
 export * from './Tappable';
 export * from './Text';
 export * from './useBackButton';
+export * from './useIsNarrow';
 export * from './usePress';

@@ -19,9 +19,20 @@ export const typography = StyleSheet.create({
   label: { fontSize: 12, lineHeight: 18, fontWeight: '600' },
 });
 
+/** Tamil and Malayalam letters are much wider than the rest, and look as large at these sizes. */
+export const wideScriptTypography = StyleSheet.create({
+  headline: { fontSize: 24 },
+  title: { fontSize: 17 },
+  strong: { fontSize: 14 },
+  body: { fontSize: 14 },
+  smallStrong: { fontSize: 13 },
+  small: { fontSize: 13 },
+  label: { fontSize: 11 },
+});
+
 export const layout = StyleSheet.create({
   fill: { flex: 1 },
-  shrink: { flexShrink: 1 },
+  shrink: { flexShrink: 1, minWidth: 0 },
   centre: { alignItems: 'center', justifyContent: 'center' },
   /** The screen's left and right margins. */
   gutter: { paddingHorizontal: space.lg },

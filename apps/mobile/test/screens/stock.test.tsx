@@ -115,7 +115,7 @@ describe('godowns', () => {
     await phone.launch(`/item/${bulb.id}`);
 
     await tap('Move');
-    await choose('From', '10 pcs');
+    await choose('From godown', '10 pcs');
     await type('Quantity', '4');
     await tap('Save');
 

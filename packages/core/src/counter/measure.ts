@@ -1,7 +1,8 @@
 import { z } from 'zod';
 
 import { type Bill, type BillLine, taxSplitOf, withChangedLine } from '../documents';
-import { stockText } from '../items';
+import { type UnitKey, unitLabel } from '../gst';
+import { stockLabel } from '../items';
 import {
   divideRounded,
   formatQuantity,
@@ -17,6 +18,8 @@ import {
 } from '../money';
 import { Problem } from '../problems';
 
+import type { Labels } from '../text';
+
 /** Units of goods that are weighed, poured or cut, and so can be sold in any amount. */
 const LOOSE_UNITS = ['kg', 'g', 'quintal', 'tonne', 'litre', 'ml', 'metre', 'cm', 'foot', 'yard'];
 
@@ -31,15 +34,19 @@ export function isLoose(unit: string): boolean {
 }
 
 /** The amounts that customers ask for most, such as 250 g. */
-export function commonMeasures(unit: string): { label: string; qty: Quantity }[] {
+export function commonMeasures(
+  t: Labels<UnitKey>,
+  unit: string,
+): { label: string; qty: Quantity }[] {
   const small = THOUSANDTHS.get(unit);
-  return small ? [100, 250, 500, 750].map((qty) => ({ label: `${qty} ${small}`, qty })) : [];
+  if (!small) return [];
+  return [100, 250, 500, 750].map((qty) => ({ label: `${qty} ${unitLabel(t, small)}`, qty }));
 }
 
 /** `3` of what is counted, but `0.25 kg`, and `4 tablet` of something priced by the strip. */
-export function countText(line: BillLine): string {
+export function countText(t: Labels<UnitKey>, line: BillLine): string {
   const needsUnit = isLoose(line.unit) || line.unitFactor || line.ratePer;
-  return needsUnit ? stockText(line, line.qty) : formatQuantity(line.qty);
+  return needsUnit ? stockLabel(t, line, line.qty) : formatQuantity(line.qty);
 }
 
 /**

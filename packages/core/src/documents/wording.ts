@@ -1,4 +1,5 @@
 import { type Day, formatDay } from '../dates';
+import { type UnitKey, unitLabel } from '../gst';
 import { expiryText } from '../items';
 import { formatPercent, formatRupees } from '../money';
 import { DOCUMENT_RULES } from '../records';
@@ -12,8 +13,9 @@ import type { NewLine } from './lines';
 import type { DocumentAction } from './standing';
 import type { BillStatus } from './status';
 
-type LineLabels =
-  Labels<`documents.line.${'off' | 'lastRate' | 'expires' | 'expired' | 'withGst' | 'plusGst'}`>;
+type LineLabels = Labels<
+  UnitKey | `documents.line.${'off' | 'lastRate' | 'expires' | 'expired' | 'withGst' | 'plusGst'}`
+>;
 
 export const STATUS_TONES = {
   draft: 'neutral',
@@ -36,7 +38,7 @@ export function dotted(...facts: (string | false | null | undefined)[]): string 
 /** `₹100 / pcs · 5% off` */
 export function rateText(t: LineLabels, line: NewLine): string {
   return dotted(
-    `${formatRupees(line.rate)} / ${rateUnit(line).unit}`,
+    `${formatRupees(line.rate)} / ${unitLabel(t, rateUnit(line).unit)}`,
     line.discount > 0 && t('documents.line.off', { percent: formatPercent(line.discount) }),
   );
 }

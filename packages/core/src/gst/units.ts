@@ -1,5 +1,7 @@
+import type { Labels } from '../text';
+
 /** The units a shop sells in, each with the code (UQC) that GST returns know it by. */
-export const UNIT_CODES: ReadonlyMap<string, string> = new Map([
+const CODED_UNITS = [
   ['pcs', 'PCS'],
   ['kg', 'KGS'],
   ['g', 'GMS'],
@@ -35,10 +37,24 @@ export const UNIT_CODES: ReadonlyMap<string, string> = new Map([
   ['hour', 'OTH'],
   ['day', 'OTH'],
   ['month', 'OTH'],
-]);
+] as const;
+
+type KnownUnit = (typeof CODED_UNITS)[number][0];
+export type UnitKey = `common.units.${KnownUnit}`;
+
+export const UNIT_CODES: ReadonlyMap<string, string> = new Map(CODED_UNITS);
 
 export const UNITS: readonly string[] = [...UNIT_CODES.keys()];
 
 export function unitCode(unit: string): string {
   return UNIT_CODES.get(unit) ?? 'OTH';
+}
+
+function isKnown(unit: string): unit is KnownUnit {
+  return UNIT_CODES.has(unit);
+}
+
+/** An imported item may have a unit that is not one of ours. It stays as it was written. */
+export function unitLabel(t: Labels<UnitKey>, unit: string): string {
+  return isKnown(unit) ? t(`common.units.${unit}`) : unit;
 }

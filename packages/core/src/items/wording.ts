@@ -1,4 +1,5 @@
-import { formatPercent, formatRupees, type Paise } from '../money';
+import { type UnitKey, unitLabel } from '../gst';
+import { formatPercent, formatRupees, type Paise, type Quantity } from '../money';
 import { priceUnit, stockText } from './units';
 
 import type { Item } from '../records';
@@ -24,16 +25,26 @@ export const ITEM_FILTER_LABELS = {
   archived: 'common.archived',
 } as const satisfies Record<ItemFilter, string>;
 
+/** `34 tablet`, with the unit in the reader's language. */
+export function stockLabel(t: Labels<UnitKey>, item: Pick<Item, 'unit'>, qty: Quantity): string {
+  return stockText({ unit: unitLabel(t, item.unit) }, qty);
+}
+
 /** `₹33.70 / strip` */
-export function priceText(item: Item, price: Paise | null, t: Labels<'items.noPrice'>): string {
-  return price === null ? t('items.noPrice') : `${formatRupees(price)} / ${priceUnit(item).unit}`;
+export function priceText(
+  item: Item,
+  price: Paise | null,
+  t: Labels<UnitKey | 'items.noPrice'>,
+): string {
+  if (price === null) return t('items.noPrice');
+  return `${formatRupees(price)} / ${unitLabel(t, priceUnit(item).unit)}`;
 }
 
 /** What is known of an item. A biller's books hold no cost, so those rows drop out. */
 export function itemFacts(
   { item, value }: { item: Item; value: Paise | null },
   chargesGst: boolean,
-  t: Labels<FactKey | `items.${'noPrice' | 'plusGst' | 'byPrice'}`>,
+  t: Labels<FactKey | UnitKey | `items.${'noPrice' | 'plusGst' | 'byPrice'}`>,
 ): { label: string; value: string }[] {
   const { purchasePrice, mrp, altUnit, reorderLevel, gstRate } = item;
   const taxOnTop = chargesGst && gstRate > 0 && item.salePrice !== null && !item.taxIncluded;
@@ -44,8 +55,11 @@ export function itemFacts(
     ['items.fields.mrp', mrp !== null && priceText(item, mrp, t)],
     ['items.fields.purchasePrice', purchasePrice !== null && priceText(item, purchasePrice, t)],
     ['stock.value', item.stocked && value !== null && formatRupees(value)],
-    ['items.fields.reorderLevel', reorderLevel !== null && stockText(item, reorderLevel)],
-    ['items.fields.altUnit', altUnit && `1 ${altUnit.unit} = ${stockText(item, altUnit.factor)}`],
+    ['items.fields.reorderLevel', reorderLevel !== null && stockLabel(t, item, reorderLevel)],
+    [
+      'items.fields.altUnit',
+      altUnit && `1 ${altUnit.unit} = ${stockLabel(t, item, altUnit.factor)}`,
+    ],
     [
       'items.fields.gstRate',
       item.apparel ? t('items.byPrice') : gstRate > 0 && formatPercent(gstRate),

@@ -1,7 +1,12 @@
 import type { Tour } from '../tour.mts';
 
-export async function walk({ page, t, open, tap, type, shot }: Tour) {
+export async function walk({ t, open, tap, scroll, idOf, shot }: Tour) {
+  await open('/');
   await shot('home');
+  await scroll(480);
+  await shot('home-middle');
+  await scroll();
+  await shot('home-end');
   await tap(t('home.switchBusiness'));
   await shot('switcher');
   await tap(t('account.business.add'));
@@ -12,17 +17,23 @@ export async function walk({ page, t, open, tap, type, shot }: Tour) {
 
   await open('/settings');
   await shot('settings');
-  await tap(t('lock.title'));
-  await tap(t('lock.usePin'));
-  await shot('new-pin');
-
-  await page.evaluate(() => preview.session.signOut());
-  await shot('mobile-number');
+  await scroll();
+  await shot('settings-end');
+  await tap(t('settings.theme'));
+  await shot('theme');
+  await tap(t('common.close'));
   await tap(t('settings.language'));
-  await shot('welcome');
-  await tap(t('account.welcome.continue'));
-  await tap(t('account.signIn.getCode'));
-  await type(t('account.signIn.code'), '000000');
-  await tap(t('account.signIn.verify'));
-  await shot('wrong-code');
+  await shot('language');
+  await tap(t('common.close'));
+
+  await open('/edit-business');
+  await shot('business');
+  await scroll();
+  await shot('business-end');
+  await open('/staff');
+  await shot('staff');
+  await open('/sync');
+  await shot('backed-up');
+  await open(`/history/${await idOf('document', '"kind":"invoice","state":"issued"')}`);
+  await shot('history');
 }

@@ -6,9 +6,9 @@ export async function walk({ t, open, tap, type, shot }: Tour) {
   await tap('Cola 750 ml');
   await tap(t('counter.hold'));
   for (const name of ['Wheat Atta 5 kg', 'Cow Ghee 500 ml', 'Toor Dal (loose)']) await tap(name);
-  await tap('1 kg');
+  await tap(`1 ${t('common.units.kg')}`);
   await shot('measure');
-  await tap('250 g');
+  await tap(`250 ${t('common.units.g')}`);
   await tap(t('documents.totals.discount'));
   await type(t('documents.line.discount'), '15');
   await tap(t('common.done'));

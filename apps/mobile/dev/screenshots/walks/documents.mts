@@ -36,6 +36,12 @@ async function invoice(tour: Tour) {
   await open('/edit-document?kind=invoice');
   await shot('empty');
   await tap('Hotel Sahyadri');
+  await tap(t('items.add'));
+  await shot('item-picker');
+  await closeSheet(tour);
+  await tap(t('items.scan'));
+  await shot('scan');
+  await closeSheet(tour);
   await addItem(tour, 'Sunflower Oil 1 L');
   await addItem(tour, 'Cow Ghee 500 ml');
   await shot('lines');

@@ -2,9 +2,12 @@ import { chooseFile } from '../choose-file.mts';
 
 import type { Tour } from '../tour.mts';
 
+export { DEMO_OWNER as ownLogin } from '@bahi/server/dev/logins';
+
 export async function walk(tour: Tour) {
   const { t, open, tap, shot } = tour;
 
+  await tour.goOffline();
   await open('/import?what=items');
   await shot('start');
   await chooseFile(tour, t('importing.chooseFile'), 'old-stock.csv', [
@@ -23,14 +26,23 @@ export async function walk(tour: Tour) {
   await tap(t('common.close'));
   await tour.page.getByText('Rack', { exact: true }).scrollIntoViewIfNeeded();
   await shot('columns');
+  await tap('Rack');
+  await shot('column');
+  await tap(t('common.close'));
 
   await open('/import?what=parties');
   await chooseFile(tour, t('importing.chooseFile'), 'khata.csv', [
     'Name,Mobile,Balance',
     'Asha Tailors,9812345001,"1,250"',
     'Deccan Mills,9812345002,-8400',
+    // Enough rows for the import to be caught at work.
+    ...Array.from({ length: 4000 }, (_, row) => `Customer ${row + 1},,100`),
   ]);
   await tap(t('importing.answers.byBalance'));
   await tap(t('importing.answers.minus'));
   await shot('parties');
+  await tap(t('importing.import'));
+  await shot('progress');
+  await tour.page.getByText(t('importing.done')).waitFor({ timeout: 120_000 });
+  await shot('result');
 }

@@ -1,11 +1,6 @@
 import type { Tour } from '../tour.mts';
 
-export async function walk({ page, t, open, tap, idOf, shot }: Tour) {
-  async function scroll(distance: number) {
-    await page.mouse.move(160, 400);
-    await page.mouse.wheel(0, distance);
-  }
-
+export async function walk({ t, open, tap, scroll, idOf, shot }: Tour) {
   await open(`/document/${await idOf('document', '"kind":"invoice"%"money":[]')}`);
   await shot('preview');
   await scroll(560);

@@ -3,23 +3,18 @@ import { reportsFor } from '@bahi/core/reports';
 import type { Tour } from '../tour.mts';
 
 export async function walk(tour: Tour) {
-  const { t, page } = tour;
-
-  async function scrollDown() {
-    await page.mouse.move(180, 500);
-    await page.mouse.wheel(0, 3000);
-  }
+  const { t } = tour;
 
   await tour.open('/books?tab=reports');
   await tour.shot('menu');
-  await scrollDown();
+  await tour.scroll();
   await tour.shot('menu-end');
 
   for (const name of reportsFor('regular')) {
     await tour.open(`/report/${name}`);
     await tour.shot(name);
     if (['profitAndLoss', 'trialBalance', 'gstr3b'].includes(name)) {
-      await scrollDown();
+      await tour.scroll();
       await tour.shot(`${name}-end`);
     }
   }
@@ -30,7 +25,7 @@ export async function walk(tour: Tour) {
 
   await tour.open('/gst-return');
   await tour.shot('gstr1');
-  await scrollDown();
+  await tour.scroll();
   await tour.shot('gstr1-end');
   await tour.tap(t('reports.gstr1.quarter'));
   await tour.tap(t('reports.gstr1.later'));

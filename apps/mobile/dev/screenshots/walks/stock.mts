@@ -34,8 +34,7 @@ async function stock(tour: Tour) {
 
   const biscuits = await tour.idOf('item', 'Glucose');
   await tour.open(`/item/${biscuits}`);
-  await tour.page.mouse.move(180, 500);
-  await tour.page.mouse.wheel(0, 500);
+  await tour.scroll(500);
   await tour.shot('item-history');
   const changes = { count: ghee, writeOff: biscuits, transfer: biscuits, opening: ghee };
   for (const [kind, itemId] of Object.entries(changes)) {

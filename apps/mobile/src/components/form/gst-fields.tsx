@@ -1,22 +1,17 @@
 import { useText } from '@/providers/text';
-import { isGstin, stateCodes, stateName, stateOfGstin, tidyGstin } from '@bahi/core/gst';
+import { isGstin, stateOfGstin, tidyGstin } from '@bahi/core/gst';
+import { stateOptions } from '@bahi/i18n';
 
 import { type Bound, SelectField, TextField } from './fields';
 
-import type { Option } from './option';
 import type { ReactNode } from 'react';
 import type { FieldValues } from 'react-hook-form';
-
-export const STATE_OPTIONS: Option<string>[] = stateCodes().map((code) => ({
-  value: code,
-  label: stateName(code),
-}));
 
 export function StateField<Values extends FieldValues, Output>(
   field: Bound<Values, Output>,
 ): ReactNode {
   const t = useText();
-  return <SelectField {...field} label={t('common.state')} options={STATE_OPTIONS} />;
+  return <SelectField {...field} label={t('common.state')} options={stateOptions(t)} />;
 }
 
 interface GstinFieldProps {

@@ -4,6 +4,7 @@ import { space, type Tone } from '@/theme';
 
 import { Avatar } from '../Avatar';
 import { Text } from '../Text';
+import { useIsNarrow } from '../useIsNarrow';
 import { Card } from './Card';
 import { Column, Row } from './Stacks';
 
@@ -12,7 +13,7 @@ import type { ReactNode } from 'react';
 interface ListCardProps {
   title: string;
   subtitle?: string;
-  /** The title's initials unless given. Null for nothing. */
+  /** The title's initials unless given. Null for nothing. A narrow screen has no room for it. */
   leading?: ReactNode;
   value?: string;
   valueTone?: Tone;
@@ -33,10 +34,11 @@ export function ListCard({
   onPress,
   children,
 }: ListCardProps): ReactNode {
+  const isNarrow = useIsNarrow();
   return (
     <Card onPress={onPress} style={styles.card}>
       <Row>
-        {leading}
+        {!isNarrow && leading}
         <Column gap="none" fill>
           <Text variant="strong" numberOfLines={2}>
             {title}

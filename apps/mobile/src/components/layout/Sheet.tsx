@@ -145,7 +145,7 @@ export function Sheet({ title, onClose, footer, scroll = true, children }: Sheet
 
 const styles = StyleSheet.create({
   layer: { pointerEvents: 'box-none' },
-  header: { paddingLeft: space.lg, paddingRight: space.xs },
+  header: { paddingLeft: space.lg, paddingRight: space.xs, paddingBottom: space.xs },
   content: {
     gap: space.md,
     paddingHorizontal: space.lg,

@@ -13,7 +13,7 @@ export function AccountMenu({ account }: { account: AccountRow }): ReactNode {
   const { id, name, archived } = account;
   const actions: MenuRowProps[] = [
     {
-      icon: 'pencil-outline',
+      icon: 'create-outline',
       label: t('common.edit'),
       onPress: () => router.push(`/edit-account?id=${id}`),
     },

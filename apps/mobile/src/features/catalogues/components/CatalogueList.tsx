@@ -2,6 +2,7 @@ import { Divider, LongList } from '@/components';
 import { useText } from '@/providers/text';
 import { layout } from '@/theme';
 import { formatPercent } from '@bahi/core/money';
+import { unitLabel } from '@bahi/i18n';
 
 import { TickRow } from './TickRow';
 
@@ -31,7 +32,7 @@ function idsToAdd(items: OfferedItem[]): string[] {
 function itemEntry(offered: OfferedItem, t: Translate): Entry {
   const { name, unit, hsn = '', gstRate, apparel } = offered.item;
   const rate = apparel ? t('items.byPrice') : formatPercent(gstRate);
-  const hint = t('catalogues.details', { unit, hsn, rate });
+  const hint = t('catalogues.details', { unit: unitLabel(t, unit), hsn, rate });
   return { key: offered.id, label: name, hint, ids: idsToAdd([offered]) };
 }
 

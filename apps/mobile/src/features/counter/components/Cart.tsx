@@ -4,7 +4,7 @@ import { useShallow } from 'zustand/react/shallow';
 
 import { Chip, Column, confirm, Divider, IconButton, LongList, Row, Text } from '@/components';
 import { useText } from '@/providers/text';
-import { layout } from '@/theme';
+import { layout, space } from '@/theme';
 import { type BillLine, dotted } from '@bahi/core/documents';
 import { formatRupees } from '@bahi/core/money';
 
@@ -36,7 +36,7 @@ function CartHeading({ till, count }: { till: Till; count: number }): ReactNode 
   }
 
   return (
-    <Row gap="xs" style={layout.gutter}>
+    <Row gap="none" style={{ paddingLeft: space.lg, paddingRight: space.xs }}>
       <Column gap="none" fill>
         <Text variant="strong">{t('counter.items', { count })}</Text>
         {remarks !== '' && (

@@ -3,6 +3,7 @@ import { useStore } from 'zustand';
 
 import { Row, showError, Stepper, Tappable, Text } from '@/components';
 import { ShortStock } from '@/features/documents/components/ShortStock';
+import { useText } from '@/providers/text';
 import { layout, space, TOUCH_SIZE } from '@/theme';
 import { countText, lineTotal, stepInCart, type Till } from '@bahi/core/counter';
 import { formatRupees } from '@bahi/core/money';
@@ -18,6 +19,7 @@ interface CartLineProps {
 
 /** Watches its own line of the cart, so that a step draws no other. */
 export function CartLine({ till, lineKey, onOpen }: CartLineProps): ReactNode {
+  const t = useText();
   const cartId = useStore(till.state, ({ cart }) => cart.id);
   const line = useStore(till.state, ({ cart }) => cart.lines.find(({ key }) => key === lineKey));
   const total = useStore(till.state, ({ priced }) => {
@@ -44,7 +46,7 @@ export function CartLine({ till, lineKey, onOpen }: CartLineProps): ReactNode {
       </Tappable>
       <Stepper
         name={line.name}
-        text={countText(line)}
+        text={countText(t, line)}
         onStep={step}
         onPressText={() => onOpen(line)}
       />

@@ -34,7 +34,9 @@ export function HeldBills({ till }: { till: Till }): ReactNode {
     <>
       <Chip
         selected
+        icon="pause"
         label={t('counter.held', { bills: held.length })}
+        shortLabel={String(held.length)}
         onPress={() => setOpen(true)}
       />
       {open && (

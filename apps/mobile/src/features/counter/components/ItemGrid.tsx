@@ -8,6 +8,7 @@ import { radius, space, useTheme } from '@/theme';
 import { isLoose, type Till } from '@bahi/core/counter';
 import { priceUnit } from '@bahi/core/items';
 import { formatRupees } from '@bahi/core/money';
+import { unitLabel } from '@bahi/i18n';
 
 import type { Saved } from '@bahi/core/books';
 import type { Item } from '@bahi/core/records';
@@ -50,7 +51,7 @@ function Tile({ till, item, onPick }: TileProps): ReactNode {
           {formatRupees(item.salePrice)}
           {isLoose(unit) && (
             <Text variant="label" tone="secondary">
-              {` / ${unit}`}
+              {` / ${unitLabel(t, unit)}`}
             </Text>
           )}
         </Text>

@@ -4,7 +4,8 @@ import { Chips, Select } from '@/components';
 import { useIsOwner } from '@/providers/session';
 import { useText } from '@/providers/text';
 import { type Bill, type BillLine, inBatch, inUnit } from '@bahi/core/documents';
-import { expiryText, stockText, unitsOf } from '@bahi/core/items';
+import { expiryText, stockLabel, unitsOf } from '@bahi/core/items';
+import { unitLabel } from '@bahi/i18n';
 
 import { NewBatchSheet } from './NewBatchSheet';
 import { useLineChoices } from '../hooks/useLineChoices';
@@ -35,7 +36,7 @@ export function LineChoices({ cart, line, onChange }: LineChoicesProps): ReactNo
       {item.altUnit && (
         <Chips
           label={t('items.fields.unit')}
-          options={unitsOf(item).map(({ unit }) => ({ value: unit, label: unit }))}
+          options={unitsOf(item).map(({ unit }) => ({ value: unit, label: unitLabel(t, unit) }))}
           value={line.unit}
           onChange={(unit) => onChange(inUnit(line, item, unit))}
         />
@@ -46,7 +47,7 @@ export function LineChoices({ cart, line, onChange }: LineChoicesProps): ReactNo
           options={batches.map(({ id, code, expiry, qty }) => ({
             value: id,
             label: expiry ? `${code} · ${expiryText(expiry)}` : code,
-            hint: t('counter.picker.inStock', { stock: stockText(item, qty) }),
+            hint: t('counter.picker.inStock', { stock: stockLabel(t, item, qty) }),
           }))}
           value={line.batch?.id}
           placeholder={line.batch?.code}

@@ -14,6 +14,7 @@ import {
 } from '@bahi/core/counter';
 import { type BillLine, rateUnit, withoutLine } from '@bahi/core/documents';
 import { moneyText, type Quantity, quantityText } from '@bahi/core/money';
+import { unitLabel } from '@bahi/i18n';
 
 import { LineChoices } from './LineChoices';
 
@@ -28,7 +29,7 @@ export function MeasureSheet({ till, opened, onClose }: MeasureSheetProps): Reac
   const t = useText();
   const cart = useStore(till.state, (state) => state.cart);
   const [line, setLine] = useState(opened);
-  const measures = commonMeasures(line.unit);
+  const measures = commonMeasures(t, line.unit);
   const { control, handleSubmit, setValue } = useForm({
     resolver: zodResolver(measureFormSchema),
     defaultValues: measureFormValues(opened),
@@ -79,7 +80,7 @@ export function MeasureSheet({ till, opened, onClose }: MeasureSheetProps): Reac
           name="qty"
           kind="quantity"
           label={t('common.quantity')}
-          suffix={line.unit}
+          suffix={unitLabel(t, line.unit)}
           autoFocus
           onChangeText={() => setValue('worth', '')}
           onSubmitEditing={submit}
@@ -98,7 +99,7 @@ export function MeasureSheet({ till, opened, onClose }: MeasureSheetProps): Reac
         control={control}
         name="rate"
         kind="money"
-        label={t('counter.picker.pricePer', { unit: rateUnit(line).unit })}
+        label={t('counter.picker.pricePer', { unit: unitLabel(t, rateUnit(line).unit) })}
         onSubmitEditing={submit}
       />
     </Sheet>

@@ -56,7 +56,7 @@ function StandingCard({ document, standing }: StandingProps): ReactNode {
         {others.includes('edit') && <IconButton {...actions.edit} tone="neutral" />}
         {inMenu.length > 0 && (
           <IconButton
-            icon="ellipsis-horizontal"
+            icon="ellipsis-vertical"
             tone="neutral"
             label={t('common.more')}
             onPress={() => setShowsMore(true)}

@@ -1,6 +1,6 @@
 import { Text } from '@/components';
 import { useText } from '@/providers/text';
-import { stockText } from '@bahi/core/items';
+import { stockLabel } from '@bahi/core/items';
 
 import { useStockBehind } from '../hooks/useEditorQueries';
 
@@ -14,7 +14,7 @@ export function ShortStock({ billId, line }: { billId: string; line: BillLine })
   if (stock === null || line.qty <= stock) return null;
   return (
     <Text variant="label" tone="warning" numberOfLines={1}>
-      {t('counter.picker.inStock', { stock: stockText(line, stock) })}
+      {t('counter.picker.inStock', { stock: stockLabel(t, line, stock) })}
     </Text>
   );
 }

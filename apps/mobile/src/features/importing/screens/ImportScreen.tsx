@@ -82,7 +82,7 @@ export function ImportScreen(): ReactNode {
       </Card>
       <Menu>
         <MenuRow
-          icon="share-outline"
+          icon="share-social-outline"
           label={t('importing.export')}
           hint={t('importing.exportHint')}
           onPress={exportSheet}

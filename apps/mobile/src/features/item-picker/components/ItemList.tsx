@@ -2,7 +2,7 @@ import { type ReactNode, useState } from 'react';
 
 import { Loaded, PickerList, PickerRow } from '@/components';
 import { useText } from '@/providers/text';
-import { stockText } from '@bahi/core/items';
+import { stockLabel } from '@bahi/core/items';
 import { formatRupees } from '@bahi/core/money';
 
 import { useItemSearch } from '../hooks/useItemSearch';
@@ -25,7 +25,7 @@ export function ItemList({ price = 'salePrice', onPick, onAddNew }: ItemListProp
 
   function stockHint(item: ItemOnOffer): string | undefined {
     if (!item.stocked) return undefined;
-    return t('counter.picker.inStock', { stock: stockText(item, item.stock) });
+    return t('counter.picker.inStock', { stock: stockLabel(t, item, item.stock) });
   }
 
   function priceOf(item: Item): string | undefined {

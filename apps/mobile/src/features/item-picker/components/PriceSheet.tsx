@@ -8,6 +8,7 @@ import { useIsOwner } from '@/providers/session';
 import { useText } from '@/providers/text';
 import { namePrice, priceFormSchema, priceFormValues } from '@bahi/core/counter';
 import { priceUnit } from '@bahi/core/items';
+import { unitLabel } from '@bahi/i18n';
 
 import type { Saved } from '@bahi/core/books';
 import type { Item } from '@bahi/core/records';
@@ -48,7 +49,7 @@ export function PriceSheet({ item, onPriced, onClose }: PriceSheetProps): ReactN
         control={control}
         name="salePrice"
         kind="money"
-        label={t('counter.picker.pricePer', { unit: priceUnit(item).unit })}
+        label={t('counter.picker.pricePer', { unit: unitLabel(t, priceUnit(item).unit) })}
         hint={t(isOwner ? 'counter.picker.priceRemembered' : 'counter.picker.priceOnce')}
         autoFocus
         onSubmitEditing={submit}

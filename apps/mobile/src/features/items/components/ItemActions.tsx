@@ -4,7 +4,7 @@ import { type ReactNode, useState } from 'react';
 import { ActionSheet, confirm, IconButton, type MenuRowProps, showToast } from '@/components';
 import { useBooksAction } from '@/providers/queries';
 import { useText } from '@/providers/text';
-import { stockText, updateItem } from '@bahi/core/items';
+import { stockLabel, updateItem } from '@bahi/core/items';
 
 import type { ItemStock } from '@bahi/core/stock';
 
@@ -17,7 +17,7 @@ export function ItemActions({ stock: { item, qty } }: { stock: ItemStock }): Rea
   function confirmWithStock(): Promise<boolean> {
     return confirm({
       title: t('items.archive.title', { name: item.name }),
-      message: t('items.archive.message', { stock: stockText(item, qty) }),
+      message: t('items.archive.message', { stock: stockLabel(t, item, qty) }),
       confirmLabel: t('common.archive'),
     });
   }

@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 
 import { Divider, FigureRow, ListCard, Text } from '@/components';
 import { useText } from '@/providers/text';
-import { expiryText, type ListedItem, priceText, stockText } from '@bahi/core/items';
+import { expiryText, type ListedItem, priceText, stockLabel } from '@bahi/core/items';
 import { formatQuantity } from '@bahi/core/money';
 
 import { StockPill } from './StockPill';
@@ -18,7 +18,7 @@ export function ItemCard({ listed }: { listed: ListedItem }): ReactNode {
     <ListCard
       title={item.name}
       subtitle={[priceText(item, item.salePrice, t), onlyGodown].filter(Boolean).join(' · ')}
-      value={item.stocked ? stockText(item, qty) : undefined}
+      value={item.stocked ? stockLabel(t, item, qty) : undefined}
       valueTone={qty < 0 ? 'bad' : undefined}
       trailing={<StockPill level={level} />}
       onPress={() => router.push(`/item/${item.id}`)}

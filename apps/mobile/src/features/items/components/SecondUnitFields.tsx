@@ -2,8 +2,7 @@ import { useWatch } from 'react-hook-form';
 
 import { ChipsField, Pair, SelectField, TextField } from '@/components';
 import { useText } from '@/providers/text';
-
-import { unitOptions } from './UnitField';
+import { unitLabel, unitOptions } from '@bahi/i18n';
 
 import type { ItemFormProps } from './item-form';
 import type { ReactNode } from 'react';
@@ -21,15 +20,15 @@ export function SecondUnitFields({ control }: ItemFormProps): ReactNode {
           name="altUnit"
           label={t('items.fields.altUnit')}
           hint={hasOne ? undefined : t('items.hints.altUnit')}
-          options={[{ value: '', label: t('items.none') }, ...unitOptions(altUnit)]}
+          options={[{ value: '', label: t('items.none') }, ...unitOptions(t, altUnit)]}
         />
         {hasOne && (
           <TextField
             control={control}
             name="altFactor"
             kind="quantity"
-            label={t('items.fields.altFactor', { unit: altUnit })}
-            suffix={unit}
+            label={t('items.fields.altFactor', { unit: unitLabel(t, altUnit) })}
+            suffix={unitLabel(t, unit)}
           />
         )}
       </Pair>
@@ -39,8 +38,8 @@ export function SecondUnitFields({ control }: ItemFormProps): ReactNode {
           name="pricedPerAltUnit"
           label={t('items.fields.pricedPer')}
           options={[
-            { value: false, label: unit },
-            { value: true, label: altUnit },
+            { value: false, label: unitLabel(t, unit) },
+            { value: true, label: unitLabel(t, altUnit) },
           ]}
         />
       )}

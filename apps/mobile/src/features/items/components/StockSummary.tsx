@@ -3,7 +3,7 @@ import { router } from 'expo-router';
 import { Button, Card, FigureRow, HeroCard, Notice, Row } from '@/components';
 import { useIsOwner } from '@/providers/session';
 import { useText } from '@/providers/text';
-import { packsText, stockText } from '@bahi/core/items';
+import { packsText, stockLabel } from '@bahi/core/items';
 
 import type { ItemStock, StockChange } from '@bahi/core/stock';
 import type { ReactNode } from 'react';
@@ -20,7 +20,7 @@ export function StockSummary({ stock }: { stock: ItemStock }): ReactNode {
     <>
       <HeroCard
         label={t('items.inStock')}
-        value={stockText(item, qty)}
+        value={stockLabel(t, item, qty)}
         caption={packsText(item, qty) ?? undefined}
       />
       {level === 'low' && (
@@ -42,7 +42,11 @@ export function StockSummary({ stock }: { stock: ItemStock }): ReactNode {
       {godowns.length > 1 && (
         <Card>
           {godowns.map((godown) => (
-            <FigureRow key={godown.id} label={godown.name} value={stockText(item, godown.qty)} />
+            <FigureRow
+              key={godown.id}
+              label={godown.name}
+              value={stockLabel(t, item, godown.qty)}
+            />
           ))}
         </Card>
       )}

@@ -25,6 +25,7 @@ import {
   newItemFormValues,
   saveItem,
 } from '@bahi/core/items';
+import { unitLabel } from '@bahi/i18n';
 
 import { FindingFields } from '../components/FindingFields';
 import { GstRateField } from '../components/GstRateField';
@@ -53,7 +54,7 @@ function StockFields({ control, takesOpening }: StockFieldsProps): ReactNode {
           kind="quantity"
           label={t('items.fields.opening')}
           hint={t('items.hints.opening')}
-          suffix={(perAltUnit && altUnit) || unit}
+          suffix={unitLabel(t, (perAltUnit && altUnit) || unit)}
         />
       )}
       <TextField
@@ -62,7 +63,7 @@ function StockFields({ control, takesOpening }: StockFieldsProps): ReactNode {
         kind="quantity"
         label={t('items.fields.reorderLevel')}
         hint={t('items.hints.reorderLevel')}
-        suffix={unit}
+        suffix={unitLabel(t, unit)}
       />
     </Pair>
   );

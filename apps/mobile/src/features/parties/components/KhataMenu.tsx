@@ -41,7 +41,7 @@ function useKhataActions({ id, type, phone, archived }: Saved<Party>): MenuRowPr
       onPress: () => router.push(`/edit-payment?direction=${refund}&partyId=${id}`),
     },
     {
-      icon: 'pencil-outline',
+      icon: 'create-outline',
       label: t('common.edit'),
       onPress: () => router.push(`/edit-party?id=${id}`),
     },

@@ -22,7 +22,7 @@ export function StandingCard({ standing }: { standing: Standing }): ReactNode {
 
   return (
     <Card style={styles.card}>
-      <Row>
+      <Row gap="sm">
         <Column gap="none" fill accessible aria-label={`${label} ${amount}`}>
           <Text variant="label" tone="secondary">
             {label}
@@ -62,6 +62,6 @@ export function StandingCard({ standing }: { standing: Standing }): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  card: { gap: 0, paddingVertical: space.md },
-  remind: { maxWidth: '45%' },
+  card: { gap: space.xs, paddingVertical: space.md },
+  remind: { maxWidth: '62%' },
 });

@@ -62,7 +62,7 @@ function Receipt({ receipt }: { receipt: PaymentReceipt }): ReactNode {
   const actions = (
     <>
       <IconButton
-        icon="pencil-outline"
+        icon="create-outline"
         label={t('common.edit')}
         onPress={() => router.push(`/edit-payment?id=${payment.id}`)}
       />

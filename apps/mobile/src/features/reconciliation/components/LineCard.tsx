@@ -54,7 +54,7 @@ function Actions({ line, onAddEntry, onMore }: LineCardProps): ReactNode {
           onPress={onAddEntry}
         />
       )}
-      <IconButton icon="ellipsis-horizontal" label={t('common.more')} onPress={onMore} />
+      <IconButton icon="ellipsis-vertical" label={t('common.more')} onPress={onMore} />
     </Row>
   );
 }

@@ -66,7 +66,7 @@ export function NewEntrySheet({ accountId, line, onClose }: NewEntrySheetProps):
     case 'transfer':
       return (
         <OptionSheet
-          title={t(isIn ? 'common.from' : 'common.to')}
+          title={t(isIn ? 'banking.fromAccount' : 'banking.toAccount')}
           options={options?.otherAccounts ?? []}
           value={undefined}
           onChange={(otherAccountId) => create({ kind, otherAccountId })}

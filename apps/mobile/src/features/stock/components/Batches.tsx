@@ -3,7 +3,7 @@ import { type ReactNode, useState } from 'react';
 import { ListCard, Pill, Section } from '@/components';
 import { useIsOwner } from '@/providers/session';
 import { useText } from '@/providers/text';
-import { expiryText, stockText } from '@bahi/core/items';
+import { expiryText, stockLabel } from '@bahi/core/items';
 import { formatRupees } from '@bahi/core/money';
 
 import { BatchSheet } from './BatchSheet';
@@ -32,7 +32,7 @@ export function Batches({ stock }: { stock: ItemStock }): ReactNode {
           leading={null}
           title={batch.code}
           subtitle={describe(batch)}
-          value={stockText(stock.item, batch.qty)}
+          value={stockLabel(t, stock.item, batch.qty)}
           trailing={batch.expired && <Pill tone="bad" label={t('items.expired')} />}
           onPress={isOwner ? () => setEditing(batch) : undefined}
         />

@@ -11,6 +11,7 @@ import {
   type StockEntry,
   type StockEntryLine,
 } from '@bahi/core/stock';
+import { unitLabel } from '@bahi/i18n';
 
 import type { ReactNode } from 'react';
 
@@ -45,7 +46,7 @@ export function OpeningSheet({ entry, line, onClose }: OpeningSheetProps): React
         name="qty"
         kind="quantity"
         label={t('common.quantity')}
-        suffix={line.item.unit}
+        suffix={unitLabel(t, line.item.unit)}
       />
       <TextField
         control={control}

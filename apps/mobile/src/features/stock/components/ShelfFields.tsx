@@ -3,7 +3,7 @@ import { type Control, useController, useWatch } from 'react-hook-form';
 import { Card, FigureRow, Pair, Select, SelectField } from '@/components';
 import { NewBatchFields } from '@/features/items/components/NewBatchFields';
 import { useText } from '@/providers/text';
-import { stockText } from '@bahi/core/items';
+import { stockLabel } from '@bahi/core/items';
 import {
   batchOptions,
   type ItemStock,
@@ -31,10 +31,10 @@ export function ShelfFields({ control, kind, stock }: ShelfFieldsProps): ReactNo
   const godowns = stock.godowns.map(({ id, name, qty, archived }) => ({
     value: id,
     label: name,
-    hint: stockText(stock.item, qty),
+    hint: stockLabel(t, stock.item, qty),
     archived,
   }));
-  const onShelf = stockText(stock.item, qtyAt(stock.shelves, { godownId, batchId }));
+  const onShelf = stockLabel(t, stock.item, qtyAt(stock.shelves, { godownId, batchId }));
 
   /** Choosing where the goods were going turns the move around. */
   function chooseGodown(id: string): void {
@@ -47,7 +47,7 @@ export function ShelfFields({ control, kind, stock }: ShelfFieldsProps): ReactNo
       {godowns.length > 1 && (
         <Pair>
           <Select
-            label={t(kind === 'transfer' ? 'common.from' : 'stock.godowns.one')}
+            label={t(kind === 'transfer' ? 'stock.godowns.from' : 'stock.godowns.one')}
             options={godowns}
             value={godownId}
             onChange={chooseGodown}
@@ -56,7 +56,7 @@ export function ShelfFields({ control, kind, stock }: ShelfFieldsProps): ReactNo
             <SelectField
               control={control}
               name="toGodownId"
-              label={t('common.to')}
+              label={t('stock.godowns.to')}
               options={godowns.filter((godown) => !godown.archived)}
             />
           )}

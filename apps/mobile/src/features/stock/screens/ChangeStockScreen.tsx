@@ -18,6 +18,7 @@ import {
   stockChangeSchema,
   stockChangeValues,
 } from '@bahi/core/stock';
+import { unitLabel } from '@bahi/i18n';
 
 import { ShelfFields } from '../components/ShelfFields';
 import { useConfirmBelowZero } from '../hooks/useConfirmBelowZero';
@@ -40,7 +41,7 @@ function ChangeForm({ kind, stock }: { kind: StockChange['kind']; stock: ItemSto
   });
   const { control } = form;
   const unit = useWatch({ control, name: 'unit' });
-  const units = unitsOf(stock.item).map(({ unit }) => ({ value: unit, label: unit }));
+  const units = unitsOf(stock.item).map(({ unit }) => ({ value: unit, label: unitLabel(t, unit) }));
   const reasons = WRITE_OFF_REASONS.map((value) => ({ value, label: t(`stock.reasons.${value}`) }));
 
   return (
@@ -57,7 +58,7 @@ function ChangeForm({ kind, stock }: { kind: StockChange['kind']; stock: ItemSto
         name="qty"
         kind="quantity"
         label={t(kind === 'count' ? 'stock.counted' : 'common.quantity')}
-        suffix={unit}
+        suffix={unitLabel(t, unit)}
         autoFocus
       />
       {units.length > 1 && (

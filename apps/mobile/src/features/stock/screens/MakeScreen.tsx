@@ -23,7 +23,7 @@ import { useBooksAction } from '@/providers/queries';
 import { useToday } from '@/providers/session';
 import { useText } from '@/providers/text';
 import { space } from '@/theme';
-import { stockText } from '@bahi/core/items';
+import { stockLabel } from '@bahi/core/items';
 import {
   makeFormSchema,
   makeFormValues,
@@ -33,6 +33,7 @@ import {
   type RecipeStock,
   steppedByRecipe,
 } from '@bahi/core/stock';
+import { unitLabel } from '@bahi/i18n';
 
 import { useConfirmBelowZero } from '../hooks/useConfirmBelowZero';
 import { useRecipeStock } from '../hooks/useRecipes';
@@ -42,13 +43,13 @@ import type { ReactNode } from 'react';
 
 function Material({ need: { item, qty, available, short } }: { need: MaterialNeed }): ReactNode {
   const t = useText();
-  const shortage = t('stock.make.short', { stock: stockText(item, short) });
+  const shortage = t('stock.make.short', { stock: stockLabel(t, item, short) });
   return (
     <ListCard
       leading={null}
       title={item.name}
-      subtitle={t('stock.make.available', { stock: stockText(item, available) })}
-      value={stockText(item, qty)}
+      subtitle={t('stock.make.available', { stock: stockLabel(t, item, available) })}
+      value={stockLabel(t, item, qty)}
       trailing={short > 0 && <Pill tone="bad" label={shortage} />}
     />
   );
@@ -61,7 +62,7 @@ function Steps({ item, onStep }: { item: Item; onStep: (step: 1 | -1) => void })
   return (
     <Row gap="xs" style={{ marginRight: -space.sm, paddingVertical: space.xs }}>
       <Text tone="secondary" style={{ paddingRight: space.xs }}>
-        {unit}
+        {unitLabel(t, unit)}
       </Text>
       <IconButton
         icon="remove"

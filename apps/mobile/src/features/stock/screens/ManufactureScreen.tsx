@@ -3,7 +3,7 @@ import { router } from 'expo-router';
 import { EmptyState, Icon, IconButton, ListCard, Loaded, Screen, Section } from '@/components';
 import { useText } from '@/providers/text';
 import { formatDay } from '@bahi/core/dates';
-import { stockText } from '@bahi/core/items';
+import { stockLabel } from '@bahi/core/items';
 
 import { useRecentlyMade, useRecipes } from '../hooks/useRecipes';
 
@@ -54,7 +54,7 @@ function RecentlyMade(): ReactNode {
           leading={null}
           title={item.name}
           subtitle={formatDay(date)}
-          value={stockText(item, qty)}
+          value={stockLabel(t, item, qty)}
           onPress={() => router.push(`/stock-entry/${id}`)}
         />
       ))}

@@ -30,6 +30,7 @@ import {
   recipePartValues,
   saveRecipe,
 } from '@bahi/core/stock';
+import { unitLabel } from '@bahi/i18n';
 
 import { useRecipe } from '../hooks/useRecipes';
 
@@ -97,7 +98,7 @@ function RecipeForm({ recipe }: { recipe: FullRecipe | null }): ReactNode {
         name="output.qty"
         kind="quantity"
         label={t('stock.recipes.outputQty')}
-        suffix={output.unit}
+        suffix={unitLabel(t, output.unit)}
       />
       <Section title={t('stock.recipes.materials')}>
         {lines.map((line, index) => (
@@ -109,7 +110,7 @@ function RecipeForm({ recipe }: { recipe: FullRecipe | null }): ReactNode {
             label={line.name}
             after={
               <Row gap="none" style={{ marginRight: -space.md }}>
-                <Text tone="secondary">{line.unit}</Text>
+                <Text tone="secondary">{unitLabel(t, line.unit)}</Text>
                 <IconButton icon="close" label={t('common.remove')} onPress={() => remove(index)} />
               </Row>
             }

@@ -19,6 +19,7 @@ import { useText } from '@/providers/text';
 import { formatDay } from '@bahi/core/dates';
 import { formatRupees } from '@bahi/core/money';
 import { changeText, movementTitle, type StockEntry, undoStockEntry } from '@bahi/core/stock';
+import { unitLabel } from '@bahi/i18n';
 
 import { OpeningSheet } from '../components/OpeningSheet';
 import { toneOfChange } from '../components/tone-of-change';
@@ -77,7 +78,7 @@ function Entry({ entry }: { entry: StockEntry }): ReactNode {
           key={position}
           title={item.name}
           subtitle={[godown, batch].filter(Boolean).join(' · ')}
-          value={`${changeText(qty)} ${item.unit}`}
+          value={`${changeText(qty)} ${unitLabel(t, item.unit)}`}
           valueTone={toneOfChange(qty)}
           onPress={() => router.push(`/item/${item.id}`)}
         />

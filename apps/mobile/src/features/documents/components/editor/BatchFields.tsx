@@ -5,7 +5,7 @@ import { errorText, Pair, Select, TextField } from '@/components';
 import { useIsOwner } from '@/providers/session';
 import { useText } from '@/providers/text';
 import { type Bill, dotted, expiryWords, inBatch } from '@bahi/core/documents';
-import { expiryText, stockText } from '@bahi/core/items';
+import { expiryText, stockLabel } from '@bahi/core/items';
 
 import { useBatchChoices } from '../../hooks/useEditorQueries';
 
@@ -60,7 +60,7 @@ export function BatchFields({ form, line, rework, bill, item }: BatchFieldsProps
       options={batches.map((batch) => ({
         value: batch.code,
         label: batch.code,
-        hint: dotted(stockText(item, batch.qty), expiryWords(t, batch, bill.date)),
+        hint: dotted(stockLabel(t, item, batch.qty), expiryWords(t, batch, bill.date)),
       }))}
       value={field.value}
       placeholder={field.value || undefined}

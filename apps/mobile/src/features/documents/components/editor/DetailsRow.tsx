@@ -2,15 +2,7 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { type ReactNode, useState } from 'react';
 import { useForm } from 'react-hook-form';
 
-import {
-  Menu,
-  MenuRow,
-  Pair,
-  SelectField,
-  STATE_OPTIONS,
-  TextField,
-  ToggleField,
-} from '@/components';
+import { Menu, MenuRow, Pair, SelectField, TextField, ToggleField } from '@/components';
 import { useText } from '@/providers/text';
 import {
   detailsFormSchema,
@@ -20,7 +12,7 @@ import {
   hasPlaceOfSupply,
   mayClaimCredit,
 } from '@bahi/core/documents';
-import { stateName } from '@bahi/core/gst';
+import { stateLabel, stateOptions } from '@bahi/i18n';
 
 import { useGodownOptions } from '../../hooks/useEditorQueries';
 import { FormSheet } from '../FormSheet';
@@ -48,7 +40,7 @@ function DetailsSheet({ bill, change, onClose }: BillSheetProps): ReactNode {
           control={control}
           name="placeOfSupply"
           label={t('documents.details.placeOfSupply')}
-          options={STATE_OPTIONS}
+          options={stateOptions(t)}
         />
       )}
       {mayClaimCredit(bill) && (
@@ -105,7 +97,7 @@ export function DetailsRow(editing: Editing): ReactNode {
   const t = useText();
   const [open, setOpen] = useState(false);
   const { bill } = editing;
-  const place = `${t('documents.details.placeOfSupply')}: ${stateName(bill.placeOfSupply)}\n`;
+  const place = `${t('documents.details.placeOfSupply')}: ${stateLabel(t, bill.placeOfSupply)}\n`;
   const filledIn = dotted(
     bill.deliveryAddress,
     bill.vehicleNumber,

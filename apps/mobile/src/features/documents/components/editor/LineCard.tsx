@@ -1,9 +1,11 @@
 import { StyleSheet } from 'react-native';
 
 import { Card, Column, Row, Stepper, Tappable, Text } from '@/components';
+import { useText } from '@/providers/text';
 import { layout, space, TOUCH_SIZE } from '@/theme';
 import { type BillLine, lineAmount } from '@bahi/core/documents';
 import { formatQuantity, formatRupees } from '@bahi/core/money';
+import { unitLabel } from '@bahi/i18n';
 
 import type { ReactNode } from 'react';
 
@@ -17,8 +19,9 @@ interface LineCardProps {
 }
 
 export function LineCard({ line, onStep, onOpen, children, footnotes }: LineCardProps): ReactNode {
+  const t = useText();
   // The rate names the unit, unless it is quoted for another.
-  const count = formatQuantity(line.qty) + (line.ratePer ? ` ${line.unit}` : '');
+  const count = formatQuantity(line.qty) + (line.ratePer ? ` ${unitLabel(t, line.unit)}` : '');
   return (
     <Card style={styles.card}>
       <Tappable aria-label={line.name} hitSlop={space.md} onPress={onOpen}>

@@ -1,5 +1,4 @@
 import { FigureRow, Pair, Select, SelectField, Text, TextField, ToggleField } from '@/components';
-import { unitOptions } from '@/features/items/components/UnitField';
 import { useText } from '@/providers/text';
 import {
   asksForBatch,
@@ -12,6 +11,7 @@ import {
 } from '@bahi/core/documents';
 import { GST_RATES } from '@bahi/core/gst';
 import { formatMoney, formatPercent } from '@bahi/core/money';
+import { unitLabel, unitOptions } from '@bahi/i18n';
 
 import { BatchFields } from './BatchFields';
 import { QuantityField, UnitSwitch } from './QuantityFields';
@@ -70,7 +70,7 @@ export function LineSheet({ bill, line: opened, item, ...sheet }: LineSheetProps
           kind="money"
           label={
             item
-              ? t('documents.line.ratePer', { unit: rateUnit(line).unit })
+              ? t('documents.line.ratePer', { unit: unitLabel(t, rateUnit(line).unit) })
               : t('documents.line.rate')
           }
         />
@@ -107,7 +107,7 @@ export function LineSheet({ bill, line: opened, item, ...sheet }: LineSheetProps
         <Pair>
           <Select
             label={t('items.fields.unit')}
-            options={unitOptions(line.unit)}
+            options={unitOptions(t, line.unit)}
             value={line.unit}
             onChange={(unit) => rework((line) => ({ ...line, unit }))}
           />

@@ -4,8 +4,8 @@ import { Column, PickerButton } from '@/components';
 import { PartyPicker } from '@/features/parties/components/PartyPicker';
 import { useText } from '@/providers/text';
 import { dotted, type Editing, isPurchase, partyTypeOf, withParty } from '@bahi/core/documents';
-import { stateName } from '@bahi/core/gst';
 import { formatRupees } from '@bahi/core/money';
+import { stateLabel } from '@bahi/i18n';
 
 import { QuickPicks } from './QuickPicks';
 import { usePartyBalance, useRecentParties } from '../../hooks/useEditorQueries';
@@ -34,7 +34,7 @@ export function PartyBlock({ bill, change }: Editing): ReactNode {
         label={t(`documents.${type}`)}
         text={party?.name}
         placeholder={isPurchase(bill) ? undefined : t('documents.walkIn')}
-        hint={party ? dotted(stateName(party.stateCode), owed) : undefined}
+        hint={party ? dotted(stateLabel(t, party.stateCode), owed) : undefined}
         onPress={() => setPicking(true)}
         onClear={() => choose(null)}
       />

@@ -2,6 +2,7 @@ import { Segments, TextField } from '@/components';
 import { useText } from '@/providers/text';
 import { inUnit } from '@bahi/core/documents';
 import { unitsOf } from '@bahi/core/items';
+import { unitLabel } from '@bahi/i18n';
 
 import type { LineForm } from '../../hooks/useLineForm';
 import type { Item } from '@bahi/core/records';
@@ -9,10 +10,11 @@ import type { ReactNode } from 'react';
 
 /** Shows nothing for an item that has only one unit. */
 export function UnitSwitch({ line, rework, item }: LineForm & { item: Item | null }): ReactNode {
+  const t = useText();
   if (!item?.altUnit) return null;
   return (
     <Segments
-      options={unitsOf(item).map(({ unit }) => ({ value: unit, label: unit }))}
+      options={unitsOf(item).map(({ unit }) => ({ value: unit, label: unitLabel(t, unit) }))}
       value={line.unit}
       onChange={(unit) => rework((line) => inUnit(line, item, unit))}
     />
@@ -27,7 +29,7 @@ export function QuantityField({ form, line }: LineForm): ReactNode {
       name="qty"
       kind="quantity"
       label={t('common.quantity')}
-      suffix={line.unit}
+      suffix={unitLabel(t, line.unit)}
       autoFocus={line.name !== ''}
     />
   );

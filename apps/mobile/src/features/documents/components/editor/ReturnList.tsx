@@ -8,7 +8,7 @@ import {
   withReturnLine,
   withReturnStep,
 } from '@bahi/core/documents';
-import { stockText } from '@bahi/core/items';
+import { stockLabel } from '@bahi/core/items';
 import { baseQuantity, type Item } from '@bahi/core/records';
 
 import { LineCard } from './LineCard';
@@ -77,7 +77,7 @@ export function ReturnList({ bill, change, above, below }: LinesProps): ReactNod
       >
         <Text variant="small">{dotted(rateText(t, left), left.batch?.code, left.note)}</Text>
         <Text variant="small" tone="secondary">
-          {t('documents.editor.canReturn', { quantity: stockText(left, left.qty) })}
+          {t('documents.editor.canReturn', { quantity: stockLabel(t, left, left.qty) })}
         </Text>
       </LineCard>
     );
