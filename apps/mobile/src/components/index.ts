@@ -12,6 +12,7 @@ export * from './form/Chips';
 export * from './form/DateInput';
 export * from './form/fields';
 export * from './form/FormScreen';
+export * from './form/FormSheet';
 export * from './form/gst-fields';
 export * from './form/Input';
 export * from './form/Labelled';

@@ -1,5 +1,4 @@
-import { pause } from './pause';
-
+import { pause } from '../pause';
 import type { RefObject } from 'react';
 import type { View } from 'react-native';
 

@@ -1,4 +1,4 @@
-import { FormSheet } from '@/features/documents/components/FormSheet';
+import { FormSheet } from '@/components';
 import { useLineForm } from '@/features/documents/hooks/useLineForm';
 import { NewBatchFields } from '@/features/items/components/NewBatchFields';
 import { useText } from '@/providers/text';

@@ -2,7 +2,7 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { type ReactNode, useState } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 
-import { FigureRow, Loaded, Menu, MenuRow, Screen, Text, TextField } from '@/components';
+import { FigureRow, FormSheet, Loaded, Menu, MenuRow, Screen, Text, TextField } from '@/components';
 import { useBooksAction } from '@/providers/queries';
 import { useText } from '@/providers/text';
 import {
@@ -13,7 +13,6 @@ import {
   saveNumbering,
 } from '@bahi/core/documents';
 
-import { FormSheet } from '../components/FormSheet';
 import { KIND_ICONS } from '../components/kind-icons';
 import { useNumbering } from '../hooks/useNumbering';
 

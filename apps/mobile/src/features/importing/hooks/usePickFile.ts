@@ -1,6 +1,5 @@
+import { letScreenDraw } from '@/services/pause';
 import { useServices } from '@/providers/services';
-
-import { letScreenDraw } from './useProgress';
 
 interface PickedBytes {
   name: string;

@@ -1,3 +1,4 @@
+import { letScreenDraw } from '@/services/pause';
 import { useFocusEffect } from 'expo-router';
 import { useCallback, useRef, useState } from 'react';
 
@@ -34,7 +35,7 @@ export function useExport(): Exporter {
 
   async function onProgress(reached: ExportProgress): Promise<void> {
     setProgress(reached);
-    await new Promise<void>((resolve) => setTimeout(resolve, 0));
+    await letScreenDraw();
   }
 
   async function unlessCancelled<What, Made>(

@@ -1,6 +1,6 @@
+import { pause } from '../../pause';
 import { fromByteArray, toByteArray } from 'base64-js';
 
-import { pause } from '../pause';
 import { inChunks, type Link, type OnReply } from './link';
 
 import type { PrinterDevice } from '@bahi/core/printing';

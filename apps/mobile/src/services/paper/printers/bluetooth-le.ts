@@ -1,8 +1,8 @@
+import { pause } from '../../pause';
 import { fromByteArray, toByteArray } from 'base64-js';
 
 import { Problem } from '@bahi/core/problems';
 
-import { pause } from '../pause';
 import { inChunks, type Link, type OnReply } from './link';
 
 import type { PrinterDevice } from '@bahi/core/printing';

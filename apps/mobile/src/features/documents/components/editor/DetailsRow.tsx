@@ -2,7 +2,7 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { type ReactNode, useState } from 'react';
 import { useForm } from 'react-hook-form';
 
-import { Menu, MenuRow, Pair, SelectField, TextField, ToggleField } from '@/components';
+import { FormSheet, Menu, MenuRow, Pair, SelectField, TextField, ToggleField } from '@/components';
 import { useText } from '@/providers/text';
 import {
   detailsFormSchema,
@@ -15,7 +15,6 @@ import {
 import { stateLabel, stateOptions } from '@bahi/i18n';
 
 import { useGodownOptions } from '../../hooks/useEditorQueries';
-import { FormSheet } from '../FormSheet';
 
 import type { BillSheetProps } from './TotalSheets';
 

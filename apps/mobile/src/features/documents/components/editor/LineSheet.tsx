@@ -1,4 +1,13 @@
-import { FigureRow, Pair, Select, SelectField, Text, TextField, ToggleField } from '@/components';
+import {
+  FigureRow,
+  FormSheet,
+  Pair,
+  Select,
+  SelectField,
+  Text,
+  TextField,
+  ToggleField,
+} from '@/components';
 import { useText } from '@/providers/text';
 import {
   asksForBatch,
@@ -17,7 +26,6 @@ import { BatchFields } from './BatchFields';
 import { QuantityField, UnitSwitch } from './QuantityFields';
 import { useGodownOptions, useLastRates } from '../../hooks/useEditorQueries';
 import { useLineForm } from '../../hooks/useLineForm';
-import { FormSheet } from '../FormSheet';
 
 import type { Saved } from '@bahi/core/books';
 import type { Item } from '@bahi/core/records';

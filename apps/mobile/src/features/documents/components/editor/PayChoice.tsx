@@ -2,7 +2,7 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { type ReactNode, useState } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 
-import { Chips, Segments, TextField } from '@/components';
+import { Chips, FormSheet, Segments, TextField } from '@/components';
 import { AccountField } from '@/features/banking/components/AccountField';
 import { PartyPicker } from '@/features/parties/components/PartyPicker';
 import { useBooks } from '@/providers/session';
@@ -24,8 +24,6 @@ import {
 } from '@bahi/core/documents';
 import { type Paise } from '@bahi/core/money';
 import { PAYMENT_MODES, type PaymentMode } from '@bahi/core/records';
-
-import { FormSheet } from '../FormSheet';
 
 import type { BillSheetProps } from './TotalSheets';
 

@@ -1,4 +1,4 @@
-import { Section, SelectField, Text, TextField } from '@/components';
+import { FormSheet, Section, SelectField, Text, TextField } from '@/components';
 import { useText } from '@/providers/text';
 import {
   type BillLine,
@@ -17,7 +17,6 @@ import { QuantityField, UnitSwitch } from './QuantityFields';
 import { useGodownOptions } from '../../hooks/useEditorQueries';
 import { useLineForm } from '../../hooks/useLineForm';
 import { useOpenLine } from '../../hooks/useOpenLine';
-import { FormSheet } from '../FormSheet';
 
 import type { Quantity } from '@bahi/core/money';
 import type { ReactElement, ReactNode } from 'react';

@@ -1,7 +1,7 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useForm, useWatch } from 'react-hook-form';
 
-import { Segments, TextField } from '@/components';
+import { FormSheet, Segments, TextField } from '@/components';
 import { useText } from '@/providers/text';
 import {
   discountFormSchema,
@@ -10,8 +10,6 @@ import {
   printedTotalFormSchema,
   printedTotalFormValues,
 } from '@bahi/core/documents';
-
-import { FormSheet } from '../FormSheet';
 
 import type { ReactNode } from 'react';
 

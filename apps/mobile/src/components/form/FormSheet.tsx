@@ -1,5 +1,8 @@
-import { Button, Row, Sheet, type SheetProps } from '@/components';
 import { useText } from '@/providers/text';
+
+import { Button } from '../Button';
+import { Sheet, type SheetProps } from '../layout/Sheet';
+import { Row } from '../layout/Stacks';
 
 import type { ReactNode } from 'react';
 import type { FieldValues, UseFormReturn } from 'react-hook-form';
