@@ -3,7 +3,7 @@ import { getBusiness } from '../business';
 import { formatDay, today } from '../dates';
 import { formatMoney } from '../money';
 import { entryHeading, type EntryKey, withEntries } from '../parties';
-import { formatPhone, type Html, html, type Labels } from '../text';
+import { dotted, formatPhone, html, type Html, type Labels } from '../text';
 
 import type { Business, Party, Payment } from '../records';
 
@@ -102,7 +102,7 @@ function linesAsRows(lines: ReceiptLine[]): Html[] {
 
 export function paymentReceiptHtml(receipt: PaymentReceipt): string {
   const { shop, title, amount, facts, billsTitle, bills } = receipt;
-  const contact = [shop.address, formatPhone(shop.phone), shop.gstin].filter(Boolean).join(' · ');
+  const contact = dotted(shop.address, formatPhone(shop.phone), shop.gstin);
   const page = html`<!doctype html>
     <html>
       <head>

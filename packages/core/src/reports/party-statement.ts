@@ -8,7 +8,7 @@ import {
   getPartyStatement,
   sideOfBalance,
 } from '../parties';
-import { formatPhone, type Labels } from '../text';
+import { dotted, formatPhone, type Labels } from '../text';
 import { column, periodText, type ReportTable } from './table';
 
 import type { Books } from '../books';
@@ -35,7 +35,7 @@ export async function partyStatementTable(
   const entries = statement.rows.map((row) => ({
     cells: [
       row.date,
-      [entryHeading(row, t), ...entryRemarks(row, t)].join(' · '),
+      dotted(entryHeading(row, t), ...entryRemarks(row, t)),
       row.debit || null,
       row.credit || null,
       row.balance,

@@ -1,4 +1,5 @@
 export * from './digits';
+export * from './dotted';
 export * from './file-name';
 export * from './html';
 export * from './labels';

@@ -1,3 +1,4 @@
+import { dotted } from '../../text';
 import { readDay } from './days';
 import { readAmount } from './figures';
 import { LIMITS, Problem } from '../../problems';
@@ -31,7 +32,7 @@ export function badRow(
   reason: BadRow['reason'],
   details: BadRow['details'] = {},
 ): BadRow {
-  return { row: number, text: cells.filter(Boolean).join(' · '), reason, details };
+  return { row: number, text: dotted(...cells), reason, details };
 }
 
 /** False for an empty row, and for a rule drawn with stars or dashes. */

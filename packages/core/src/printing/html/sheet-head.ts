@@ -1,3 +1,4 @@
+import { dotted } from '../../text';
 import { PAPER, TEMPLATE_STYLES } from '../templates';
 import { type Block, fact, GAP, image, NOTHING, padded, row, stack, text } from './blocks';
 
@@ -11,7 +12,7 @@ function shopBlock({ shop }: PrintModel, width: number): Block {
   return stack([
     text(shop.name, width, 'shop'),
     text(address, width),
-    text(numbers.join(' · '), width),
+    text(dotted(...numbers), width),
   ]);
 }
 

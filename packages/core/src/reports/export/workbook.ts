@@ -1,3 +1,4 @@
+import { dotted } from '../../text';
 import { ONE_RUPEE, ONE_UNIT, HUNDRED_PERCENT } from '../../money';
 import { type Cell, type CellType, isDayCell, type ReportTable, rowsWithTotals } from '../table';
 
@@ -38,7 +39,7 @@ export function tableSheet(table: ReportTable): Sheet {
     widths: columns.map((column) => (column.place === 'title' ? 36 : 17)),
     rows: [
       [title],
-      [[business.name, business.gstin, ...subtitles].filter(Boolean).join(' · ')],
+      [dotted(business.name, business.gstin, ...subtitles)],
       [],
       columns.map((column) => column.title),
       ...rowsWithTotals(table).map(({ cells }) =>

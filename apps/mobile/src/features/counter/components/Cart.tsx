@@ -1,3 +1,4 @@
+import { dotted } from '@bahi/core/text';
 import { type ReactNode, useEffect, useRef, useState } from 'react';
 import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
@@ -5,7 +6,7 @@ import { useShallow } from 'zustand/react/shallow';
 import { Chip, Column, confirm, Divider, IconButton, LongList, Row, Text } from '@/components';
 import { useText } from '@/providers/text';
 import { layout, space } from '@/theme';
-import { type BillLine, dotted } from '@bahi/core/documents';
+import { type BillLine } from '@bahi/core/documents';
 import { formatRupees } from '@bahi/core/money';
 
 import { CartDiscount } from './CartDiscount';

@@ -1,3 +1,4 @@
+import { dotted } from '@bahi/core/text';
 import { type ReactNode, useState } from 'react';
 import { useStore } from 'zustand';
 
@@ -25,7 +26,7 @@ export function HeldBills({ till }: { till: Till }): ReactNode {
     const names = bill.lines.slice(0, NAMES_SHOWN).map((line) => line.name);
     return {
       value: bill.id,
-      label: [total, whose, formatTime(heldAt)].join(' · '),
+      label: dotted(total, whose, formatTime(heldAt)),
       hint: names.join(', '),
     };
   }

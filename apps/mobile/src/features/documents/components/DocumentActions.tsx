@@ -1,3 +1,4 @@
+import { dotted } from '@bahi/core/text';
 import { router } from 'expo-router';
 import { type ReactNode, useState } from 'react';
 import { StyleSheet } from 'react-native';
@@ -17,7 +18,7 @@ import {
 import { useText } from '@/providers/text';
 import { space } from '@/theme';
 import { formatDay } from '@bahi/core/dates';
-import { dotted, type Standing } from '@bahi/core/documents';
+import { type Standing } from '@bahi/core/documents';
 import { formatRupees } from '@bahi/core/money';
 
 import { useStanding } from '../hooks/useBills';

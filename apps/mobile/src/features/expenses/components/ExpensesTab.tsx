@@ -1,3 +1,4 @@
+import { dotted } from '@bahi/core/text';
 import { router } from 'expo-router';
 import { type ReactNode, useState } from 'react';
 
@@ -17,7 +18,7 @@ function ExpenseCard({ expense }: { expense: ExpenseRow }): ReactNode {
   return (
     <ListCard
       title={expense.categoryName}
-      subtitle={[formatDay(expense.date), expense.note].filter(Boolean).join(' · ')}
+      subtitle={dotted(formatDay(expense.date), expense.note)}
       value={formatRupees(expense.amount)}
       onPress={() => router.push(`/expense/${expense.id}`)}
     />

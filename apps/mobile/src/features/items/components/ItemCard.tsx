@@ -1,3 +1,4 @@
+import { dotted } from '@bahi/core/text';
 import { router } from 'expo-router';
 
 import { Divider, FigureRow, ListCard, Text } from '@/components';
@@ -17,7 +18,7 @@ export function ItemCard({ listed }: { listed: ListedItem }): ReactNode {
   return (
     <ListCard
       title={item.name}
-      subtitle={[priceText(item, item.salePrice, t), onlyGodown].filter(Boolean).join(' · ')}
+      subtitle={dotted(priceText(item, item.salePrice, t), onlyGodown)}
       value={item.stocked ? stockLabel(t, item, qty) : undefined}
       valueTone={qty < 0 ? 'bad' : undefined}
       trailing={<StockPill level={level} />}
@@ -26,7 +27,7 @@ export function ItemCard({ listed }: { listed: ListedItem }): ReactNode {
       {(godowns.length > 1 || expiring.length > 0) && <Divider />}
       {godowns.length > 1 && (
         <Text variant="small" tone="secondary">
-          {godowns.map((godown) => `${godown.name}: ${formatQuantity(godown.qty)}`).join(' · ')}
+          {dotted(...godowns.map((godown) => `${godown.name}: ${formatQuantity(godown.qty)}`))}
         </Text>
       )}
       {expiring.map((batch) => (

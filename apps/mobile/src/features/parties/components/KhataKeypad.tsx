@@ -1,3 +1,4 @@
+import { dotted } from '@bahi/core/text';
 import { type ReactNode, useState } from 'react';
 
 import { Chip, Column, IconButton, Row, Text } from '@/components';
@@ -19,7 +20,7 @@ export function KhataKeypad({ standing }: { standing: Standing }): ReactNode {
   const { line, change, save } = useKhataLine(standing.party);
   const [showsDetails, setShowsDetails] = useState(false);
   const { due } = standing;
-  const details = [line.date && formatDay(line.date), line.note].filter(Boolean).join(' · ');
+  const details = dotted(line.date && formatDay(line.date), line.note);
 
   return (
     <>

@@ -1,3 +1,4 @@
+import { dotted } from '@bahi/core/text';
 import { StyleSheet } from 'react-native';
 
 import { Column, Divider, EmptyState, Icon, LongList, Row, Tappable, Text } from '@/components';
@@ -35,7 +36,7 @@ export function PostingChecklist({ days, ticked, onToggle }: PostingChecklistPro
     ...postings.map((posting) => ({
       key: posting.key,
       title: entryHeading(posting, t),
-      hint: [posting.name, ...entryRemarks(posting, t)].filter(Boolean).join(' · '),
+      hint: dotted(posting.name, ...entryRemarks(posting, t)),
       amount: posting.amount,
       postings: [posting],
     })),

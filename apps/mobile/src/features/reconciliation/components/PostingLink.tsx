@@ -1,3 +1,4 @@
+import { dotted } from '@bahi/core/text';
 import { router } from 'expo-router';
 import { StyleSheet } from 'react-native';
 
@@ -24,7 +25,7 @@ export function PostingLink({ posting }: { posting: NamedPosting }): ReactNode {
       <Column gap="none" fill>
         <Text variant="smallStrong">{entryHeading(posting, t)}</Text>
         <Text variant="small" tone="secondary" numberOfLines={2}>
-          {[formatDay(posting.date), posting.name].filter(Boolean).join(' · ')}
+          {dotted(formatDay(posting.date), posting.name)}
         </Text>
       </Column>
       <Text variant="smallStrong">{formatRupees(posting.amount)}</Text>

@@ -1,3 +1,4 @@
+import { dotted } from '@bahi/core/text';
 import { router } from 'expo-router';
 import { Fragment, type ReactNode, useState } from 'react';
 import { StyleSheet } from 'react-native';
@@ -21,7 +22,7 @@ function FindingRow({ finding, onPress }: { finding: Finding; onPress: () => voi
         <Column gap="none" fill>
           <Text>{title}</Text>
           <Text variant="small" tone="secondary">
-            {details.join(' · ')}
+            {dotted(...details)}
           </Text>
         </Column>
         <Icon name="chevron-forward" />

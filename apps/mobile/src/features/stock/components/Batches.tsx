@@ -1,3 +1,4 @@
+import { dotted } from '@bahi/core/text';
 import { type ReactNode, useState } from 'react';
 
 import { ListCard, Pill, Section } from '@/components';
@@ -21,7 +22,7 @@ export function Batches({ stock }: { stock: ItemStock }): ReactNode {
   function describe({ expiry, mrp }: StockedBatch): string {
     const expires = expiry && t('stock.expires', { expiry: expiryText(expiry) });
     const price = mrp !== null && `${t('items.fields.mrp')} ${formatRupees(mrp)}`;
-    return [expires, price].filter(Boolean).join(' · ');
+    return dotted(expires, price);
   }
 
   return (

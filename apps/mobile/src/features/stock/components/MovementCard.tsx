@@ -1,3 +1,4 @@
+import { dotted } from '@bahi/core/text';
 import { router } from 'expo-router';
 
 import { ListCard, Text } from '@/components';
@@ -20,7 +21,7 @@ export function MovementCard({ movement }: { movement: Movement }): ReactNode {
     <ListCard
       leading={null}
       title={movementTitle(movement, t)}
-      subtitle={[formatDay(date), number, partyName].filter(Boolean).join(' · ')}
+      subtitle={dotted(formatDay(date), number, partyName)}
       value={change === 0 ? formatQuantity(moved) : changeText(change)}
       valueTone={toneOfChange(change)}
       trailing={

@@ -1,3 +1,4 @@
+import { dotted } from '@bahi/core/text';
 import { router } from 'expo-router';
 import { type ReactNode, useState } from 'react';
 
@@ -77,7 +78,7 @@ function Entry({ entry }: { entry: StockEntry }): ReactNode {
         <ListCard
           key={position}
           title={item.name}
-          subtitle={[godown, batch].filter(Boolean).join(' · ')}
+          subtitle={dotted(godown, batch)}
           value={`${changeText(qty)} ${unitLabel(t, item.unit)}`}
           valueTone={toneOfChange(qty)}
           onPress={() => router.push(`/item/${item.id}`)}

@@ -5,7 +5,7 @@ import { recordLink } from '@/navigation/record-link';
 import { useText } from '@/providers/text';
 import { formatDay } from '@bahi/core/dates';
 import { formatRupees } from '@bahi/core/money';
-import { formatPhone } from '@bahi/core/text';
+import { dotted, formatPhone } from '@bahi/core/text';
 import { recordTitle } from '@bahi/i18n';
 
 import type { RecordSummary } from '@bahi/core/sync';
@@ -42,7 +42,7 @@ export function RecordCard({
     <ListCard
       leading={null}
       title={recordTitle(t, record)}
-      subtitle={facts.filter(Boolean).join(' · ')}
+      subtitle={dotted(...facts)}
       value={record.amount === null ? undefined : formatRupees(record.amount)}
       trailing={<Standing {...record} />}
       onPress={link ? () => router.push(link) : undefined}

@@ -1,10 +1,11 @@
+import { dotted } from '@bahi/core/text';
 import { type ReactNode, useState } from 'react';
 import { useController, useWatch } from 'react-hook-form';
 
 import { errorText, Pair, Select, TextField } from '@/components';
 import { useIsOwner } from '@/providers/session';
 import { useText } from '@/providers/text';
-import { type Bill, dotted, expiryWords, inBatch } from '@bahi/core/documents';
+import { type Bill, expiryWords, inBatch } from '@bahi/core/documents';
 import { expiryText, stockLabel } from '@bahi/core/items';
 
 import { useBatchChoices } from '../../hooks/useEditorQueries';

@@ -1,3 +1,4 @@
+import { dotted } from '@bahi/core/text';
 import { zodResolver } from '@hookform/resolvers/zod';
 import { type ReactNode, useState } from 'react';
 import { useForm } from 'react-hook-form';
@@ -7,7 +8,6 @@ import { useText } from '@/providers/text';
 import {
   detailsFormSchema,
   detailsFormValues,
-  dotted,
   type Editing,
   hasPlaceOfSupply,
   mayClaimCredit,

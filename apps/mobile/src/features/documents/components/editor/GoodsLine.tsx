@@ -1,10 +1,10 @@
+import { dotted } from '@bahi/core/text';
 import { memo, type ReactNode } from 'react';
 
 import { Text } from '@/components';
 import { useText } from '@/providers/text';
 import {
   type BillLine,
-  dotted,
   type Editing,
   expiryWords,
   gstText,

@@ -1,9 +1,10 @@
+import { dotted } from '@bahi/core/text';
 import { type ReactNode, useState } from 'react';
 
 import { Column, PickerButton } from '@/components';
 import { PartyPicker } from '@/features/parties/components/PartyPicker';
 import { useText } from '@/providers/text';
-import { dotted, type Editing, isPurchase, partyTypeOf, withParty } from '@bahi/core/documents';
+import { type Editing, isPurchase, partyTypeOf, withParty } from '@bahi/core/documents';
 import { formatRupees } from '@bahi/core/money';
 import { stateLabel } from '@bahi/i18n';
 

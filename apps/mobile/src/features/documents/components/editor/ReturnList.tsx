@@ -1,8 +1,8 @@
+import { dotted } from '@bahi/core/text';
 import { FormSheet, Section, SelectField, Text, TextField } from '@/components';
 import { useText } from '@/providers/text';
 import {
   type BillLine,
-  dotted,
   rateText,
   withAllReturned,
   withReturnLine,
