@@ -145,7 +145,7 @@ export const anyTrade = fc.array(
 );
 
 /** A regular dealer's books after some steps of `anyTrade`. A step that the books refuse is skipped. */
-export async function booksAfter(steps) {
+export async function booksAfter(steps, afterEachStep = async (_books) => {}) {
   const shop = await stockedShop();
   for (const step of steps) {
     const { action, date, count, pick } = step;
@@ -165,6 +165,7 @@ export async function booksAfter(steps) {
     } catch (error) {
       if (!(error instanceof Problem)) throw error;
     }
+    await afterEachStep(shop.books);
   }
   await confirmNumbers(shop.books);
   return shop.books;

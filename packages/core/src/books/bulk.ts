@@ -18,8 +18,16 @@ export function listOf<Value extends string | number>(values: readonly Value[]):
 }
 
 /**
- * Inserts rows that all have the same columns, ending each statement with `onConflict`. The SQL is
- * written out here because building a query tree for every value takes longer than storing it.
+ * Runs SQL that is written out, with `?` for each value. It is for the few statements that every
+ * save runs, where building a query tree takes longer than the query does.
+ */
+export async function runSql<Row>(db: Database, text: string, values: unknown[]): Promise<Row[]> {
+  return (await db.executeQuery<Row>(CompiledQuery.raw(text, values))).rows;
+}
+
+/**
+ * Inserts rows that all have the same columns, ending each statement with `onConflict`. It belongs
+ * in a transaction: `or fail` leaves undoing to that, so SQLite need not copy each page it changes.
  */
 export async function insertRows<Name extends keyof Tables>(
   db: Database,
@@ -31,18 +39,16 @@ export async function insertRows<Name extends keyof Tables>(
   if (!first) return;
 
   const columns = columnsOf(first);
-  const names = columns.map((column) => `"${column}"`).join(', ');
-  const placeholders = `(${columns.map(() => '?').join(', ')})`;
+  const opening = `insert or fail into ${table} ("${columns.join('","')}") values`;
+  const tuple = `(?${',?'.repeat(columns.length - 1)})`;
 
   for (const chunk of chunksOf(rows)) {
     const values: unknown[] = [];
     for (const row of chunk) {
       for (const column of columns) values.push(row[column]);
     }
-    const tuples = chunk.map(() => placeholders).join(', ');
-    await db.executeQuery(
-      CompiledQuery.raw(`insert into ${table} (${names}) values ${tuples} ${onConflict}`, values),
-    );
+    const tuples = tuple + `,${tuple}`.repeat(chunk.length - 1);
+    await runSql(db, `${opening} ${tuples} ${onConflict}`, values);
   }
 }
 

@@ -1,5 +1,5 @@
 import { Problem } from '../problems';
-import { listOf } from './bulk';
+import { runSql } from './bulk';
 
 import type { Books } from './books';
 import type { Tables } from './tables';
@@ -7,6 +7,8 @@ import type { DataOf, Table, Version } from '../records';
 
 /** A record's data together with its id. */
 export type Saved<Data> = Data & { id: string };
+
+type DataRow = Pick<Tables['records'], 'id' | 'data'>;
 
 // Stored JSON was checked on its way in, so reading trusts it.
 
@@ -25,8 +27,12 @@ export function versionFromRow<T extends Table>(
   };
 }
 
-export function savedFromRow<Data>(row: { id: string; data: string }): Saved<Data> {
+export function savedFromRow<Data>(row: DataRow): Saved<Data> {
   return { ...JSON.parse(row.data), id: row.id };
+}
+
+function idList(ids: readonly string[]): string {
+  return JSON.stringify([...new Set(ids)].sort());
 }
 
 /** The stored versions of these records, deleted ones included, by id. */
@@ -34,11 +40,11 @@ export async function readVersions(
   books: Books,
   ids: readonly string[],
 ): Promise<Map<string, Version>> {
-  const rows = await books.db
-    .selectFrom('records')
-    .selectAll()
-    .where('id', 'in', listOf(ids))
-    .execute();
+  const rows = await runSql<Tables['records']>(
+    books.db,
+    'select records.* from json_each(?) cross join records on records.id = value',
+    [idList(ids)],
+  );
   return new Map(rows.map((row) => [row.id, versionFromRow(row)]));
 }
 
@@ -48,14 +54,15 @@ export async function findRecords<T extends Table>(
   table: T,
   ids: readonly string[],
 ): Promise<Map<string, Saved<DataOf<T>>>> {
-  const rows = await books.db
-    .selectFrom('records')
-    .select(['id', 'table', 'deleted', 'data'])
-    .where('id', 'in', listOf(ids))
-    .execute();
-  // Filtered here so that SQLite looks up the ids, and never walks the whole table's index.
-  const live = rows.filter((row) => row.table === table && !row.deleted);
-  return new Map(live.map((row) => [row.id, savedFromRow<DataOf<T>>(row)]));
+  if (ids.length === 0) return new Map();
+  // The plus makes SQLite look up the ids, and never walk the whole table's index.
+  const rows = await runSql<DataRow>(
+    books.db,
+    `select records.id, data from json_each(?) cross join records on records.id = value
+     where +"table" = ? and deleted = 0`,
+    [idList(ids), table],
+  );
+  return new Map(rows.map((row) => [row.id, savedFromRow<DataOf<T>>(row)]));
 }
 
 export async function findRecord<T extends Table>(
@@ -82,12 +89,10 @@ export async function listRecords<T extends Table>(
   books: Books,
   table: T,
 ): Promise<Saved<DataOf<T>>[]> {
-  const rows = await books.db
-    .selectFrom('records')
-    .select(['id', 'data'])
-    .where('table', '=', table satisfies Table)
-    .where('deleted', '=', 0)
-    .orderBy('id')
-    .execute();
+  const rows = await runSql<DataRow>(
+    books.db,
+    'select id, data from records where "table" = ? and deleted = 0 order by id',
+    [table],
+  );
   return rows.map((row) => savedFromRow<DataOf<T>>(row));
 }

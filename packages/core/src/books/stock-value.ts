@@ -1,9 +1,8 @@
 import { sql } from 'kysely';
 
 import { type Day, monthOf, monthPeriod } from '../dates';
-import { type Paise, type Quantity, shareOf } from '../money';
-
-import type { Books } from './books';
+import { type Paise, type Quantity, shareOf, sumOf } from '../money';
+import { type Books, inTransaction } from './books';
 
 export interface StockValue {
   itemId: string;
@@ -49,16 +48,14 @@ export async function stockValuesOn(
 
   const { rows } = await sql<{ itemId: string; qty: Quantity; reach: string | null }>`
     with onHand as materialized (
-      select itemId, sum(qty) as qty from (
-        select itemId, qty from stockLevels
-        union all
-        select itemId, qtyOut - qtyIn from stockMonths where month > ${monthOf(day)}
-        union all
-        select itemId, -(
-          select coalesce(sum(qty), 0) from stockMoves
-          where itemId = stockMonths.itemId and date > ${day} and date <= ${monthEnd}
-        ) from stockMonths where month = ${monthOf(day)}
-      ) where ${wanted} group by itemId
+      select itemId, sum(qty) - (
+        select coalesce(sum(iif(month > ${monthOf(day)}, qtyIn - qtyOut, (
+          select sum(qty) from stockMoves
+          where itemId = stockLevels.itemId and date > ${day} and date <= ${monthEnd}
+        ))), 0)
+        from itemMonths where itemId = stockLevels.itemId and month >= ${monthOf(day)}
+      ) as qty
+      from stockLevels where ${wanted} group by itemId
     ),
     returned as materialized (
       select purchaseId, lineKey, sum(qty) as qty, sum(cost) as cost
@@ -79,4 +76,36 @@ export async function stockValuesOn(
     qty,
     value: reach ? valueOf(qty, JSON.parse(reach)) : 0,
   }));
+}
+
+/** Before its first lot, stock is worth nothing, and there is no need to go through the items. */
+async function hasLotsBy({ db }: Books, day: Day): Promise<boolean> {
+  const lots = db.selectFrom('lots').select('date').where('date', '<=', day);
+  return (await lots.limit(1).executeTakeFirst()) !== undefined;
+}
+
+/** What all the stock was worth at the end of a day. */
+export async function stockWorthOn(books: Books, day: Day): Promise<Paise> {
+  if (!(await hasLotsBy(books, day))) return 0;
+  return sumOf(await stockValuesOn(books, day), (stock) => stock.value);
+}
+
+/**
+ * The same for the last day of a financial year, which every statement of the next year starts
+ * from. It is remembered, and the write path forgets it when a back-dated record changes it.
+ */
+export function closingStockOn(books: Books, date: Day): Promise<Paise> {
+  return inTransaction(books, async (books) => {
+    if (!(await hasLotsBy(books, date))) return 0;
+    const known = await books.db
+      .selectFrom('closingStocks')
+      .select('worth')
+      .where('date', '=', date)
+      .executeTakeFirst();
+    if (known) return known.worth;
+
+    const worth = await stockWorthOn(books, date);
+    await books.db.insertInto('closingStocks').values({ date, worth }).execute();
+    return worth;
+  });
 }

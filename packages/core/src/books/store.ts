@@ -1,27 +1,26 @@
 import { checkVersion, dateOf, type Envelope, postingOf, type Version } from '../records';
 import { type Books, inTransaction } from './books';
-import { insertRows, listOf } from './bulk';
+import { insertRows, listOf, runSql } from './bulk';
 import { DERIVATIONS, type Written } from './derived';
 import { type Database, flag } from './tables';
 
-/** Takes the present rows of these records away, and tells which keys they had. */
-async function removeRows(db: Database, versions: Version[]): Promise<Map<string, number>> {
-  const rows = await db
-    .deleteFrom('records')
-    .where('id', 'in', listOf(versions.map((version) => version.id)))
-    .returning(['id', 'key'])
-    .execute();
-  return new Map(rows.map((row) => [row.id, row.key]));
+/** The highest key in use, and the keys of those of these records that are stored already. */
+async function readKeys(
+  db: Database,
+  versions: Version[],
+): Promise<{ highest: number; known: Record<string, number> }> {
+  const [row] = await runSql<{ highest: number | null; known: string }>(
+    db,
+    `select (select max(key) from records) as highest,
+       json_group_object(records.id, records.key) as known
+     from json_each(?) cross join records on records.id = value`,
+    [JSON.stringify(versions.map((version) => version.id))],
+  );
+  return { highest: row?.highest ?? 0, known: JSON.parse(row?.known ?? '{}') };
 }
 
-async function highestKey(db: Database): Promise<number> {
-  const row = await db
-    .selectFrom('records')
-    .select('key')
-    .orderBy('key', 'desc')
-    .limit(1)
-    .executeTakeFirst();
-  return row?.key ?? 0;
+async function removeRecords(db: Database, keys: number[]): Promise<void> {
+  if (keys.length > 0) await db.deleteFrom('records').where('key', 'in', listOf(keys)).execute();
 }
 
 function insertRecords(db: Database, written: Written[]): Promise<void> {
@@ -48,18 +47,18 @@ function insertRecords(db: Database, written: Written[]): Promise<void> {
 export function storeVersions(books: Books, envelopes: readonly Envelope[]): Promise<Written[]> {
   return inTransaction(books, async ({ db }) => {
     const versions = envelopes.map((envelope) => checkVersion(envelope));
-    const firstFreeKey = (await highestKey(db)) + 1;
-    const knownKeys = await removeRows(db, versions);
+    const { highest, known } = await readKeys(db, versions);
+    const replaced = Object.values(known);
+    await removeRecords(db, replaced);
 
     const written = versions.map((version, index) => ({
-      source: knownKeys.get(version.id) ?? firstFreeKey + index,
+      source: known[version.id] ?? highest + 1 + index,
       version,
       date: dateOf(version) ?? '',
       posting: postingOf(version),
     }));
     await insertRecords(db, written);
 
-    const replaced = [...knownKeys.values()];
     for (const derive of DERIVATIONS) await derive(db, { written, replaced });
     return written;
   });

@@ -91,12 +91,20 @@ const TOTALS = [
     'select itemId, godownId, batchId, sum(qty) as net from stockMoves group by 1, 2, 3 having net <> 0',
   ],
   [
-    'select month, itemId, qtyIn, qtyOut from stockMonths where qtyIn or qtyOut order by 1, 2',
+    'select month, itemId, qtyIn, qtyOut from itemMonths where qtyIn or qtyOut order by 1, 2',
     'select substr(date, 1, 7), itemId, sum(max(qty, 0)), sum(max(-qty, 0)) from stockMoves group by 1, 2',
   ],
   [
-    `select month, itemId, qty, value from tradeMonths where trade = 'sale' and (qty or value) order by 1, 2`,
-    `select substr(date, 1, 7), itemId, sum(baseQty), sum(value) from documentLines where kind = 'invoice' group by 1, 2`,
+    'select month, itemId, saleLines, saleQty, saleValue from itemMonths where saleLines or saleQty or saleValue order by 1, 2',
+    `select substr(date, 1, 7), itemId, count(*), sum(baseQty), sum(value) from documentLines where kind = 'invoice' group by 1, 2`,
+  ],
+  [
+    'select month, itemId, purchaseQty, purchaseValue from itemMonths where purchaseQty or purchaseValue order by 1, 2',
+    `select substr(date, 1, 7), itemId, sum(baseQty), sum(value) from documentLines where kind = 'purchaseBill' group by 1, 2`,
+  ],
+  [
+    'select partyId, month, change from partyMonths where change <> 0 order by 1, 2',
+    `select holderId, substr(date, 1, 7), sum(debit - credit) as net from ledgerEntries where account = 'party' group by 1, 2 having net <> 0`,
   ],
 ];
 

@@ -36,19 +36,12 @@ async function readItems(books: Books, sources: readonly number[]): Promise<Item
 
 /** The ids of the items on the most bills this month and last, best first. */
 export async function rankBestSellers(books: Books): Promise<string[]> {
-  const rows = await books.db
-    .selectFrom('tradeMonths')
-    .select('itemId')
-    .where('trade', '=', 'sale')
-    .where('month', '>=', monthOf(plusMonths(today(books.clock), -1)))
-    .where('itemId', '!=', '')
-    .groupBy('itemId')
-    .having((eb) => eb.fn.sum('lines'), '>', 0)
-    .orderBy((eb) => eb.fn.sum('lines'), 'desc')
-    .orderBy('itemId')
-    .limit(RANKED)
-    .execute();
-  return rows.map((row) => row.itemId);
+  const lastMonth = monthOf(plusMonths(today(books.clock), -1));
+  const { rows } = await sql<{ id: string }>`
+    select id from items cross join itemMonths on itemId = id and month >= ${lastMonth}
+    group by id having sum(saleLines) > 0
+    order by sum(saleLines) desc, id limit ${RANKED}`.execute(books.db);
+  return rows.map((row) => row.id);
 }
 
 /** Names with a word that starts as typed come first, then best sellers, then the rest by name. */

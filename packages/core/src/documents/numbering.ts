@@ -1,3 +1,4 @@
+import { type Books, runSql } from '../books';
 import { getBusiness } from '../business';
 import { type Day, financialYearOf } from '../dates';
 import {
@@ -9,8 +10,6 @@ import {
   sequenceText,
   type Series,
 } from '../records';
-
-import type { Books } from '../books';
 
 /** A kind's series as it stands in one financial year. */
 export function seriesOf(business: Business, kind: DocumentKind, year: number): Series {
@@ -28,12 +27,11 @@ export async function highestSequence(
   kind: DocumentKind,
   year: number,
 ): Promise<number> {
-  const known = await books.db
-    .selectFrom('sequences')
-    .select('highest')
-    .where('kind', '=', kind)
-    .where('year', '=', year)
-    .executeTakeFirst();
+  const [known] = await runSql<{ highest: number }>(
+    books.db,
+    'select highest from sequences where kind = ? and year = ?',
+    [kind, year],
+  );
   return known?.highest ?? 0;
 }
 

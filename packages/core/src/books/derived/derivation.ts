@@ -28,6 +28,9 @@ type DerivedTable = {
   [Name in keyof Tables]: Tables[Name] extends { source: number } ? Name : never;
 }[keyof Tables];
 
+/** What a write did to one derived table. */
+export type RowChanges<Name extends DerivedTable> = Record<'removed' | 'added', Tables[Name][]>;
+
 /** Removes the rows that earlier versions left in a table, and returns them. */
 export async function takeOut<Name extends DerivedTable>(
   db: Database,

@@ -1,8 +1,6 @@
-import { monthOf } from '../../dates';
 import { baseQuantity, DOCUMENT_RULES, lineValue, stageOf, STAGES } from '../../records';
 import { insertRows } from '../bulk';
-import { takeOut, type Write, type Written } from './derivation';
-import { addToTotals } from './totals';
+import { type RowChanges, takeOut, type Write, type Written } from './derivation';
 
 import type { Database, Tables } from '../tables';
 
@@ -34,31 +32,12 @@ function lineRows({ source, version }: Written): LineRow[] {
   }));
 }
 
-/** `sign` is 1 for a line that was added and -1 for one that was removed. */
-function monthTotal(line: LineRow, sign: 1 | -1): Tables['tradeMonths'] {
-  const { trade, isReturn } = DOCUMENT_RULES[line.kind];
-  const net = isReturn ? -sign : sign;
-  return {
-    trade,
-    month: monthOf(line.date),
-    itemId: line.itemId ?? '',
-    lines: net,
-    qty: net * line.baseQty,
-    value: net * line.value,
-  };
-}
-
 export async function deriveDocumentLines(
   db: Database,
   { written, replaced }: Write,
-): Promise<void> {
+): Promise<RowChanges<'documentLines'>> {
   const removed = await takeOut(db, 'documentLines', replaced);
   const added = written.flatMap(lineRows);
   await insertRows(db, 'documentLines', added);
-
-  const totals = [
-    ...added.map((line) => monthTotal(line, 1)),
-    ...removed.map((line) => monthTotal(line, -1)),
-  ];
-  await addToTotals(db, 'tradeMonths', ['lines', 'qty', 'value'], totals);
+  return { removed, added };
 }

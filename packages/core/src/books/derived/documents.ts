@@ -1,8 +1,6 @@
-import { sql } from 'kysely';
-
 import { financialYearOf } from '../../dates';
 import { type DocumentNumber, numberText, stageOf, STAGES, type Version } from '../../records';
-import { chunksOf, insertRows } from '../bulk';
+import { insertRows } from '../bulk';
 import { type Database, flag, type Tables } from '../tables';
 import { type Derivation, takeOut, type Write } from './derivation';
 
@@ -64,16 +62,9 @@ async function deriveConversions(db: Database, { written, replaced }: Write): Pr
   await insertRows(db, 'conversions', rows);
 }
 
-export async function raiseSequences(db: Database, rows: Tables['sequences'][]): Promise<void> {
-  for (const chunk of chunksOf(rows)) {
-    await db
-      .insertInto('sequences')
-      .values(chunk)
-      .onConflict((conflict) =>
-        conflict.doUpdateSet({ highest: sql`max(highest, excluded.highest)` }),
-      )
-      .execute();
-  }
+export function raiseSequences(db: Database, rows: Tables['sequences'][]): Promise<void> {
+  const keepHighest = 'on conflict do update set highest = max(highest, excluded.highest)';
+  return insertRows(db, 'sequences', rows, keepHighest);
 }
 
 function deriveSequences(db: Database, { written }: Write): Promise<void> {

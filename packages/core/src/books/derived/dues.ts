@@ -1,19 +1,19 @@
-import { sql } from 'kysely';
-
-import { insertRows, listOf } from '../bulk';
+import { insertRows, runSql } from '../bulk';
 import { takeOut, type Write } from './derivation';
 
 import type { Database } from '../tables';
 
+const UNSETTLED = `max(0, amount - (
+  select coalesce(sum(amount), 0) from settlements where debtId = debts.id and partyId = debts.partyId
+))`;
+
+const APPLY_SETTLEMENTS = `
+  update debts set unsettled = ${UNSETTLED}, due = 0
+  where id in (select value from json_each(?)) and unsettled <> ${UNSETTLED}`;
+
 /** Takes off each debt what was set against it in particular. */
 async function applySettlements(db: Database, debtIds: string[]): Promise<void> {
-  if (debtIds.length === 0) return;
-  const unsettled = sql`max(0, amount - (
-    select coalesce(sum(amount), 0) from settlements where debtId = debts.id and partyId = debts.partyId
-  ))`;
-  await sql`
-    update debts set unsettled = ${unsettled}, due = 0
-    where id in ${listOf(debtIds)} and unsettled <> ${unsettled}`.execute(db);
+  if (debtIds.length > 0) await runSql(db, APPLY_SETTLEMENTS, [JSON.stringify(debtIds)]);
 }
 
 /**
@@ -23,10 +23,10 @@ async function applySettlements(db: Database, debtIds: string[]): Promise<void> 
  */
 async function spreadBalances(db: Database, partyIds: string[]): Promise<void> {
   if (partyIds.length === 0) return;
-  await sql`
+  const spread = `
     with sides as materialized (
       select party.value as partyId, side, max(0, side * coalesce(balance, 0)) as owed
-      from json_each(${JSON.stringify(partyIds)}) as party
+      from json_each(?) as party
       cross join (select 1 as side union all select -1)
       left join balances on account = 'party' and holderId = party.value
     ),
@@ -48,18 +48,17 @@ async function spreadBalances(db: Database, partyIds: string[]): Promise<void> {
       where date >= since and unsettled > 0
       window newestFirst as (partition by partyId, side order by date desc, id desc rows unbounded preceding)
     )
-    update debts set due = fresh.due from fresh where debts.source = fresh.source and debts.due <> fresh.due`.execute(
-    db,
-  );
+    update debts set due = fresh.due from fresh where debts.source = fresh.source and debts.due <> fresh.due`;
+  await runSql(db, spread, [JSON.stringify(partyIds)]);
 }
 
 /** Keeps what is due on each debt. It runs once the parties' balances are up to date. */
 export async function deriveDues(
   db: Database,
   { written, replaced }: Write,
-  postedPartyIds: string[],
+  balanceChanges: { partyId: string }[],
 ): Promise<void> {
-  await takeOut(db, 'debts', replaced);
+  const oldDebts = await takeOut(db, 'debts', replaced);
   const debts = written.flatMap(({ source, date, version, posting: { debt } }) =>
     debt ? { source, id: version.id, date, ...debt, unsettled: debt.amount, due: 0 } : [],
   );
@@ -77,5 +76,7 @@ export async function deriveDues(
 
   const settledIds = [...removed, ...added].map((settlement) => settlement.debtId);
   await applySettlements(db, [...debts.map((debt) => debt.id), ...settledIds]);
-  await spreadBalances(db, [...new Set(postedPartyIds)]);
+
+  const changes = [...balanceChanges, ...oldDebts, ...debts, ...removed, ...added];
+  await spreadBalances(db, [...new Set(changes.map((change) => change.partyId))]);
 }

@@ -1,4 +1,3 @@
-import { deriveDocumentLines } from './document-lines';
 import { DOCUMENT_DERIVATIONS } from './documents';
 import { deriveLedger } from './ledger';
 import { deriveParties } from './parties';
@@ -13,7 +12,6 @@ export type { Written } from './derivation';
 export const DERIVATIONS: Derivation[] = [
   deriveLedger,
   deriveParties,
-  deriveDocumentLines,
   ...DOCUMENT_DERIVATIONS,
   ...STOCK_DERIVATIONS,
   ...STATEMENT_DERIVATIONS,

@@ -1,9 +1,43 @@
+import { monthOf } from '../../dates';
 import { insertRows } from '../bulk';
 import { takeOut, type Write } from './derivation';
 import { deriveDues } from './dues';
-import { addToTotals } from './totals';
+import { addToTotals, Tally } from './totals';
 
-import type { Database } from '../tables';
+import type { Database, Tables } from '../tables';
+
+type Entry = Tables['ledgerEntries'];
+
+function byDay(entries: Entry[]): Tables['accountDays'][] {
+  const tally = new Tally<Tables['accountDays']>();
+  for (const entry of entries) {
+    const { account, date } = entry;
+    const holderId = account === 'party' ? '' : entry.holderId;
+    const zero = { date, account, holderId, debit: 0, credit: 0 };
+    const total = tally.at(date + account + holderId, zero);
+    total.debit += entry.debit;
+    total.credit += entry.credit;
+  }
+  return tally.rows();
+}
+
+function byHolder(entries: Entry[]): Tables['balances'][] {
+  const tally = new Tally<Tables['balances']>();
+  for (const { account, holderId, debit, credit } of entries) {
+    tally.at(account + holderId, { account, holderId, balance: 0 }).balance += debit - credit;
+  }
+  return tally.rows();
+}
+
+function byPartyAndMonth(entries: Entry[]): Tables['partyMonths'][] {
+  const tally = new Tally<Tables['partyMonths']>();
+  for (const { account, holderId: partyId, date, debit, credit } of entries) {
+    if (account !== 'party') continue;
+    const month = monthOf(date);
+    tally.at(month + partyId, { partyId, month, change: 0 }).change += debit - credit;
+  }
+  return tally.rows().filter((total) => total.change !== 0);
+}
 
 export async function deriveLedger(db: Database, write: Write): Promise<void> {
   const removed = await takeOut(db, 'ledgerEntries', write.replaced);
@@ -16,23 +50,9 @@ export async function deriveLedger(db: Database, write: Write): Promise<void> {
     ...added,
     ...removed.map((entry) => ({ ...entry, debit: -entry.debit, credit: -entry.credit })),
   ];
-  const byDay = changes.map(({ account, holderId, date, debit, credit }) => ({
-    account,
-    holderId: account === 'party' ? '' : holderId,
-    date,
-    debit,
-    credit,
-  }));
-  const byHolder = changes.map(({ account, holderId, debit, credit }) => ({
-    account,
-    holderId,
-    balance: debit - credit,
-  }));
-  await addToTotals(db, 'accountDays', ['debit', 'credit'], byDay);
-  await addToTotals(db, 'balances', ['balance'], byHolder);
-
-  const partyIds = changes
-    .filter((entry) => entry.account === 'party')
-    .map((entry) => entry.holderId);
-  await deriveDues(db, write, partyIds);
+  const partyChanges = byPartyAndMonth(changes);
+  await addToTotals(db, 'accountDays', ['debit', 'credit'], byDay(changes));
+  await addToTotals(db, 'balances', ['balance'], byHolder(changes));
+  await addToTotals(db, 'partyMonths', ['change'], partyChanges);
+  await deriveDues(db, write, partyChanges);
 }

@@ -1,6 +1,6 @@
 import { sql } from 'kysely';
 
-import { insertRows, listOf } from '../bulk';
+import { insertRows, listOf, runSql } from '../bulk';
 import { type Derivation, takeOut, type Write } from './derivation';
 
 import type { StatementLineState } from '../../records';
@@ -27,11 +27,11 @@ const STATE_FROM_CLAIMS = sql<StatementLineState>`
 
 async function checkClaimsOn(db: Database, recordIds: string[]): Promise<void> {
   if (recordIds.length === 0) return;
-  const claims = await db
-    .selectFrom('statementMatches')
-    .select('source')
-    .where('recordId', 'in', listOf(recordIds))
-    .execute();
+  const claims = await runSql<{ source: number }>(
+    db,
+    'select source from json_each(?) cross join statementMatches on recordId = value',
+    [JSON.stringify([...new Set(recordIds)])],
+  );
   if (claims.length === 0) return;
 
   await db

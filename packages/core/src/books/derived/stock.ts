@@ -1,10 +1,13 @@
-import { monthOf } from '../../dates';
 import { barcodeKey } from '../../records';
 import { nameSpellings } from '../../text';
-import { insertRows } from '../bulk';
+import { insertRows, runSql } from '../bulk';
 import { type Database, flag, type Tables } from '../tables';
-import { type Derivation, takeOut, type Write } from './derivation';
-import { addToTotals } from './totals';
+import { type Derivation, type RowChanges, takeOut, type Write } from './derivation';
+import { deriveDocumentLines } from './document-lines';
+import { countItemMonths } from './item-months';
+import { addToTotals, Tally } from './totals';
+
+import type { Day } from '../../dates';
 
 async function deriveItems(db: Database, { written, replaced }: Write): Promise<void> {
   const rows = written.flatMap(({ source, version }) => {
@@ -36,30 +39,27 @@ async function deriveBatches(db: Database, { written, replaced }: Write): Promis
   await insertRows(db, 'batches', rows);
 }
 
-/** `sign` is 1 for moves that were added and -1 for moves that were removed. */
-async function countMoves(
-  db: Database,
-  moves: Tables['stockMoves'][],
-  sign: 1 | -1,
-): Promise<void> {
-  const byShelf = moves.map(({ itemId, godownId, batchId, qty }) => ({
-    itemId,
-    godownId,
-    batchId,
-    qty: sign * qty,
-  }));
-  const byMonth = moves.map(({ itemId, date, qty }) => ({
-    itemId,
-    month: monthOf(date),
-    qtyIn: sign * Math.max(qty, 0),
-    qtyOut: sign * Math.max(-qty, 0),
-  }));
-  await addToTotals(db, 'stockLevels', ['qty'], byShelf);
-  await addToTotals(db, 'stockMonths', ['qtyIn', 'qtyOut'], byMonth);
+function countShelves(db: Database, { removed, added }: RowChanges<'stockMoves'>): Promise<void> {
+  const undone = removed.map((move) => ({ ...move, qty: -move.qty }));
+  const tally = new Tally<Tables['stockLevels']>();
+  for (const { itemId, godownId, batchId, qty } of [...undone, ...added]) {
+    tally.at(itemId + godownId + batchId, { itemId, godownId, batchId, qty: 0 }).qty += qty;
+  }
+  return addToTotals(db, 'stockLevels', ['qty'], tally.rows());
 }
 
-async function deriveMoves(db: Database, { written, replaced }: Write): Promise<void> {
-  const moves = written.flatMap(({ source, date, posting }) =>
+/** A move, a lot or a return changes what the stock is worth from its own day on. */
+async function forgetClosingStocks(db: Database, changed: { date: Day }[]): Promise<void> {
+  if (changed.length === 0) return;
+  const { date } = changed.reduce((earliest, row) => (row.date < earliest.date ? row : earliest));
+  await runSql(db, 'delete from closingStocks where date >= ?', [date]);
+}
+
+async function deriveMoves(
+  db: Database,
+  { written, replaced }: Write,
+): Promise<RowChanges<'stockMoves'>> {
+  const added = written.flatMap(({ source, date, posting }) =>
     (posting.moves ?? []).map(({ itemId, godownId, batchId, qty }, position) => ({
       source,
       position,
@@ -70,9 +70,17 @@ async function deriveMoves(db: Database, { written, replaced }: Write): Promise<
       qty,
     })),
   );
-  await countMoves(db, await takeOut(db, 'stockMoves', replaced), -1);
-  await insertRows(db, 'stockMoves', moves);
-  await countMoves(db, moves, 1);
+  const removed = await takeOut(db, 'stockMoves', replaced);
+  await insertRows(db, 'stockMoves', added);
+  return { removed, added };
+}
+
+async function deriveGoods(db: Database, write: Write): Promise<void> {
+  const lines = await deriveDocumentLines(db, write);
+  const moves = await deriveMoves(db, write);
+  await countShelves(db, moves);
+  await countItemMonths(db, moves, lines);
+  await forgetClosingStocks(db, [...moves.removed, ...moves.added]);
 }
 
 async function deriveLots(db: Database, { written, replaced }: Write): Promise<void> {
@@ -87,15 +95,16 @@ async function deriveLots(db: Database, { written, replaced }: Write): Promise<v
       ...lotReturn,
     })),
   );
-  await takeOut(db, 'lots', replaced);
+  const oldLots = await takeOut(db, 'lots', replaced);
   await insertRows(db, 'lots', lots);
-  await takeOut(db, 'lotReturns', replaced);
+  const oldReturns = await takeOut(db, 'lotReturns', replaced);
   await insertRows(db, 'lotReturns', returns);
+  await forgetClosingStocks(db, [...oldLots, ...lots, ...oldReturns, ...returns]);
 }
 
 export const STOCK_DERIVATIONS: Derivation[] = [
   deriveItems,
   deriveBatches,
-  deriveMoves,
+  deriveGoods,
   deriveLots,
 ];

@@ -12,3 +12,19 @@ export function addToTotals<Name extends keyof Tables>(
   const additions = sums.map((column) => `${column} = ${column} + excluded.${column}`).join(', ');
   return insertRows(db, table, rows, `on conflict do update set ${additions}`);
 }
+
+/** Gathers a write's changes by total, so that each is stored once however many records move it. */
+export class Tally<Row> {
+  private readonly byKey = new Map<string, Row>();
+
+  /** The row to add to, which starts as `zero`. */
+  at(key: string, zero: Row): Row {
+    const row = this.byKey.get(key);
+    if (!row) this.byKey.set(key, zero);
+    return row ?? zero;
+  }
+
+  rows(): Row[] {
+    return [...this.byKey.values()];
+  }
+}

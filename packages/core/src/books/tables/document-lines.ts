@@ -1,6 +1,6 @@
-import type { Day, Month } from '../../dates';
+import type { Day } from '../../dates';
 import type { Paise, Quantity } from '../../money';
-import type { DocumentKind, DocumentLine, DocumentRules } from '../../records';
+import type { DocumentKind, DocumentLine } from '../../records';
 
 export interface DocumentLineTables {
   /** The lines of documents that post. A return's figures are positive. */
@@ -24,15 +24,6 @@ export interface DocumentLineTables {
     date: Day;
     baseQty: Quantity;
     /** What it adds to sales or purchases. */
-    value: Paise;
-  };
-  /** Lines summed by month and item, net of returns. Lines of no item share a blank id. */
-  tradeMonths: {
-    trade: DocumentRules['trade'];
-    month: Month;
-    itemId: string;
-    lines: number;
-    qty: Quantity;
     value: Paise;
   };
 }

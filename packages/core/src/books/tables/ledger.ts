@@ -1,4 +1,4 @@
-import type { Day } from '../../dates';
+import type { Day, Month } from '../../dates';
 import type { Paise } from '../../money';
 import type { Account, Debt, LedgerEntry, Settlement } from '../../records';
 
@@ -8,6 +8,8 @@ export interface LedgerTables {
   accountDays: LedgerEntry & { date: Day };
   /** Debits less credits over all dates. A party's is positive when it owes the shop. */
   balances: { account: Account; holderId: string; balance: Paise };
+  /** What a month added to a party's balance. */
+  partyMonths: { partyId: string; month: Month; change: Paise };
   debts: Debt & {
     source: number;
     /** The id of the record that made the debt. */

@@ -1,7 +1,8 @@
 import { balanceOfLines, creditOfLines, inChartOrder, lineOf } from './ledger';
 import { creditRow, debitRow, headingRow, statementColumns, totalRow } from './statement';
-import { isTrading, profitOf, stockWorthOn } from './trading';
+import { isTrading, profitOf } from './trading';
 import { trialLines, yearUpTo } from './trial-balance';
+import { stockWorthOn } from '../../books';
 import { heldRows, type ReportBody, type ReportRequest } from '../report';
 
 /** An account stands on the side of its balance, so an overdrawn bank is a liability. */

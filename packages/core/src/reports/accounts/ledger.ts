@@ -1,10 +1,10 @@
 import { type RawBuilder, sql } from 'kysely';
 
 import { accountTotals, type Books, listRecords } from '../../books';
+import { type Day, monthOf, monthPeriod, type Period } from '../../dates';
 import { type Paise, sumOf } from '../../money';
 import { type Account, ACCOUNT_GROUPS, type AccountGroup, type LedgerEntry } from '../../records';
 
-import type { Day, Period } from '../../dates';
 import type { ReportName } from '../names';
 import type { ReportRequest } from '../report';
 import type { ReportLink } from '../table';
@@ -87,10 +87,14 @@ export async function ledgerLines(
 
 /** Selects each party's `partyId` and its `balance` at the end of a day. */
 export function partyBalancesOn(day: Day): RawBuilder<unknown> {
+  const month = monthOf(day);
   return sql`
     select holderId as partyId, balance - (
+      select coalesce(sum(change), 0) from partyMonths
+      where partyId = balances.holderId and month > ${month}
+    ) - (
       select coalesce(sum(debit - credit), 0) from ledgerEntries
-      where holderId = balances.holderId and date > ${day}
+      where holderId = balances.holderId and date > ${day} and date <= ${monthPeriod(month).to}
     ) as balance
     from balances where account = 'party'`;
 }

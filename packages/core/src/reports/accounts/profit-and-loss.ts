@@ -1,6 +1,7 @@
 import { balanceOfLines, creditOfLines, ledgerLines, type Line } from './ledger';
 import { creditRow, debitRow, headingRow, statementColumns, totalRow } from './statement';
-import { openingStockOf, profitOf, stockWorthOn } from './trading';
+import { openingStockOf, profitOf } from './trading';
+import { stockWorthOn } from '../../books';
 import { plusDays } from '../../dates';
 import { heldRows, type ReportBody, type ReportRequest } from '../report';
 

@@ -1,7 +1,8 @@
 import { sql } from 'kysely';
 
 import { inChartOrder, ledgerLines, type Line, lineOf, partyBalancesOn } from './ledger';
-import { isTrading, openingStockOf, profitOf, stockWorthOn } from './trading';
+import { isTrading, openingStockOf, profitOf } from './trading';
+import { closingStockOn } from '../../books';
 import { type Day, financialYearOf, financialYearPeriod, type Period, plusDays } from '../../dates';
 import { formatMoney, type Paise, sumOf } from '../../money';
 import { type ReportBody, type ReportRequest, summedTable } from '../report';
@@ -36,7 +37,7 @@ export async function trialLines(asked: ReportRequest): Promise<Line[]> {
   const earlier = await ledgerLines(request, { from: '', to: lastYearsEnd });
   const allYears = await ledgerLines(request, { from: '', to: year.to });
   const thisYear = earlier.length > 0 ? await ledgerLines(request, year) : allYears;
-  const stockBefore = await stockWorthOn(books, lastYearsEnd);
+  const stockBefore = await closingStockOn(books, lastYearsEnd);
 
   return inChartOrder([
     ...allYears.filter((line) => !isTrading(line) && line.account !== 'party'),

@@ -23,7 +23,9 @@ async function tradeByItem(
 ): Promise<ItemTrade[]> {
   const { months, edges } = splitByMonths(period);
   const parts = [
-    sql`select itemId, qty, value from tradeMonths where trade = ${trade} and month in ${listOf(months)}`,
+    sql`
+      select itemId, ${sql.ref(`${trade}Qty`)} as qty, ${sql.ref(`${trade}Value`)} as value
+      from itemMonths where month in ${listOf(months)}`,
     ...edges.map(
       (edge) => sql`
         select coalesce(itemId, ''), ${SIGN} * baseQty, ${SIGN} * value

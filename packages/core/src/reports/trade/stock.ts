@@ -69,7 +69,7 @@ export async function stockSummary({ books, period, t }: ReportRequest): Promise
 async function movementsIn(books: Books, period: Period): Promise<Map<string, Movement>> {
   const { months, edges } = splitByMonths(period);
   const parts = [
-    sql`select itemId, qtyIn, qtyOut from stockMonths where month in ${listOf(months)}`,
+    sql`select itemId, qtyIn, qtyOut from itemMonths where month in ${listOf(months)}`,
     ...edges.map(
       ({ from, to }) => sql`
         select itemId, max(qty, 0), max(-qty, 0) from items cross join stockMoves on itemId = id

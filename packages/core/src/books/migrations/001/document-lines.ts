@@ -7,10 +7,4 @@ export const DOCUMENT_LINE_TABLES = [
     value integer not null,
     primary key (source, key)
   ) without rowid`,
-
-  `create table tradeMonths (
-    trade text not null, month text not null, itemId text not null,
-    lines integer not null, qty integer not null, value integer not null,
-    primary key (trade, month, itemId)
-  ) without rowid`,
 ];

@@ -17,6 +17,11 @@ export const LEDGER_TABLES = [
     primary key (account, holderId)
   ) without rowid`,
 
+  `create table partyMonths (
+    partyId text not null, month text not null, change integer not null,
+    primary key (partyId, month)
+  ) without rowid`,
+
   `create table debts (
     source integer primary key, id text not null unique, partyId text not null,
     side integer not null, date text not null, dueDate text not null,

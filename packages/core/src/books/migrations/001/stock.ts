@@ -25,10 +25,14 @@ export const STOCK_TABLES = [
     primary key (itemId, godownId, batchId)
   ) without rowid`,
 
-  `create table stockMonths (
-    month text not null, itemId text not null, qtyIn integer not null, qtyOut integer not null,
-    primary key (month, itemId)
+  `create table itemMonths (
+    itemId text not null, month text not null, qtyIn integer not null, qtyOut integer not null,
+    saleLines integer not null, saleQty integer not null, saleValue integer not null,
+    purchaseQty integer not null, purchaseValue integer not null,
+    primary key (itemId, month)
   ) without rowid`,
+
+  'create table closingStocks (date text primary key, worth integer not null) without rowid',
 
   `create table lots (
     source integer not null, lineKey integer not null, recordId text not null, date text not null,
@@ -36,6 +40,7 @@ export const STOCK_TABLES = [
     primary key (source, lineKey)
   ) without rowid`,
   'create index lotsByItem on lots (itemId, date, recordId, lineKey, qty, cost)',
+  'create index lotsByDate on lots (date)',
 
   `create table lotReturns (
     source integer not null, position integer not null, date text not null,
