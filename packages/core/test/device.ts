@@ -76,5 +76,3 @@ export function testDevice(link: { url: string; network: Network }, deviceName =
   } satisfies SessionServices;
   return { ...services, files };
 }
-
-export type TestDevice = ReturnType<typeof testDevice>;

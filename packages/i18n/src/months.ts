@@ -1,5 +1,6 @@
+import { type Month, monthOf, type Period } from '@bahi/core/dates';
+
 import type { Translate } from './text';
-import type { Month } from '@bahi/core/dates';
 
 const MONTHS = [
   'jan',
@@ -20,4 +21,11 @@ const MONTHS = [
 export function monthName(t: Translate, month: Month): string {
   const name = MONTHS[Number(month.slice(5, 7)) - 1];
   return name ? `${t(`common.months.${name}`)} ${month.slice(0, 4)}` : month;
+}
+
+/** The name of a period's month, or of its first and last. */
+export function monthsName(t: Translate, { from, to }: Period): string {
+  const first = monthName(t, monthOf(from));
+  const last = monthName(t, monthOf(to));
+  return first === last ? first : `${first} – ${last}`;
 }

@@ -44,6 +44,18 @@ export async function listMoneyAccounts(
     .map((account) => ({ ...account, balance: balances.get(account.id) ?? 0 }));
 }
 
+/** What a form offers. An archived account stays on offer where it is already chosen. */
+export function accountOptions(
+  accounts: readonly Saved<MoneyAccount>[],
+  { kind, chosenId }: { kind?: AccountKind; chosenId: string | null },
+): { value: string; label: string }[] {
+  function isOffered(account: Saved<MoneyAccount>): boolean {
+    if (account.id === chosenId) return true;
+    return !account.archived && (!kind || account.kind === kind);
+  }
+  return accounts.filter(isOffered).map(({ id, name }) => ({ value: id, label: name }));
+}
+
 export function accountKindOf(mode: PaymentMode): AccountKind {
   return mode === 'cash' ? 'cash' : 'bank';
 }

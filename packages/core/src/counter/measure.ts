@@ -53,7 +53,7 @@ export function countText(t: Labels<UnitKey>, line: BillLine): string {
  * "₹20 worth". Counted goods come in whole pieces. Loose goods are weighed up to the next gram and
  * the fraction over is taken off as a discount, so that the customer pays what they asked to.
  */
-export function lineWorth(bill: Bill, line: BillLine, worth: Paise): BillLine {
+function lineWorth(bill: Bill, line: BillLine, worth: Paise): BillLine {
   const taxOnTop = line.taxIncluded || taxSplitOf(bill) === 'none' ? 0 : line.gstRate;
   const unitSize = line.unitFactor ?? ONE_UNIT;
   const packSize = line.ratePer?.factor ?? unitSize;

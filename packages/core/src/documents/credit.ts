@@ -6,6 +6,11 @@ import { isSale } from './bill';
 
 export type Sale = Pick<Saved<Document>, 'id' | 'kind' | 'party' | 'money' | 'grandTotal'>;
 
+/** Zero for a walk-in, and for a biller, whose books do not hold balances. */
+export async function knownBalance(books: Books, partyId: string | undefined): Promise<Paise> {
+  return partyId && books.user.role === 'owner' ? balanceOf(books, 'party', partyId) : 0;
+}
+
 async function creditLeft(books: Books, partyId: string): Promise<Paise | null> {
   if (books.user.role === 'biller') return freeCreditOf(books, partyId);
   const limit = (await findRecord(books, 'party', partyId))?.creditLimit ?? null;

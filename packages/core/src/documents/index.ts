@@ -3,6 +3,7 @@ export * from './bill';
 export * from './bill-forms';
 export * from './cancel';
 export * from './copy';
+export { knownBalance } from './credit';
 export * from './editing';
 export * from './figures';
 export { itemsLackingBatch } from './guards';

@@ -6,16 +6,7 @@ import { ITEM_PRICES, type NewPrices } from './new-prices';
 import { type BillWarning, billWarnings, type WarningOptions } from './warnings';
 
 import type { Books, Saved } from '../books';
-import type { Labels } from '../text';
-
-/** What an app asks in a dialog before it goes on. */
-interface Question {
-  title: string;
-  message: string;
-  confirmLabel: string;
-  cancelLabel?: string;
-  danger?: boolean;
-}
+import type { Labels, Question } from '../text';
 
 type QuestionLabels = Labels<
   | `documents.warnings.${BillWarning['reason'] | 'title' | 'confirm'}`

@@ -1,6 +1,15 @@
-import { HUNDRED_PERCENT, ONE_UNIT, type Paise, type Percent, type Quantity } from '../money';
+import {
+  formatPercent,
+  HUNDRED_PERCENT,
+  ONE_UNIT,
+  type Paise,
+  type Percent,
+  type Quantity,
+} from '../money';
 
 export const GST_RATES: readonly Percent[] = [0, 25, 150, 300, 500, 1200, 1800, 2800, 4000];
+
+export const GST_RATE_OPTIONS = GST_RATES.map((value) => ({ value, label: formatPercent(value) }));
 
 /** The return reports the three kinds of zero rate apart. */
 export const TREATMENTS = ['taxable', 'exempt', 'nilRated', 'nonGst'] as const;

@@ -44,7 +44,7 @@ export interface Entry {
 
 type Description = Pick<Entry, 'title' | 'mode' | 'note'> & { nameIds?: string[] };
 
-export function khataEntryTitle(entry: Pick<KhataEntry, 'direction' | 'accountId'>): EntryTitle {
+function khataEntryTitle(entry: Pick<KhataEntry, 'direction' | 'accountId'>): EntryTitle {
   if (!entry.accountId) return 'parties.entries.goods';
   return entry.direction === 'gave' ? 'parties.entries.moneyLent' : 'parties.entries.moneyBorrowed';
 }

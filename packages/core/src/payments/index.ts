@@ -5,3 +5,4 @@ export * from './open-debts';
 export * from './payment-form';
 export * from './plan';
 export * from './receipt';
+export * from './wording';

@@ -31,7 +31,7 @@ export const problemReply = z.object({
 
 export const tokensReply = z.object({ token: z.string(), refreshToken: z.string() });
 
-export const membershipSchema = z.object({ businessId: field.id, name: z.string(), role });
+const membershipSchema = z.object({ businessId: field.id, name: z.string(), role });
 
 export const rolesReply = z.object({ roles: z.array(membershipSchema) });
 

@@ -6,3 +6,13 @@ export type Labels<Key extends string> = (
   key: Key,
   values?: Record<string, string | number>,
 ) => string;
+
+/** What an app asks in a dialog before it goes on. */
+export interface Question {
+  title: string;
+  message: string;
+  confirmLabel: string;
+  cancelLabel?: string;
+  /** What follows cannot be undone. */
+  danger?: boolean;
+}

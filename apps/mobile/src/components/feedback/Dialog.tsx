@@ -11,14 +11,7 @@ import { Column } from '../layout/Stacks';
 import { Text } from '../Text';
 import { useBackButton } from '../useBackButton';
 
-interface Question {
-  title: string;
-  message: string;
-  confirmLabel: string;
-  cancelLabel?: string;
-  /** What follows cannot be undone. */
-  danger?: boolean;
-}
+import type { Question } from '@bahi/core/text';
 
 type OpenQuestion = Question & { resolve: (agreed: boolean) => void };
 

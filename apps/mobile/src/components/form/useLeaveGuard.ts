@@ -3,6 +3,7 @@ import { usePreventRemove } from 'expo-router/react-navigation';
 import { useRef } from 'react';
 
 import { useText } from '@/providers/text';
+import { leaveQuestion } from '@bahi/i18n';
 
 import { confirm } from '../feedback/Dialog';
 
@@ -12,19 +13,9 @@ export function useLeaveGuard(changed: boolean, onDiscard?: () => void): () => v
   const navigation = useNavigation();
   const saved = useRef(false);
 
-  function askToLeave(): Promise<boolean> {
-    return confirm({
-      title: t('common.leave.title'),
-      message: t('common.leave.message'),
-      confirmLabel: t('common.leave.confirm'),
-      cancelLabel: t('common.leave.stay'),
-      danger: true,
-    });
-  }
-
   usePreventRemove(changed, async ({ data }) => {
     if (saved.current) return navigation.dispatch(data.action);
-    if (!(await askToLeave())) return;
+    if (!(await confirm(leaveQuestion(t)))) return;
     onDiscard?.();
     navigation.dispatch(data.action);
   });

@@ -1,4 +1,5 @@
 import { pause } from '../pause';
+
 import type { RefObject } from 'react';
 import type { View } from 'react-native';
 

@@ -1,7 +1,7 @@
-import { dotted } from '../../text';
 import { readDay } from './days';
 import { readAmount } from './figures';
 import { LIMITS, Problem } from '../../problems';
+import { dotted } from '../../text';
 
 export interface TableRow {
   /** As a spreadsheet numbers it, from 1. */

@@ -33,5 +33,3 @@ export const statementLayoutSchema = z.object({
   headings: field.longText,
   mapping: statementMappingSchema,
 });
-
-export type StatementLayout = z.infer<typeof statementLayoutSchema>;

@@ -5,7 +5,7 @@ import * as field from '../fields';
 import type { Posting } from '../posting';
 
 export const WRITE_OFF_REASONS = ['expired', 'damaged', 'lost', 'ownUse', 'gift'] as const;
-export const ADJUSTMENT_REASONS = ['count', ...WRITE_OFF_REASONS] as const;
+const ADJUSTMENT_REASONS = ['count', ...WRITE_OFF_REASONS] as const;
 
 export type WriteOffReason = (typeof WRITE_OFF_REASONS)[number];
 

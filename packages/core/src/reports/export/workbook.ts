@@ -1,5 +1,5 @@
-import { dotted } from '../../text';
 import { ONE_RUPEE, ONE_UNIT, HUNDRED_PERCENT } from '../../money';
+import { dotted } from '../../text';
 import { type Cell, type CellType, isDayCell, type ReportTable, rowsWithTotals } from '../table';
 
 import type { CellObject } from 'xlsx';

@@ -2,10 +2,10 @@ import { type FieldValues, useWatch } from 'react-hook-form';
 
 import { type Bound, ChipsField, type Option } from '@/components';
 import { useText } from '@/providers/text';
+import { type AccountKind, accountOptions } from '@bahi/core/banking';
 
 import { useAccounts } from '../hooks/useAccounts';
 
-import type { AccountKind } from '@bahi/core/banking';
 import type { ReactNode } from 'react';
 
 interface AccountFieldProps {
@@ -26,12 +26,7 @@ export function AccountField<Values extends FieldValues, Output>({
   const t = useText();
   const chosenId = useWatch(field);
   const accounts = useAccounts().data ?? [];
-  const options: Option<string | null>[] = accounts
-    .filter(
-      (account) =>
-        account.id === chosenId || (!account.archived && (!kind || account.kind === kind)),
-    )
-    .map((account) => ({ value: account.id, label: account.name }));
+  const options: Option<string | null>[] = accountOptions(accounts, { kind, chosenId });
   if (none) options.unshift({ value: null, label: none });
 
   if (options.length < 2) return null;

@@ -3,6 +3,7 @@ import { goBack } from '@/navigation/go-back';
 import { useBooksAction } from '@/providers/queries';
 import { useText } from '@/providers/text';
 import { deleteRecord } from '@bahi/core/books';
+import { deleteEntryQuestion } from '@bahi/i18n';
 
 /** Asks, deletes the entry and leaves its screen. `onAgreed` runs before the delete. */
 export function useDeleteEntry(onAgreed?: () => void): (id: string) => Promise<void> {
@@ -10,13 +11,7 @@ export function useDeleteEntry(onAgreed?: () => void): (id: string) => Promise<v
   const remove = useBooksAction(deleteRecord);
 
   return async (id) => {
-    const agreed = await confirm({
-      title: t('payments.deleteTitle'),
-      message: t('payments.deleteMessage'),
-      confirmLabel: t('common.delete'),
-      danger: true,
-    });
-    if (!agreed) return;
+    if (!(await confirm(deleteEntryQuestion(t)))) return;
 
     onAgreed?.();
     await remove(id);

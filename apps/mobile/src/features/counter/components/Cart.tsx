@@ -1,4 +1,3 @@
-import { dotted } from '@bahi/core/text';
 import { type ReactNode, useEffect, useRef, useState } from 'react';
 import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
@@ -6,14 +5,15 @@ import { useShallow } from 'zustand/react/shallow';
 import { Chip, Column, confirm, Divider, IconButton, LongList, Row, Text } from '@/components';
 import { useText } from '@/providers/text';
 import { layout, space } from '@/theme';
-import { type BillLine } from '@bahi/core/documents';
 import { formatRupees } from '@bahi/core/money';
+import { dotted } from '@bahi/core/text';
 
 import { CartDiscount } from './CartDiscount';
 import { CartLine } from './CartLine';
 import { MeasureSheet } from './MeasureSheet';
 
 import type { Till } from '@bahi/core/counter';
+import type { BillLine } from '@bahi/core/documents';
 import type { FlashListRef } from '@shopify/flash-list';
 
 function CartHeading({ till, count }: { till: Till; count: number }): ReactNode {

@@ -1,4 +1,3 @@
-import { dotted } from '@bahi/core/text';
 import { type ReactNode, useState } from 'react';
 import { useStore } from 'zustand';
 
@@ -7,6 +6,7 @@ import { useText } from '@/providers/text';
 import { formatTime } from '@bahi/core/dates';
 import { priceBill } from '@bahi/core/documents';
 import { formatRupees } from '@bahi/core/money';
+import { dotted } from '@bahi/core/text';
 
 import type { Option } from '@/components';
 import type { HeldBill, Till } from '@bahi/core/counter';

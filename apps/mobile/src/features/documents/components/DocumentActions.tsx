@@ -1,4 +1,3 @@
-import { dotted } from '@bahi/core/text';
 import { router } from 'expo-router';
 import { type ReactNode, useState } from 'react';
 import { StyleSheet } from 'react-native';
@@ -18,8 +17,8 @@ import {
 import { useText } from '@/providers/text';
 import { space } from '@/theme';
 import { formatDay } from '@bahi/core/dates';
-import { type Standing } from '@bahi/core/documents';
 import { formatRupees } from '@bahi/core/money';
+import { dotted } from '@bahi/core/text';
 
 import { useStanding } from '../hooks/useBills';
 import { useDocumentActions } from '../hooks/useDocumentActions';
@@ -28,6 +27,7 @@ import { KIND_ICONS } from './kind-icons';
 import { StatusPill } from './StatusPill';
 
 import type { Saved } from '@bahi/core/books';
+import type { Standing } from '@bahi/core/documents';
 import type { Document } from '@bahi/core/records';
 
 interface StandingProps {

@@ -1,5 +1,4 @@
 import { useBooksQuery } from '@/providers/queries';
-import { balanceOf, type Saved } from '@bahi/core/books';
 import {
   batchChoices,
   type BatchOnShelf,
@@ -8,6 +7,7 @@ import {
   godownOptions,
   itemIdsOf,
   itemsLackingBatch,
+  knownBalance,
   type LastRate,
   lastRates,
   type NewLine,
@@ -16,6 +16,7 @@ import {
 import { recentParties } from '@bahi/core/parties';
 
 import type { Option } from '@/components';
+import type { Saved } from '@bahi/core/books';
 import type { Paise, Quantity } from '@bahi/core/money';
 import type { Party } from '@bahi/core/records';
 
@@ -25,10 +26,9 @@ export function useRecentParties(type: Party['type']): Saved<Party>[] {
   return useBooksQuery(['recentParties', type], (books) => recentParties(books, type)).data ?? [];
 }
 
-/** Zero for a biller, whose books do not hold balances. */
 export function usePartyBalance(partyId: string | undefined): Paise {
-  const balance = useBooksQuery(['billPartyBalance', partyId], async (books) =>
-    partyId && books.user.role === 'owner' ? balanceOf(books, 'party', partyId) : 0,
+  const balance = useBooksQuery(['billPartyBalance', partyId], (books) =>
+    knownBalance(books, partyId),
   );
   return balance.data ?? 0;
 }

@@ -3,16 +3,12 @@ import { useWatch } from 'react-hook-form';
 import { Pair, SelectField, TextField, ToggleField } from '@/components';
 import { useBusiness } from '@/features/account/hooks/useBusiness';
 import { useText } from '@/providers/text';
-import { GST_RATES } from '@bahi/core/gst';
-import { formatPercent } from '@bahi/core/money';
+import { GST_RATE_OPTIONS } from '@bahi/core/gst';
 
 import type { ExpenseControl } from './CategoryField';
 import type { ReactNode } from 'react';
 
-const RATES = GST_RATES.filter((rate) => rate > 0).map((rate) => ({
-  value: rate,
-  label: formatPercent(rate),
-}));
+const RATES = GST_RATE_OPTIONS.filter((rate) => rate.value > 0);
 
 /** Only a regular dealer can claim GST back, so nobody else is asked about it. */
 export function ExpenseGstFields({ control }: { control: ExpenseControl }): ReactNode {

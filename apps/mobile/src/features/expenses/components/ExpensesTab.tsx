@@ -1,4 +1,3 @@
-import { dotted } from '@bahi/core/text';
 import { router } from 'expo-router';
 import { type ReactNode, useState } from 'react';
 
@@ -9,6 +8,7 @@ import { layout } from '@/theme';
 import { formatDay, monthOf } from '@bahi/core/dates';
 import { type ExpenseRow, monthAfter } from '@bahi/core/expenses';
 import { formatRupees } from '@bahi/core/money';
+import { dotted } from '@bahi/core/text';
 import { monthName } from '@bahi/i18n';
 
 import { MonthSummary } from './MonthSummary';

@@ -1,5 +1,5 @@
-import { letScreenDraw } from '@/services/pause';
 import { useServices } from '@/providers/services';
+import { letScreenDraw } from '@/services/pause';
 
 interface PickedBytes {
   name: string;

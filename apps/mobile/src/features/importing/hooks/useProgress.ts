@@ -1,5 +1,6 @@
-import { letScreenDraw } from '@/services/pause';
 import { useState } from 'react';
+
+import { letScreenDraw } from '@/services/pause';
 
 import type { OnProgress } from '@bahi/core/importing';
 

@@ -1,10 +1,10 @@
-import { dotted } from '@bahi/core/text';
 import { router } from 'expo-router';
 
 import { Divider, FigureRow, ListCard, Text } from '@/components';
 import { useText } from '@/providers/text';
 import { expiryText, type ListedItem, priceText, stockLabel } from '@bahi/core/items';
 import { formatQuantity } from '@bahi/core/money';
+import { dotted } from '@bahi/core/text';
 
 import { StockPill } from './StockPill';
 

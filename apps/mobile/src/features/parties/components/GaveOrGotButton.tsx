@@ -4,9 +4,7 @@ import { StyleSheet } from 'react-native';
 import { Icon, type Option, OptionSheet, Row, Tappable, Text } from '@/components';
 import { useText } from '@/providers/text';
 import { layout, radius, space, TOUCH_SIZE, useTheme } from '@/theme';
-import { PAYMENT_MODES } from '@bahi/core/records';
-
-import type { GaveOrGot, Handed } from '@bahi/core/payments';
+import { type GaveOrGot, type Handed, modeOptions } from '@bahi/core/payments';
 
 interface GaveOrGotButtonProps {
   direction: GaveOrGot;
@@ -29,7 +27,7 @@ export function GaveOrGotButton({
   const question = t(`payments.what.${direction}`);
   const options: Option<Handed>[] = [
     { value: 'goods', label: t('payments.goods') },
-    ...PAYMENT_MODES.map((value) => ({ value, label: t(`common.modes.${value}`) })),
+    ...modeOptions(t),
   ];
   const chosen = options.find((option) => option.value === handed)?.label;
 

@@ -1,10 +1,10 @@
-import { dotted } from '@bahi/core/text';
 import { type ReactNode, useState } from 'react';
 
 import { Chip, Column, IconButton, Row, Text } from '@/components';
 import { useText } from '@/providers/text';
 import { formatDay } from '@bahi/core/dates';
 import { formatRupees, moneyText } from '@bahi/core/money';
+import { dotted } from '@bahi/core/text';
 
 import { AmountKeys } from './AmountKeys';
 import { GaveOrGotButton } from './GaveOrGotButton';

@@ -21,17 +21,19 @@ import { accountForMode, accountKindOf } from '@bahi/core/banking';
 import { formatRupees } from '@bahi/core/money';
 import { sideOfBalance } from '@bahi/core/parties';
 import {
+  modeOptions,
   paymentFormSchema,
   type PaymentFormValues,
   planAsTyped,
   savePayment,
   usualParty,
 } from '@bahi/core/payments';
-import { PAYMENT_MODES, type PaymentMode } from '@bahi/core/records';
 
 import { AmountShortcuts } from './AmountShortcuts';
 import { DebtChoices } from './DebtChoices';
 import { useOpenDebts } from '../hooks/usePayment';
+
+import type { PaymentMode } from '@bahi/core/records';
 
 function openReceipt(id: string): void {
   router.replace(`/payment/${id}`);
@@ -53,7 +55,6 @@ export function PaymentForm({ id, values }: { id?: string; values: PaymentFormVa
   const { direction } = values;
   const open = useOpenDebts({ direction, partyId: party.field.value, paymentId: id }).data;
   const plan = open && planAsTyped(open, { amount, waived, chosenIds });
-  const modes = PAYMENT_MODES.map((value) => ({ value, label: t(`common.modes.${value}`) }));
   const balance = open?.balance
     ? t(`parties.balanceAfter.${sideOfBalance(open.balance)}`, {
         amount: formatRupees(Math.abs(open.balance)),
@@ -99,7 +100,12 @@ export function PaymentForm({ id, values }: { id?: string; values: PaymentFormVa
         <DateField control={control} name="date" label={t('common.date')} />
       </Pair>
       {plan && <AmountShortcuts form={form} plan={plan} />}
-      <Chips label={t('payments.mode')} options={modes} value={mode} onChange={changeMode} />
+      <Chips
+        label={t('payments.mode')}
+        options={modeOptions(t)}
+        value={mode}
+        onChange={changeMode}
+      />
       <AccountField control={control} name="accountId" kind={accountKindOf(mode)} />
       {(mode !== 'cash' || values.reference !== '') && (
         <TextField control={control} name="reference" kind="code" label={t('payments.reference')} />

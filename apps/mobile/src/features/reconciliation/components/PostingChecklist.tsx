@@ -1,4 +1,3 @@
-import { dotted } from '@bahi/core/text';
 import { StyleSheet } from 'react-native';
 
 import { Column, Divider, EmptyState, Icon, LongList, Row, Tappable, Text } from '@/components';
@@ -7,6 +6,7 @@ import { space, TOUCH_SIZE, useTheme } from '@/theme';
 import { formatDay } from '@bahi/core/dates';
 import { formatRupees, type Paise } from '@bahi/core/money';
 import { entryHeading, entryRemarks } from '@bahi/core/parties';
+import { dotted } from '@bahi/core/text';
 
 import type { DayOfPostings, PostingChoice } from '@bahi/core/reconciliation';
 import type { ReactElement, ReactNode } from 'react';

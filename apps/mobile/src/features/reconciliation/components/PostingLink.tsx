@@ -1,4 +1,3 @@
-import { dotted } from '@bahi/core/text';
 import { router } from 'expo-router';
 import { StyleSheet } from 'react-native';
 
@@ -9,6 +8,7 @@ import { radius, space, useTheme } from '@/theme';
 import { formatDay } from '@bahi/core/dates';
 import { formatRupees } from '@bahi/core/money';
 import { entryHeading } from '@bahi/core/parties';
+import { dotted } from '@bahi/core/text';
 
 import type { NamedPosting } from '@bahi/core/reconciliation';
 import type { ReactNode } from 'react';

@@ -1,4 +1,3 @@
-import { dotted } from '@bahi/core/text';
 import { router } from 'expo-router';
 import { Fragment, type ReactNode, useState } from 'react';
 import { StyleSheet } from 'react-native';
@@ -9,6 +8,7 @@ import { useSync } from '@/providers/session';
 import { useText } from '@/providers/text';
 import { layout, space, TOUCH_SIZE } from '@/theme';
 import { type Check, type Finding, findingTexts } from '@bahi/core/reports';
+import { dotted } from '@bahi/core/text';
 
 import { HsnSheet } from './HsnSheet';
 

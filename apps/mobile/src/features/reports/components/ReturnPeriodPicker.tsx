@@ -2,10 +2,10 @@ import { IconButton, Row, Segments, Text } from '@/components';
 import { useToday } from '@/providers/session';
 import { useText } from '@/providers/text';
 import { layout } from '@/theme';
-import { monthOf, type Period } from '@bahi/core/dates';
 import { periodAfter, periodBefore, RETURN_SPANS, returnPeriod, spanOf } from '@bahi/core/reports';
-import { monthName } from '@bahi/i18n';
+import { monthsName } from '@bahi/i18n';
 
+import type { Period } from '@bahi/core/dates';
 import type { ReactNode } from 'react';
 
 interface ReturnPeriodPickerProps {
@@ -17,7 +17,6 @@ export function ReturnPeriodPicker({ period, onChange }: ReturnPeriodPickerProps
   const t = useText();
   const today = useToday();
   const spans = RETURN_SPANS.map((value) => ({ value, label: t(`reports.gstr1.${value}`) }));
-  const months = new Set([period.from, period.to].map((day) => monthName(t, monthOf(day))));
 
   return (
     <>
@@ -33,7 +32,7 @@ export function ReturnPeriodPicker({ period, onChange }: ReturnPeriodPickerProps
           onPress={() => onChange(periodBefore(period))}
         />
         <Text variant="strong" align="center" style={layout.fill}>
-          {[...months].join(' – ')}
+          {monthsName(t, period)}
         </Text>
         <IconButton
           icon="chevron-forward"

@@ -1,4 +1,3 @@
-import { letScreenDraw } from '@/services/pause';
 import { useFocusEffect } from 'expo-router';
 import { useCallback, useRef, useState } from 'react';
 
@@ -6,6 +5,7 @@ import { type PdfRequest, usePdf } from '@/features/printing/hooks/usePdf';
 import { useServices } from '@/providers/services';
 import { useBooks } from '@/providers/session';
 import { useText } from '@/providers/text';
+import { letScreenDraw } from '@/services/pause';
 
 import type { Books } from '@bahi/core/books';
 import type { ExportFile, ExportJob, ExportProgress } from '@bahi/core/reports';

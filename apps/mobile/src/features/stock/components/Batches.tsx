@@ -1,4 +1,3 @@
-import { dotted } from '@bahi/core/text';
 import { type ReactNode, useState } from 'react';
 
 import { ListCard, Pill, Section } from '@/components';
@@ -6,6 +5,7 @@ import { useIsOwner } from '@/providers/session';
 import { useText } from '@/providers/text';
 import { expiryText, stockLabel } from '@bahi/core/items';
 import { formatRupees } from '@bahi/core/money';
+import { dotted } from '@bahi/core/text';
 
 import { BatchSheet } from './BatchSheet';
 

@@ -1,4 +1,3 @@
-import { dotted } from '@bahi/core/text';
 import { router } from 'expo-router';
 
 import { ListCard, Text } from '@/components';
@@ -7,6 +6,7 @@ import { useText } from '@/providers/text';
 import { formatDay } from '@bahi/core/dates';
 import { formatQuantity } from '@bahi/core/money';
 import { changeText, type Movement, movementTitle } from '@bahi/core/stock';
+import { dotted } from '@bahi/core/text';
 
 import { toneOfChange } from './tone-of-change';
 

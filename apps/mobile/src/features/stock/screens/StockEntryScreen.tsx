@@ -1,4 +1,3 @@
-import { dotted } from '@bahi/core/text';
 import { router } from 'expo-router';
 import { type ReactNode, useState } from 'react';
 
@@ -20,6 +19,7 @@ import { useText } from '@/providers/text';
 import { formatDay } from '@bahi/core/dates';
 import { formatRupees } from '@bahi/core/money';
 import { changeText, movementTitle, type StockEntry, undoStockEntry } from '@bahi/core/stock';
+import { dotted } from '@bahi/core/text';
 import { unitLabel } from '@bahi/i18n';
 
 import { OpeningSheet } from '../components/OpeningSheet';

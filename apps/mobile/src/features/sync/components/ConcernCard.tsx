@@ -3,7 +3,7 @@ import { useBooksAction } from '@/providers/queries';
 import { i18n, useText } from '@/providers/text';
 import { formatQuantity } from '@bahi/core/money';
 import { type Choice, type Concern, settleConcern } from '@bahi/core/sync';
-import { describeCode } from '@bahi/i18n';
+import { describeCode, discardChangeQuestion } from '@bahi/i18n';
 
 import { RecordCard } from './RecordCard';
 
@@ -16,13 +16,7 @@ export function ConcernCard({ concern }: { concern: Concern }): ReactNode {
   const wasReplaced = others.some((other) => other.id === subject.id);
 
   async function choose(choice: Choice): Promise<void> {
-    const question = {
-      title: t('sync.choices.discard'),
-      message: t('backup.discardWarning'),
-      confirmLabel: t('common.delete'),
-      danger: true,
-    };
-    if (choice === 'discard' && !(await confirm(question))) return;
+    if (choice === 'discard' && !(await confirm(discardChangeQuestion(t)))) return;
     await settle(concern, choice);
   }
 

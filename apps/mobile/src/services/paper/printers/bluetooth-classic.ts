@@ -1,7 +1,7 @@
-import { pause } from '../../pause';
 import { fromByteArray, toByteArray } from 'base64-js';
 
 import { inChunks, type Link, type OnReply } from './link';
+import { pause } from '../../pause';
 
 import type { PrinterDevice } from '@bahi/core/printing';
 import type BluetoothClassic from 'react-native-bluetooth-classic';

@@ -1,9 +1,9 @@
-import { pause } from '../../pause';
 import { fromByteArray, toByteArray } from 'base64-js';
 
 import { Problem } from '@bahi/core/problems';
 
 import { inChunks, type Link, type OnReply } from './link';
+import { pause } from '../../pause';
 
 import type { PrinterDevice } from '@bahi/core/printing';
 import type { BleManager, Characteristic, Device } from 'react-native-ble-plx';

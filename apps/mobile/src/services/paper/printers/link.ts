@@ -1,5 +1,6 @@
-import { pause } from '../../pause';
 import { PAPER_QUERY, type PrinterPort, statusFromReply } from '@bahi/core/printing';
+
+import { pause } from '../../pause';
 
 const REPLY_WAIT_MS = 300;
 

@@ -1,4 +1,3 @@
-import { dotted } from '@bahi/core/text';
 import { type ReactNode, useState } from 'react';
 import { useController, useWatch } from 'react-hook-form';
 
@@ -7,6 +6,7 @@ import { useIsOwner } from '@/providers/session';
 import { useText } from '@/providers/text';
 import { type Bill, expiryWords, inBatch } from '@bahi/core/documents';
 import { expiryText, stockLabel } from '@bahi/core/items';
+import { dotted } from '@bahi/core/text';
 
 import { useBatchChoices } from '../../hooks/useEditorQueries';
 

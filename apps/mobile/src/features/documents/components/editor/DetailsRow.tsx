@@ -1,4 +1,3 @@
-import { dotted } from '@bahi/core/text';
 import { zodResolver } from '@hookform/resolvers/zod';
 import { type ReactNode, useState } from 'react';
 import { useForm } from 'react-hook-form';
@@ -12,6 +11,7 @@ import {
   hasPlaceOfSupply,
   mayClaimCredit,
 } from '@bahi/core/documents';
+import { dotted } from '@bahi/core/text';
 import { stateLabel, stateOptions } from '@bahi/i18n';
 
 import { useGodownOptions } from '../../hooks/useEditorQueries';

@@ -1,4 +1,3 @@
-import { dotted } from '@bahi/core/text';
 import { memo, type ReactNode } from 'react';
 
 import { Text } from '@/components';
@@ -15,12 +14,13 @@ import {
   rateText,
   withStep,
 } from '@bahi/core/documents';
-import { type Percent } from '@bahi/core/money';
+import { dotted } from '@bahi/core/text';
 
 import { LineCard } from './LineCard';
 import { ShortStock } from '../ShortStock';
 
 import type { Day } from '@bahi/core/dates';
+import type { Percent } from '@bahi/core/money';
 
 interface GoodsLineProps extends Pick<Editing, 'change'> {
   billId: string;

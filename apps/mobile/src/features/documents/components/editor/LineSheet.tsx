@@ -18,8 +18,8 @@ import {
   rateUnit,
   taxSplitOf,
 } from '@bahi/core/documents';
-import { GST_RATES } from '@bahi/core/gst';
-import { formatMoney, formatPercent } from '@bahi/core/money';
+import { GST_RATE_OPTIONS } from '@bahi/core/gst';
+import { formatMoney } from '@bahi/core/money';
 import { unitLabel, unitOptions } from '@bahi/i18n';
 
 import { BatchFields } from './BatchFields';
@@ -30,8 +30,6 @@ import { useLineForm } from '../../hooks/useLineForm';
 import type { Saved } from '@bahi/core/books';
 import type { Item } from '@bahi/core/records';
 import type { ReactNode } from 'react';
-
-const GST_OPTIONS = GST_RATES.map((rate) => ({ value: rate, label: formatPercent(rate) }));
 
 interface LineSheetProps {
   bill: Bill;
@@ -104,7 +102,7 @@ export function LineSheet({ bill, line: opened, item, ...sheet }: LineSheetProps
             control={control}
             name="gstRate"
             label={t('items.fields.gstRate')}
-            options={GST_OPTIONS}
+            options={GST_RATE_OPTIONS}
           />
         )}
       </Pair>

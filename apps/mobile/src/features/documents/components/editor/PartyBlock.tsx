@@ -1,4 +1,3 @@
-import { dotted } from '@bahi/core/text';
 import { type ReactNode, useState } from 'react';
 
 import { Column, PickerButton } from '@/components';
@@ -6,6 +5,7 @@ import { PartyPicker } from '@/features/parties/components/PartyPicker';
 import { useText } from '@/providers/text';
 import { type Editing, isPurchase, partyTypeOf, withParty } from '@bahi/core/documents';
 import { formatRupees } from '@bahi/core/money';
+import { dotted } from '@bahi/core/text';
 import { stateLabel } from '@bahi/i18n';
 
 import { QuickPicks } from './QuickPicks';

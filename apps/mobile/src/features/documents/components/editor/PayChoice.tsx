@@ -22,10 +22,11 @@ import {
   withMoney,
   withParty,
 } from '@bahi/core/documents';
-import { type Paise } from '@bahi/core/money';
-import { PAYMENT_MODES, type PaymentMode } from '@bahi/core/records';
+import { modeOptions } from '@bahi/core/payments';
 
 import type { BillSheetProps } from './TotalSheets';
+import type { Paise } from '@bahi/core/money';
+import type { PaymentMode } from '@bahi/core/records';
 
 function PaidNowSheet({
   bill,
@@ -63,7 +64,7 @@ function PaidNowSheet({
       />
       <Chips
         label={t('documents.money.mode')}
-        options={PAYMENT_MODES.map((value) => ({ value, label: t(`common.modes.${value}`) }))}
+        options={modeOptions(t)}
         value={mode}
         onChange={chooseMode}
       />

@@ -1,4 +1,3 @@
-import { dotted } from '@bahi/core/text';
 import { FormSheet, Section, SelectField, Text, TextField } from '@/components';
 import { useText } from '@/providers/text';
 import {
@@ -10,6 +9,7 @@ import {
 } from '@bahi/core/documents';
 import { stockLabel } from '@bahi/core/items';
 import { baseQuantity, type Item } from '@bahi/core/records';
+import { dotted } from '@bahi/core/text';
 
 import { LineCard } from './LineCard';
 import { LineList, type LinesProps } from './LineList';
