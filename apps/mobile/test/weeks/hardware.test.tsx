@@ -110,7 +110,7 @@ async function ordersALoadAndReceivesItInTheYard() {
 
 async function bringsThirtyBagsToTheShop() {
   await fromHome('Items', 'Cement', 'Move');
-  await choose('From', '200 bag');
+  await choose('From godown', '200 bag');
   await type('Quantity', '30');
   await save();
   await seeFigure('Shop', '50 bag');
