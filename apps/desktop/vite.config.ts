@@ -18,7 +18,8 @@ export default defineConfig({
   plugins: [
     react(),
     VitePWA({
-      injectRegister: false,
+      // A new version is fetched in the background, and takes over when the app is next opened.
+      injectRegister: 'script-defer',
       workbox: {
         globPatterns: ['**/*.{js,css,html,png,wasm}'],
         maximumFileSizeToCacheInBytes: 5 * 1024 * 1024,

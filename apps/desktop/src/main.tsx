@@ -5,7 +5,6 @@ import '@mantine/notifications/styles.css';
 import './theme/global.css';
 
 import { createRoot } from 'react-dom/client';
-import { registerSW } from 'virtual:pwa-register';
 
 import { Doorway } from './features/account/components/Doorway';
 import { App } from './navigation/App';
@@ -30,8 +29,6 @@ async function start(): Promise<void> {
   if (!window.isSecureContext)
     return show(<Doorway title={t('common.couldNotLoad')} message={t('desktop.needsHttps')} />);
 
-  // A new version is fetched in the background, and takes over the next time the app is opened.
-  registerSW();
   // Without this, a browser that is short of space may delete the books.
   void navigator.storage.persist();
 

@@ -6,6 +6,7 @@ import { draftOn, inCash, issueOn } from '@bahi/server/test/bills';
 import { syncAll } from '@bahi/server/test/world';
 
 import { BILLER_PHONE, openComputer, openPhone, openServer, openShop } from './desk';
+import { ITEM_BOX, keyboardAt } from './keyboard';
 
 /** Whether the text is anywhere in the files or settings that the browser keeps for the app. */
 function keeps({ page }, text: string) {
@@ -74,7 +75,7 @@ test('the switcher opens each business on its own books', async () => {
   await desk.choose('Type of shop', 'Bakery');
   await desk.choose('State', 'Goa');
   await desk.save('Create business');
-  await desk.see('Saved');
+  await desk.see('Shree Bakery');
   await desk.press('Parties');
   await desk.see('Nobody here yet');
 
@@ -120,7 +121,8 @@ test('signing out leaves nothing of the books or the person on the computer', as
   const desk = await (await openShop()).openDesk();
   expect(await keeps(desk, 'Ganesh Stores')).toBe(true);
   await desk.press('New sale');
-  await desk.page.getByPlaceholder('Name or phone').pressSequentially('gan\n');
+  await keyboardAt(desk).type('Customer', 'gan', 'Enter');
+  await keyboardAt(desk).type(ITEM_BOX, 'bulb', 'Enter');
   await expect.poll(() => keeps(desk, 'unfinishedBill')).toBe(true);
   await desk.press('Settings');
 

@@ -77,7 +77,7 @@ test('a report downloads as a workbook', async () => {
 
   const { name, bytes } = await desk.download('Export to Excel');
 
-  expect(name).toBe('Trial Balance 2027-01-07.xlsx');
+  expect(name).toBe('Trial-Balance-2027-01-07.xlsx');
   expect(bytes.includes('xl/worksheets/sheet1.xml')).toBe(true);
 });
 
@@ -86,8 +86,8 @@ test("the accountant's zip holds last month's books and GSTR-1", async () => {
 
   const { bytes } = await desk.download('Send to accountant');
 
-  expect(bytes.includes('Books 2026-12-01 to 2026-12-31.xlsx')).toBe(true);
-  expect(bytes.includes(`GSTR1 ${GSTINS.shop} 2026-12-01 to 2026-12-31.json`)).toBe(true);
+  expect(bytes.includes('Books-2026-12-01-to-2026-12-31.xlsx')).toBe(true);
+  expect(bytes.includes(`GSTR1-${GSTINS.shop}-2026-12-01-to-2026-12-31.json`)).toBe(true);
 });
 
 test('GSTR-1 is held back until a missing HSN code is typed in', async () => {

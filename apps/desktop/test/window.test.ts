@@ -49,7 +49,7 @@ test('books whose files are busy at start are kept, and open on trying again', a
   server.stop();
   // As if the first window had closed, but its worker still held the files.
   await first.page.context().addInitScript(() => {
-    navigator.locks.request = (_name, granted) => granted();
+    if (isSecureContext) navigator.locks.request = (_name, granted) => granted();
   });
 
   const second = await first.openWindow();

@@ -18,17 +18,8 @@ export function ItemActions({ stock }: { stock: ItemStock }): ReactNode {
   const [change, setChange] = useState<StockChange['kind'] | null>(null);
   const { item, qty, godowns } = stock;
 
-  function changeButton(kind: StockChange['kind']): ReactNode {
-    return (
-      item.stocked && (
-        <Button
-          variant="default"
-          label={t(`stock.actions.${kind}`)}
-          onClick={() => setChange(kind)}
-        />
-      )
-    );
-  }
+  const changes: StockChange['kind'][] = ['count', 'writeOff'];
+  if (godowns.length > 1) changes.push('transfer');
 
   async function toggleArchived(): Promise<void> {
     const question = {
@@ -42,9 +33,15 @@ export function ItemActions({ stock }: { stock: ItemStock }): ReactNode {
 
   return (
     <>
-      {changeButton('count')}
-      {changeButton('writeOff')}
-      {godowns.length > 1 && changeButton('transfer')}
+      {item.stocked &&
+        changes.map((kind) => (
+          <Button
+            key={kind}
+            variant="default"
+            label={t(`stock.actions.${kind}`)}
+            onClick={() => setChange(kind)}
+          />
+        ))}
       <Button icon={IoCreateOutline} label={t('common.edit')} onClick={() => setEditing(true)} />
       <MoreMenu
         actions={[

@@ -19,6 +19,7 @@ import { useBusiness } from '@/features/account/hooks/useBusiness';
 import { useToday } from '@/providers/session';
 import { useText } from '@/providers/text';
 import { formatRupees } from '@bahi/core/money';
+import { schemesOf } from '@bahi/core/records';
 import {
   exportReportPage,
   exportReportWorkbook,
@@ -199,10 +200,11 @@ function ChosenReport({ subject, name }: { subject: ReportSubject; name: ReportN
 export function ReportScreen(): ReactNode {
   const { name } = useParams();
   const [params] = useSearchParams();
+  const asked = params.get('view') ?? name;
   return (
     <LoadedPage query={useBusiness()}>
-      {({ scheme }) => {
-        const found = findReport(scheme, params.get('view') ?? name);
+      {(shop) => {
+        const found = findReport(schemesOf(shop), asked);
         return found ? <ChosenReport {...found} /> : <Navigate to="/reports" replace />;
       }}
     </LoadedPage>

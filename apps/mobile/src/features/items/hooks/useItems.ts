@@ -19,8 +19,6 @@ export function useItemFilters(chosen: ItemFilter): ItemFilter[] {
   return filters.includes(chosen) ? filters : [...filters, chosen];
 }
 
-export type { ItemToEdit };
-
 export function useItemToEdit(id: string | undefined): Query<ItemToEdit> {
   return useBooksQuery(['item-to-edit', id], (books) => getItemToEdit(books, id));
 }

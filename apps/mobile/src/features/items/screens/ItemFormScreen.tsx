@@ -22,6 +22,7 @@ import {
   itemFormSchema,
   itemFormValues,
   mustChooseGstRate,
+  type ItemToEdit,
   newItemFormValues,
   saveItem,
 } from '@bahi/core/items';
@@ -33,7 +34,7 @@ import { NewBatchFields } from '../components/NewBatchFields';
 import { SecondUnitFields } from '../components/SecondUnitFields';
 import { TaxDetailFields } from '../components/TaxDetailFields';
 import { UnitField } from '../components/UnitField';
-import { type ItemToEdit, useItemToEdit } from '../hooks/useItems';
+import { useItemToEdit } from '../hooks/useItems';
 
 import type { ItemFormProps } from '../components/item-form';
 
