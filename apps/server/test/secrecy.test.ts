@@ -2,6 +2,13 @@ import { expect, test } from 'vitest';
 
 import { type Books, saveRecord, versionFromRow } from '@bahi/core/books';
 import { getBusiness } from '@bahi/core/business';
+import {
+  addAdvance,
+  adjustPay,
+  finalisePayroll,
+  paySalary,
+  saveEmployee,
+} from '@bahi/core/payroll';
 import { type Version } from '@bahi/core/records';
 import { TEST_DAY as date } from '@bahi/core/test/clock';
 import { shopOver } from '@bahi/core/test/shop';
@@ -9,6 +16,30 @@ import { shopOver } from '@bahi/core/test/shop';
 import { callerIn } from './caller';
 import { BILLER_PHONE, openWorld } from './world';
 import { billerView } from '../src/sync/biller-view';
+
+/** The payslip repeats the wage, the bonus and the recovery. */
+async function plantInPayroll(books: Books, accountId: string, mark: () => number) {
+  const month = '2027-01';
+  const paid = mark();
+  const employeeId = await saveEmployee(books, {
+    name: 'Raju',
+    phone: BILLER_PHONE,
+    paidPer: 'month',
+    wage: mark(),
+    overtimeRate: mark(),
+    joinedOn: '2026-01-01',
+  });
+  const advance = mark();
+  await addAdvance(books, { employeeId, accountId, date, amount: advance });
+  await adjustPay(books, month, employeeId, {
+    bonus: mark(),
+    deduction: 0,
+    recovery: advance,
+    note: '',
+  });
+  await finalisePayroll(books, month);
+  await paySalary(books, month, employeeId, { accountId, date, amount: paid, note: '' });
+}
 
 /** Puts an amount that occurs nowhere else into each thing that a biller may not see. */
 async function plantMarks(books: Books) {
@@ -69,6 +100,8 @@ async function plantMarks(books: Books) {
     charges: mark(),
   });
   await saveRecord(books, 'statementLine', { date, accountId, description: '', amount: mark() });
+
+  await plantInPayroll(books, accountId, mark);
 
   const snapshot = { totals: [mark()], runs: [], lastSave: 0 };
   await saveRecord(books, 'filing', { from: '2026-12-01', to: '2026-12-31', snapshot });

@@ -7,7 +7,7 @@ import {
   saveRecords,
 } from '../books';
 import { today } from '../dates';
-import { type Business, idFromCause, type InputOf, type MoneyAccount } from '../records';
+import { type Business, idFromCause, type InputOf, type MoneyAccount, schemesOf } from '../records';
 
 export type BusinessDetails = Omit<InputOf<'business'>, 'defaultGodownId'>;
 
@@ -50,9 +50,17 @@ export function getBusiness(books: Books): Promise<Saved<Business>> {
   return getRecord(books, 'business', books.businessId);
 }
 
+async function hasBills({ db }: Books): Promise<boolean> {
+  return (await db.selectFrom('documents').select('id').limit(1).execute()).length > 0;
+}
+
 export function updateBusiness(books: Books, changes: Partial<Business>): Promise<void> {
   return inTransaction(books, async (books) => {
     const business = await getBusiness(books);
-    await saveRecord(books, 'business', { ...business, ...changes }, business.id);
+    const changed = { ...business, ...changes };
+    if (changed.scheme !== business.scheme && (await hasBills(books))) {
+      changed.formerSchemes = schemesOf(business);
+    }
+    await saveRecord(books, 'business', changed, business.id);
   });
 }

@@ -18,7 +18,14 @@ export type Picture = z.infer<typeof picture>;
 export const NO_PICTURE: Picture = { key: null, dataUri: null };
 
 export const businessFormSchema = businessFields
-  .omit({ scheme: true, logoKey: true, signatureKey: true, series: true, defaultGodownId: true })
+  .omit({
+    scheme: true,
+    formerSchemes: true,
+    logoKey: true,
+    signatureKey: true,
+    series: true,
+    defaultGodownId: true,
+  })
   .extend({ composition: z.boolean(), logo: picture, signature: picture })
   .refine(({ gstin, stateCode }) => gstin === '' || stateOfGstin(gstin) === stateCode, {
     path: ['stateCode'],
@@ -66,7 +73,7 @@ async function keyOf(books: Books, { key, dataUri }: Picture): Promise<string | 
 async function detailsOf(
   books: Books,
   { composition, logo, signature, ...fields }: BusinessForm,
-): Promise<Required<Omit<BusinessDetails, 'series'>>> {
+): Promise<Required<Omit<BusinessDetails, 'series' | 'formerSchemes'>>> {
   return {
     ...fields,
     scheme: schemeOfParty({ gstin: fields.gstin, composition }),

@@ -110,6 +110,22 @@ export function withDate(bill: Bill, date: Day): Bill {
   return { ...bill, date, dueDate };
 }
 
+/** A place of supply that was settled earlier holds only while both sides stay in their states. */
+export function eitherHasMoved(then: Pick<Bill, 'shop' | 'party'>, now: Bill): boolean {
+  return (
+    then.shop.stateCode !== now.shop.stateCode || then.party?.stateCode !== now.party?.stateCode
+  );
+}
+
+/** Only a regular dealer claims credit on a purchase, and only its choice not to is carried on. */
+export function claimsCreditNow(
+  then: Pick<Bill, 'shop' | 'claimsCredit'>,
+  now: Bill,
+): Bill['claimsCredit'] {
+  if (!isPurchase(now)) return undefined;
+  return now.shop.scheme === 'regular' && (then.shop.scheme !== 'regular' || then.claimsCredit);
+}
+
 export function taxSplitOf(bill: Bill): TaxSplit {
   if (bill.returnable) return bill.returnable.original.tax;
   const seller = isPurchase(bill) ? bill.party : bill.shop;

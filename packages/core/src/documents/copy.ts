@@ -1,7 +1,14 @@
 import { type Books, findRecord, listRecords } from '../books';
 import { today } from '../dates';
 import { withBatches } from './batches';
-import { type Bill, type BillLine, withDate, withParty } from './bill';
+import {
+  type Bill,
+  type BillLine,
+  claimsCreditNow,
+  eitherHasMoved,
+  withDate,
+  withParty,
+} from './bill';
 import { convertible, itemsLackingBatch } from './guards';
 import { startBill } from './start';
 
@@ -29,11 +36,10 @@ export async function copyOf(
   const godownFor = ({ godownId }: DocumentLine): string | null =>
     archived.some(({ id }) => id === godownId) ? bill.godownId : godownId;
 
-  const hasMoved = party?.stateCode !== document.party?.stateCode;
   return {
     ...bill,
-    placeOfSupply: hasMoved ? bill.placeOfSupply : document.placeOfSupply,
-    claimsCredit: bill.claimsCredit && document.claimsCredit,
+    placeOfSupply: eitherHasMoved(document, bill) ? bill.placeOfSupply : document.placeOfSupply,
+    claimsCredit: claimsCreditNow(document, bill),
     lines: document.lines.map((line) => copiedLine(line, godownFor(line))),
     billDiscount: document.billDiscount,
     deliveryAddress: document.deliveryAddress,

@@ -1,6 +1,7 @@
 import { ONE_UNIT, type Quantity } from '../money';
 import { LIMITS, Problem } from '../problems';
 import { type Bill, type BillLine, isPurchase } from './bill';
+import { gstRateOf, lineAmount } from './pricing';
 
 import type { Saved } from '../books';
 import type { Item } from '../records';
@@ -30,7 +31,7 @@ export function lineForItem(bill: Bill, item: Saved<Item>, qty: Quantity = ONE_U
 
 /** Freight, or anything else that is not in the item list. A charge is taxed like its goods. */
 export function unlistedLine(bill: Bill): NewLine {
-  const gstRate = Math.max(0, ...bill.lines.map((line) => line.gstRate));
+  const gstRate = Math.max(0, ...bill.lines.map((line) => gstRateOf(line, lineAmount(line))));
   return {
     itemId: null,
     name: '',

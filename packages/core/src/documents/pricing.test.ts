@@ -173,3 +173,32 @@ test('any bill is priced as an independent exact calculation prices it', () => {
     { numRuns: 1000 },
   );
 });
+
+test.each([
+  [{ qty: -1000 }, 'common.notAQuantity'],
+  [{ qty: 0.5 }, 'common.notAQuantity'],
+  [{ rate: -1 }, 'common.notAnAmount'],
+  [{ rate: NaN }, 'common.notAnAmount'],
+  [{ discount: 10_001 }, 'common.notAPercent'],
+  [{ gstRate: -500 }, 'common.notAGstRate'],
+  [{ qty: 1e12, rate: 1e12 }, 'common.amountOverLimit'],
+])('a line with %o is refused as %s', (changes, problem) => {
+  expect(() => price([line({ qty: 5000 }), line(changes)])).toThrow(problem);
+});
+
+test('a bill discount below zero is refused', () => {
+  expect(() => price([line()], { billDiscount: -1 })).toThrow('common.notAnAmount');
+});
+
+test('no lines, or a line of nothing, come to nothing', () => {
+  expect([price([]), price([line({ qty: 0, apparel: true })])]).toMatchObject([
+    { grandTotal: 0, roundOff: 0 },
+    { grandTotal: 0, roundOff: 0 },
+  ]);
+});
+
+test('discounts that are left out count as none, and tax goes on top', () => {
+  const lines = [{ qty: 2000, rate: 10_000, gstRate: 1800 }];
+
+  expect(priceDocument({ tax: 'interState', lines }).grandTotal).toBe(23_600);
+});

@@ -18,9 +18,9 @@ import { baseQuantity, taxOf } from '../records';
 export interface LineToPrice {
   qty: Quantity;
   rate: Paise;
-  discount: Percent;
+  discount?: Percent;
   gstRate: Percent;
-  taxIncluded: boolean;
+  taxIncluded?: boolean;
   /** Base units in the unit that `qty` counts. */
   unitFactor?: Quantity;
   /** Base units in the pack that `rate` is quoted for, when that is another unit. */
@@ -31,7 +31,7 @@ export interface LineToPrice {
 
 export interface DocumentToPrice<Line extends LineToPrice> {
   tax: TaxSplit;
-  billDiscount: Paise;
+  billDiscount?: Paise;
   lines: readonly Line[];
   /** A supplier's printed total, which stands in for rounding to the rupee. */
   printedTotal?: Paise;
@@ -62,9 +62,13 @@ export function lineAmount(line: LineToPrice): Paise {
     BigInt(line.qty) *
       BigInt(unitSize) *
       BigInt(line.rate) *
-      BigInt(HUNDRED_PERCENT - line.discount),
+      BigInt(HUNDRED_PERCENT - (line.discount ?? 0)),
     BigInt(ONE_UNIT) * BigInt(packSize) * BigInt(HUNDRED_PERCENT),
   );
+}
+
+export function gstRateOf(line: LineToPrice, amount: Paise): Percent {
+  return line.apparel ? apparelRate(amount, baseQuantity(line), !!line.taxIncluded) : line.gstRate;
 }
 
 /** CGST and SGST are each rounded by themselves, so they are always equal. */
@@ -96,24 +100,37 @@ function grandTotalOf(sum: Paise, printedTotal: Paise | undefined): Paise {
   return printedTotal;
 }
 
+function guardWhole(value: number, most: number, problem: Problem['code']): void {
+  if (!Number.isInteger(value) || value < 0 || value > most) throw new Problem(problem);
+}
+
+function guardLine({ qty, rate, discount = 0, gstRate }: LineToPrice): void {
+  guardWhole(qty, Infinity, 'common.notAQuantity');
+  guardWhole(rate, Infinity, 'common.notAnAmount');
+  guardWhole(discount, HUNDRED_PERCENT, 'common.notAPercent');
+  guardWhole(gstRate, HUNDRED_PERCENT, 'common.notAGstRate');
+}
+
 /** The one function that prices every document. */
 export function priceDocument<Line extends LineToPrice>(
   document: DocumentToPrice<Line>,
 ): PricedDocument<Line> {
   if (document.lines.length > LIMITS.documentLines) throw new Problem('common.tooManyLines');
 
+  const { billDiscount = 0 } = document;
+  guardWhole(billDiscount, Infinity, 'common.notAnAmount');
+  document.lines.forEach(guardLine);
+
   const amounts = document.lines.map(lineAmount);
-  if (document.billDiscount > sumOf(amounts, (amount) => amount)) {
+  if (billDiscount > sumOf(amounts, (amount) => amount)) {
     throw new Problem('documents.discountAboveTotal');
   }
-  const discounts = spread(document.billDiscount, amounts);
+  const discounts = spread(billDiscount, amounts);
 
   const lines = document.lines.map((line, index) => {
     const amount = (amounts[index] ?? 0) - (discounts[index] ?? 0);
-    const gstRate = line.apparel
-      ? apparelRate(amount, baseQuantity(line), line.taxIncluded)
-      : line.gstRate;
-    return { ...line, gstRate, ...taxOn(amount, gstRate, document.tax, line.taxIncluded) };
+    const gstRate = gstRateOf(line, amount);
+    return { ...line, gstRate, ...taxOn(amount, gstRate, document.tax, !!line.taxIncluded) };
   });
 
   const totals = totalsOf(lines);

@@ -3,7 +3,7 @@ import { getBusiness } from '../business';
 import { roundToRupee } from '../money';
 import { Problem } from '../problems';
 import { type Document, moneyWith } from '../records';
-import { type Bill, traderOf, withParty } from './bill';
+import { type Bill, claimsCreditNow, eitherHasMoved, traderOf, withParty } from './bill';
 import { withFullPayment } from './money';
 import { withReturnable } from './returns';
 
@@ -11,14 +11,14 @@ import { withReturnable } from './returns';
 export async function withTodaysDetails(books: Books, bill: Bill): Promise<Bill> {
   const shop = traderOf(await getBusiness(books));
   const party = bill.party && (await findRecord(books, 'party', bill.party.id));
-  if (!party) return { ...bill, shop };
-
-  const address = party.address || (bill.party?.address ?? '');
-  const fresh = withParty({ ...bill, shop }, { ...party, address });
-  const hasMoved = party.stateCode !== bill.party?.stateCode;
+  const address = party?.address || (bill.party?.address ?? '');
+  const fresh = party
+    ? withParty({ ...bill, shop }, { ...party, address })
+    : { ...bill, shop, placeOfSupply: shop.stateCode };
   return {
     ...fresh,
-    placeOfSupply: hasMoved ? fresh.placeOfSupply : bill.placeOfSupply,
+    placeOfSupply: eitherHasMoved(bill, fresh) ? fresh.placeOfSupply : bill.placeOfSupply,
+    claimsCredit: claimsCreditNow(bill, fresh),
     dueDate: bill.dueDate,
   };
 }

@@ -22,7 +22,7 @@ export async function returnsAgainst(books: Books, billId: string): Promise<Save
   return ids.sort().flatMap((id) => returns.get(id) ?? []);
 }
 
-/** Ties a return to its bill as that stands now, whose party and tax it must share. */
+/** Ties a return to its bill as that stands now, whose registration, party and tax it must share. */
 export async function withReturnable(books: Books, bill: Bill): Promise<Bill> {
   const billId = bill.original?.id;
   if (!billId) return bill;
@@ -32,8 +32,10 @@ export async function withReturnable(books: Books, bill: Bill): Promise<Bill> {
     throw new Problem('documents.cannotReturn');
   }
   const returns = (await returnsAgainst(books, billId)).filter(({ id }) => id !== bill.id);
+  const { gstin, scheme } = original.shop;
   return {
     ...bill,
+    shop: gstin === bill.shop.gstin && scheme === bill.shop.scheme ? bill.shop : original.shop,
     party: original.party && {
       ...original.party,
       address: bill.party?.address || original.party.address,

@@ -3,6 +3,7 @@ import { sql } from 'kysely';
 import { balanceOf, type Books, getRecord, type Page, type Saved } from '../books';
 import { today } from '../dates';
 import { type BookRow, readBook } from './book';
+import { ALL_DUES } from './over-refunded';
 
 import type { Paise } from '../money';
 import type { Party } from '../records';
@@ -35,7 +36,7 @@ export async function getStanding(books: Books, partyId: string): Promise<Standi
   const party = await getRecord(books, 'party', partyId);
   const balance = await balanceOf(books, 'party', partyId);
   const { due, overdue } = await books.db
-    .selectFrom('debts')
+    .selectFrom(sql<{ partyId: string }>`(${ALL_DUES})`.as('dues'))
     .select([
       sql<Paise>`coalesce(sum(due), 0)`.as('due'),
       sql<Paise>`coalesce(sum(due) filter (where dueDate < ${today(books.clock)}), 0)`.as(
@@ -43,7 +44,7 @@ export async function getStanding(books: Books, partyId: string): Promise<Standi
       ),
     ])
     .where('partyId', '=', partyId)
-    .where(sql<boolean>`due > 0`)
+
     .executeTakeFirstOrThrow();
 
   return {

@@ -2,6 +2,7 @@ import { type RawBuilder, type SelectQueryBuilder, sql } from 'kysely';
 
 import { type Books, findRecords, FIRST_PAGE, type Page, type Saved, type Tables } from '../books';
 import { searchWords } from '../text';
+import { lastRefund, OWING_SIDE } from './over-refunded';
 
 import type { Day } from '../dates';
 import type { Paise } from '../money';
@@ -33,10 +34,10 @@ const RECENT_PARTIES = 8;
 
 const balance = sql<Paise>`coalesce(balances.balance, 0)`;
 
-const dueSince = sql<Day | null>`(
+const dueSince = sql<Day | null>`coalesce((
   select min(date) from debts
   where partyId = parties.id and side = iif(${balance} < 0, -1, 1) and due > 0
-)`;
+), iif(${OWING_SIDE} * ${balance} > 0, ${lastRefund('date')}, null))`;
 
 const lastEntry = sql`(
   select date || printf('%012d', source) from ledgerEntries

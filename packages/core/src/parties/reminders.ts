@@ -1,12 +1,13 @@
 import { sql } from 'kysely';
 
-import { balanceOf, type Books, duesOf, getRecord, listRecords, saveRecord } from '../books';
+import { balanceOf, type Books, type Due, getRecord, listRecords, saveRecord } from '../books';
 import { getBusiness } from '../business';
 import { type Day, formatDay, today } from '../dates';
 import { formatRupees, type Paise, sumOf } from '../money';
 import { Problem } from '../problems';
 import { idFromCause, TO_GET } from '../records';
 import { entryHeading, type EntryTitle, withEntries } from './entries';
+import { ALL_DUES } from './over-refunded';
 
 import type { Labels } from '../text';
 
@@ -17,7 +18,8 @@ export type ReminderLabels = Labels<
 const BILLS_IN_A_REMINDER = 3;
 
 async function oldestBills(books: Books, partyId: string, t: ReminderLabels): Promise<string> {
-  const dues = await duesOf(books, partyId);
+  const { rows: dues } = await sql<Due>`
+    select * from (${ALL_DUES}) where partyId = ${partyId} order by date, id`.execute(books.db);
   const oldest = await withEntries(books, dues.slice(0, BILLS_IN_A_REMINDER));
   const lines = oldest.map(
     (debt) => `• ${entryHeading(debt, t)}, ${formatDay(debt.date)}: ${formatRupees(debt.due)}`,
@@ -71,8 +73,8 @@ export async function listToCollect(books: Books): Promise<ToCollect> {
   const { rows } = await sql<Omit<LatePayer, 'remindedOn'>>`
     select id, name, overdue, dueSince
     from (
-      select partyId, sum(due) as overdue, min(date) as dueSince from debts
-      where due > 0 and side = ${TO_GET} and dueDate < ${today(books.clock)} group by partyId
+      select partyId, sum(due) as overdue, min(date) as dueSince from (${ALL_DUES})
+      where side = ${TO_GET} and dueDate < ${today(books.clock)} group by partyId
     ) cross join parties on id = partyId
     order by dueSince, name`.execute(books.db);
   const reminders = await listRecords(books, 'reminder');

@@ -59,10 +59,9 @@ async function openKhata(type) {
     });
     return amount;
   }
-  /** None once money has been refunded, since the refund would be left with nothing behind it. */
   async function paymentToChange() {
     const payments = await listRecords(books, 'payment');
-    return payments.every(({ direction }) => direction === trade.pays) && payments[0];
+    return payments.find(({ direction }) => direction === trade.pays);
   }
 
   const actions = {
@@ -117,8 +116,7 @@ test.each(['customer', 'supplier'])(
         for (const step of steps) {
           owed += await actions[step.action](step);
 
-          const dues = sumOf(await duesOf(books, party.id), (debt) => debt.due);
-          const { advance } = await getStanding(books, party.id);
+          const { due: dues, advance } = await getStanding(books, party.id);
           const ledger = sumOf(
             await readKhata(books, party.id, { offset: 0, limit: 100 }),
             (row) => side * (row.debit - row.credit),

@@ -61,7 +61,7 @@ test('UPI money goes to the bank', async () => {
 test('goods got from a supplier are a purchase that the shop owes for', async () => {
   const shop = await keyIn('got', 'goods', { type: 'supplier' });
 
-  expect(await balanceOf(shop.books, 'purchases')).toBe(rupees(250));
+  expect(await balanceOf(shop.books, 'unbilledPurchases')).toBe(rupees(250));
   expect(await duesOf(shop.books, shop.party.id)).toMatchObject([{ side: -1, due: rupees(250) }]);
 });
 

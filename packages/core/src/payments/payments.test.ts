@@ -12,6 +12,7 @@ import {
   readOpenDebts,
   savePayment,
 } from '.';
+import { readReport } from '../../test/reports';
 import { openTestShop, rupees, units } from '../../test/shop';
 import { balanceOf, deleteRecord, dueOn, getRecord } from '../books';
 import {
@@ -22,7 +23,7 @@ import {
   withChangedLine,
   withReturned,
 } from '../documents';
-import { getStanding, writeReminder } from '../parties';
+import { getStanding, listParties, listToCollect, writeReminder } from '../parties';
 
 const { t } = createI18n();
 
@@ -210,6 +211,59 @@ describe('a refund', () => {
     await khata.take(300, { direction: 'out' });
 
     expect(await khata.duesOn(sale, purchase)).toEqual([500, 0]);
+  });
+});
+
+describe('a refunded advance whose payment is then deleted', () => {
+  async function overRefunded() {
+    const khata = await openKhata();
+    const advance = await khata.take(200, { date: '2026-11-20' });
+    await khata.take(200, { direction: 'out', date: '2026-12-01' });
+    await deleteRecord(khata.books, advance);
+    return khata;
+  }
+
+  test('is due, and no advance', async () => {
+    const { books, party } = await overRefunded();
+
+    expect(await getStanding(books, party.id)).toMatchObject({ due: rupees(200), advance: 0 });
+  });
+
+  test('is to be collected, from the day of the refund', async () => {
+    const { books } = await overRefunded();
+
+    expect((await listToCollect(books)).parties).toMatchObject([
+      { overdue: rupees(200), dueSince: '2026-12-01' },
+    ]);
+    expect(await listParties(books)).toMatchObject([{ dueSince: '2026-12-01' }]);
+  });
+
+  test('is named in the reminder beside a later bill', async () => {
+    const khata = await overRefunded();
+    await khata.bill(500);
+
+    const { text } = await writeReminder(khata.books, khata.party.id, t);
+
+    expect(text).toMatch(/01\/12\/2026: ₹200\n.*07\/01\/2027: ₹500/);
+  });
+
+  test('ages from the refund', async () => {
+    const { books } = await overRefunded();
+
+    const { rows } = await readReport(books, 'receivable', {
+      from: '2027-01-07',
+      to: '2027-01-07',
+    });
+
+    expect(rows[0].cells.slice(1)).toEqual([0, rupees(200), 0, 0, 0, rupees(200)]);
+  });
+
+  test('is settled by a payment', async () => {
+    const khata = await overRefunded();
+
+    await khata.take(200);
+
+    expect((await listToCollect(khata.books)).parties).toEqual([]);
   });
 });
 

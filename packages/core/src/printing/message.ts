@@ -16,7 +16,7 @@ export function billMessage(source: PrintSource, t: PaperLabels): ChatMessage {
   const { document, stationery, due } = source;
   const { title, localTitle, stamp } = headingOf(document, stationery.language, t);
   const { upiId } = stationery;
-  const isOwed = isSaleBill(document) && due > 0;
+  const isOwed = isSaleBill(document) && due !== null && due > 0;
   const lines = [
     stamp,
     t('printing.message.total', {

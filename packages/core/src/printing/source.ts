@@ -1,4 +1,12 @@
-import { type Books, findRecord, getRecord, readMedia, type Saved } from '../books';
+import {
+  type Books,
+  dueOn,
+  findRecord,
+  getRecord,
+  readMedia,
+  readVersions,
+  type Saved,
+} from '../books';
 import { getBusiness } from '../business';
 import { knownAs } from '../documents';
 import { type Paise, sumOf } from '../money';
@@ -20,7 +28,8 @@ export interface Stationery extends PrintSetup {
 export interface PrintSource {
   document: Saved<Document>;
   stationery: Stationery;
-  due: Paise;
+  /** Null when this device cannot know. */
+  due: Paise | null;
   /** What returns have taken off the bill. */
   returned: Paise;
   /** The provisional number, when the buyer holds a copy that shows it. */
@@ -62,13 +71,21 @@ async function readDocument(books: Books, id: string): Promise<Saved<Document>> 
   return { ...document, original: { ...original, number: knownAs(bill).number } };
 }
 
+/** How long a bill is taken to be still at the counter, and not yet paid anywhere else. */
+const AT_THE_COUNTER = 30 * 60_000;
+
+/** A biller is sent no payments, so their later copy must not ask for money that may have come. */
+async function readDue(books: Books, id: string): Promise<Paise | null> {
+  const due = await dueOn(books, id);
+  if (due === 0 || books.user.role === 'owner') return due;
+
+  const savedAt = (await readVersions(books, [id])).get(id)?.updatedAt ?? 0;
+  return books.clock.now() - savedAt < AT_THE_COUNTER ? due : null;
+}
+
 export async function readPrintSource(books: Books, id: string): Promise<PrintSource> {
   const document = await readDocument(books, id);
-  const debt = await books.db
-    .selectFrom('debts')
-    .select('due')
-    .where('id', '=', id)
-    .executeTakeFirst();
+
   const party = document.party && (await findRecord(books, 'party', document.party.id));
   const { number } = document;
   const wasRenumbered = number?.confirmed && (await wentOutProvisional(books, id));
@@ -76,7 +93,7 @@ export async function readPrintSource(books: Books, id: string): Promise<PrintSo
   return {
     document,
     stationery: await readStationery(books),
-    due: debt?.due ?? 0,
+    due: await readDue(books, id),
     returned: await readReturned(books, id),
     firstIssuedAs: wasRenumbered ? number.provisional : null,
     partyPhone: party?.phone ?? '',

@@ -25,6 +25,7 @@ export const ACCOUNT_GROUPS = {
   unbilledSales: 'sales',
   purchases: 'purchases',
   purchaseReturns: 'purchases',
+  unbilledPurchases: 'purchases',
   otherIncome: 'income',
   discountReceived: 'income',
   roundOff: 'income',

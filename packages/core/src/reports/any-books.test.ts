@@ -6,6 +6,7 @@ import { readReport } from '../../test/reports';
 import { accountTotals } from '../books';
 import { daysBetween, financialYearPeriod, monthPeriod, plusDays } from '../dates';
 import { sumOf } from '../money';
+import { ALL_DUES } from '../parties';
 import { gstr1Uploads } from './gstr1/json';
 import { readGstr1 } from './gstr1/return';
 import { splitByMonths } from './months';
@@ -116,7 +117,7 @@ test("sales by item over any dates are the ledger's sales", () =>
 test('ageing lays each balance on the bills that the khata shows as due', () =>
   forAnyBooks(async (books) => {
     const day = '2027-05-31';
-    const debts = await books.db.selectFrom('debts').selectAll().execute();
+    const debts = (await ALL_DUES.execute(books.db)).rows;
     for (const [name, side] of [
       ['receivable', 1],
       ['payable', -1],

@@ -84,7 +84,7 @@ export type ReportKey =
   | `reports.accounts.${Account | 'creditors' | 'closingStock' | 'earlierProfit' | 'yearsProfit'}`
   | `reports.columns.${ColumnTitle}`
   | `reports.lines.${LineTitle}`
-  | `reports.notes.${'stock' | 'ageing' | 'gstr3b' | 'turnover'}`
+  | `reports.notes.${'stock' | 'ageing' | 'gstr3b' | 'turnover' | 'unbilled'}`
   | `reports.titles.${ReportName | 'sales' | 'purchases'}`
   | `reports.views.${'bill' | 'item' | 'party' | 'day' | 'category' | 'entry'}`;
 

@@ -32,35 +32,38 @@ const GST_SUBJECTS: Record<Scheme, ReportSubject[]> = {
   unregistered: [],
 };
 
-export function reportMenu(scheme: Scheme): ReportGroup[] {
+/** A shop that has changed its scheme keeps the reports of the earlier ones. */
+type Schemes = Scheme | readonly Scheme[];
+
+export function reportMenu(schemes: Schemes): ReportGroup[] {
   const groups: ReportGroup[] = [
     { group: 'trade', subjects: ['sales', 'purchases', 'stock', 'expenses', 'outstanding'] },
     { group: 'books', subjects: ['dayBook', 'profitAndLoss', 'balanceSheet', 'trialBalance'] },
-    { group: 'gst', subjects: GST_SUBJECTS[scheme] },
+    { group: 'gst', subjects: [schemes].flat().flatMap((scheme) => GST_SUBJECTS[scheme]) },
   ];
   return groups.filter(({ subjects }) => subjects.length > 0);
 }
 
-function subjectsFor(scheme: Scheme): ReportSubject[] {
-  return reportMenu(scheme).flatMap((group) => group.subjects);
+function subjectsFor(schemes: Schemes): ReportSubject[] {
+  return reportMenu(schemes).flatMap((group) => group.subjects);
 }
 
-export function reportsFor(scheme: Scheme): ReportName[] {
-  return subjectsFor(scheme).flatMap((subject) => REPORT_SUBJECTS[subject]);
+export function reportsFor(schemes: Schemes): ReportName[] {
+  return subjectsFor(schemes).flatMap((subject) => REPORT_SUBJECTS[subject]);
 }
 
 /** Looks up a name from a link. Null unless this kind of shop has such a report. */
 export function findReport(
-  scheme: Scheme,
+  schemes: Schemes,
   text: unknown,
 ): { subject: ReportSubject; name: ReportName } | null {
-  for (const subject of subjectsFor(scheme)) {
+  for (const subject of subjectsFor(schemes)) {
     const name = REPORT_SUBJECTS[subject].find((view) => view === text);
     if (name) return { subject, name };
   }
   return null;
 }
 
-export function filesGstr1(scheme: Scheme): boolean {
-  return scheme === 'regular';
+export function filesGstr1(schemes: Schemes): boolean {
+  return [schemes].flat().includes('regular');
 }

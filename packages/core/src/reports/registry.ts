@@ -1,7 +1,7 @@
 import { getBusiness } from '../business';
 import { type Day, formatDay, type Period } from '../dates';
 import { checked, Problem } from '../problems';
-import { TO_GET, TO_GIVE } from '../records';
+import { schemesOf, TO_GET, TO_GIVE } from '../records';
 import { balanceSheet } from './accounts/balance-sheet';
 import { dayBook } from './accounts/day-book';
 import { profitAndLoss } from './accounts/profit-and-loss';
@@ -135,7 +135,7 @@ export async function openReport(
 ): Promise<Report> {
   const period = checked(periodSchema, choice.period);
   const business = await getBusiness(books);
-  if (!reportsFor(business.scheme).includes(choice.name))
+  if (!reportsFor(schemesOf(business)).includes(choice.name))
     throw new Problem('reports.notForThisShop');
 
   const { build, asOn } = REPORTS[choice.name];

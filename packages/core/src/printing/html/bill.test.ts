@@ -1,11 +1,15 @@
 import fc from 'fast-check';
 import { afterAll, beforeAll, expect, test } from 'vitest';
 
+import { createI18n, LANGUAGES, textIn } from '@bahi/i18n';
+
 import { billHtml } from './bill';
 import { AWKWARD_NAMES, modelOf, openPress, scanQr } from '../../../test/paper';
 import { GSTINS, openTestShop } from '../../../test/shop';
 import { DOCUMENT_KINDS, TEMPLATES } from '../../records';
+import { printModel } from '../model/print-model';
 import { PAPER_SIZES, SHEET_SIZES } from '../paper';
+import { readPrintSource } from '../source';
 
 let press;
 beforeAll(async () => {
@@ -65,6 +69,22 @@ test.each(DOCUMENT_KINDS)('a %s has its title and total at every size', async (k
     expect(html).toContain('₹118.00');
   }
 });
+
+test.each(Object.keys(LANGUAGES))(
+  'in %s, every size has the date and total in 0-9',
+  async (language) => {
+    const { books, sell, addItem } = await openTestShop();
+    const source = await readPrintSource(books, (await sell(await addItem(), 2)).id);
+    const stationery = { ...source.stationery, language };
+    const model = printModel({ ...source, stationery }, await textIn(createI18n(), language));
+
+    for (const size of PAPER_SIZES) {
+      const { html } = await billHtml(model, size);
+      expect(html).toContain('07/01/2027');
+      expect(html).toContain('₹236.00');
+    }
+  },
+);
 
 const everySheet = SHEET_SIZES.flatMap((size) => TEMPLATES.map((template) => [size, template]));
 

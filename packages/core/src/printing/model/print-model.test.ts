@@ -254,3 +254,34 @@ describe('payment', () => {
     ]);
   });
 });
+
+describe("a biller's copy of a part-paid bill", () => {
+  async function copyAfter(minutes) {
+    const shop = await openTestShop({ upiId: 'shree@examplebank' });
+    const money = [{ accountId: shop.cashId, mode: 'cash', amount: rupees(36) }];
+    const { id } = await shop.sell(await shop.addItem(), 2, {
+      party: await shop.addParty(),
+      money,
+    });
+    shop.clock.advance(minutes * 60_000);
+    const source = await readPrintSource(
+      { ...shop.books, user: { ...shop.books.user, role: 'biller' } },
+      id,
+    );
+    return { model: printModel(source, english), message: billMessage(source, english).text };
+  }
+
+  test('asks for the rest while the customer is at the counter', async () => {
+    const { model } = await copyAfter(5);
+
+    expect(model.upi.link).toContain('am=200.00');
+  });
+
+  test('later shows what was paid with it, and asks for nothing that may since have come', async () => {
+    const { model, message } = await copyAfter(60);
+
+    expect(model.upi).toBeNull();
+    expect(asObject(model.settlement)).toEqual({ 'Paid (Cash)': '36.00' });
+    expect(message).not.toContain('₹200');
+  });
+});

@@ -13,7 +13,7 @@ import type { PaperLabels, PrintModel } from './types';
 
 function upiOf({ document, stationery, due }: PrintSource, t: PaperLabels): PrintModel['upi'] {
   const { upiId } = stationery;
-  if (!upiId || due === 0 || !isSaleBill(document)) return null;
+  if (!upiId || !due || !isSaleBill(document)) return null;
   const note = numberText(document.number);
   return {
     id: upiId,

@@ -44,14 +44,14 @@ function settlementOf({ document, due, returned }: PrintSource, t: PaperLabels):
   if (isReturn) return unlessZero(t('printing.paper.refunded'), moneyWith(document));
 
   // Goods that come back after they were paid for are credit on the khata, not on this bill.
-  const settled = document.grandTotal - due;
+  const settled = due === null ? moneyWith(document) : document.grandTotal - due;
   const byReturns = Math.max(0, Math.min(returned, settled - moneyWith(document)));
   const paid = settled - byReturns;
   return [
     ...unlessZero(paidLabel(document, paid, t), paid),
     ...changeOf(document, t),
     ...unlessZero(t('printing.paper.returned'), byReturns),
-    ...unlessZero(t('printing.paper.due'), due),
+    ...unlessZero(t('printing.paper.due'), due ?? 0),
   ];
 }
 

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { SCHEMES, stateOfGstin } from '../../gst';
+import { type Scheme, SCHEMES, stateOfGstin } from '../../gst';
 import { DOCUMENT_KINDS } from '../documents/kinds';
 import { seriesSchema } from '../documents/number';
 import * as field from '../fields';
@@ -29,6 +29,8 @@ export const businessFields = z.object({
   name: field.name,
   gstin: field.gstin.default(''),
   scheme: z.enum(SCHEMES),
+  /** Those it has billed under and left, whose last returns are still to be made from these books. */
+  formerSchemes: z.array(z.enum(SCHEMES)).max(SCHEMES.length).optional(),
   stateCode: field.stateCode,
   address: field.longText.default(''),
   phone: field.phone.default(''),
@@ -58,3 +60,8 @@ export const businessSchema = businessFields
   );
 
 export type Business = z.infer<typeof businessSchema>;
+
+/** Today's scheme and the former ones. */
+export function schemesOf({ scheme, formerSchemes = [] }: Business): Scheme[] {
+  return SCHEMES.filter((each) => each === scheme || formerSchemes.includes(each));
+}

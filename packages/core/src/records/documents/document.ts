@@ -144,6 +144,10 @@ function hasDistinctLineKeys({ lines }: Document): boolean {
   return new Set(lines.map((line) => line.key)).size === lines.length;
 }
 
+function quantitiesFit({ lines }: Document): boolean {
+  return lines.every((line) => baseQuantity(line) <= LIMITS.quantity);
+}
+
 function isNumberedOnceIssued({ state, number }: Document): boolean {
   return (state === 'draft') === (number === null);
 }
@@ -157,5 +161,6 @@ export const documentSchema = documentFields
   .refine(addsUp, { path: ['grandTotal'], error: 'common.doesNotAddUp' })
   .refine(taxFollowsSplit, { path: ['tax'], error: 'common.doesNotAddUp' })
   .refine(hasDistinctLineKeys, { path: ['lines'] })
+  .refine(quantitiesFit, { path: ['lines'], error: 'common.tooLarge' })
   .refine(isNumberedOnceIssued, { path: ['number'] })
   .refine(leavesNoStrangerOwing, { path: ['party'], error: 'common.creditNeedsParty' });

@@ -20,7 +20,7 @@ export type KhataEntry = z.infer<typeof khataEntrySchema>;
 export function postKhataEntry(entry: KhataEntry): Posting {
   const { direction, partyId, amount, accountId, dueDate } = entry;
   const side = direction === 'gave' ? TO_GET : TO_GIVE;
-  const goods = direction === 'gave' ? 'unbilledSales' : 'purchases';
+  const goods = direction === 'gave' ? 'unbilledSales' : 'unbilledPurchases';
   return {
     entries: [
       debit('party', side * amount, partyId),

@@ -3,11 +3,12 @@ import { type Sheet, tableSheet, writeWorkbook } from './workbook';
 import { type Books, inTransaction } from '../../books';
 import { getBusiness } from '../../business';
 import { checked, Problem } from '../../problems';
+import { schemesOf } from '../../records';
 import { safeFileName } from '../../text';
 import { BLOCKING_CHECKS, refuseIfBlocked } from '../filing/blockers';
 import { gstr1Uploads } from '../gstr1/json';
 import { returnPeriodSchema, returnPeriodsIn } from '../gstr1/periods';
-import { type Gstr1, readGstr1 } from '../gstr1/return';
+import { type Gstr1, readGstr1ByGstin } from '../gstr1/return';
 import { gstr1Workbooks } from '../gstr1/sheets';
 import { reportHtml, reportPaper } from '../html';
 import { filesGstr1, reportsFor } from '../names';
@@ -69,30 +70,31 @@ function uploadFiles(gstr1: Gstr1): ExportFile[] {
   }));
 }
 
-/** Null when nothing was issued, since the portal refuses a file with no section. */
-async function fileableGstr1(books: Books, period: Period, job: ExportJob): Promise<Gstr1 | null> {
+/** None when nothing was issued, since the portal refuses a file with no section. */
+async function fileableReturns(books: Books, period: Period, job: ExportJob): Promise<Gstr1[]> {
   await step(job);
   for (const check of BLOCKING_CHECKS) refuseIfBlocked(await check(books, period));
-  const gstr1 = await readGstr1(books, period);
+  const returns = await readGstr1ByGstin(books, period);
   await step(job);
-  return gstr1.issued.length > 0 ? gstr1 : null;
+  return returns.filter((gstr1) => gstr1.issued.length > 0);
 }
 
-/** A return that had to be split comes as one zip of its parts. */
+/** A return that had to be split, by size or by GSTIN, comes as one zip of its parts. */
 async function exportGstr1(
   books: Books,
   period: Period,
   job: ExportJob,
   filesOf: (gstr1: Gstr1) => ExportFile[] | Promise<ExportFile[]>,
 ): Promise<ExportFile> {
-  if (!filesGstr1((await getBusiness(books)).scheme)) throw new Problem('reports.notForThisShop');
-  const gstr1 = await inTransaction(books, (books) =>
-    fileableGstr1(books, checked(returnPeriodSchema, period), job),
+  if (!filesGstr1(schemesOf(await getBusiness(books)))) throw new Problem('reports.notForThisShop');
+  const returns = await inTransaction(books, (books) =>
+    fileableReturns(books, checked(returnPeriodSchema, period), job),
   );
-  if (!gstr1) throw new Problem('reports.nothingToFile');
+  if (!returns[0]) throw new Problem('reports.nothingToFile');
 
-  const files = await filesOf(gstr1);
-  return files[0] && files.length === 1 ? files[0] : zipFile(returnFileName(gstr1), files);
+  const files: ExportFile[] = [];
+  for (const gstr1 of returns) files.push(...(await filesOf(gstr1)));
+  return files[0] && files.length === 1 ? files[0] : zipFile(returnFileName(returns[0]), files);
 }
 
 export function exportGstr1Json(books: Books, period: Period, job: ExportJob): Promise<ExportFile> {
@@ -144,19 +146,19 @@ export async function exportForAccountant(
   period: Period,
   job: ExportJob,
 ): Promise<ExportFile> {
-  const { name, scheme } = await getBusiness(books);
-  const choices = reportsFor(scheme).map((name) => ({ name, period }));
-  const returns = filesGstr1(scheme) ? returnPeriodsIn(period) : [];
+  const business = await getBusiness(books);
+  const schemes = schemesOf(business);
+  const choices = reportsFor(schemes).map((name) => ({ name, period }));
+  const returns = filesGstr1(schemes) ? returnPeriodsIn(period) : [];
 
   const uploads: ExportFile[] = [];
   const tables = await inTransaction(books, async (books) => {
     for (const returnPeriod of returns) {
-      const gstr1 = await fileableGstr1(books, returnPeriod, job);
-      if (gstr1) uploads.push(...uploadFiles(gstr1));
+      uploads.push(...(await fileableReturns(books, returnPeriod, job)).flatMap(uploadFiles));
     }
     return readTables(books, choices, WORKBOOK_LIMIT, job);
   });
 
   const workbook = await workbookFile(`Books ${datesInName(period)}`, tables.map(tableSheet));
-  return zipFile(`${datesInName(period)} ${name}`, [workbook, ...uploads]);
+  return zipFile(`${datesInName(period)} ${business.name}`, [workbook, ...uploads]);
 }

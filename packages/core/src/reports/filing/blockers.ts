@@ -2,9 +2,10 @@ import { sql } from 'kysely';
 
 import { type Check, checkOf, findBills } from './finding';
 import { checkHsn } from './hsn';
-import { getBusiness } from '../../business';
 import { Problem } from '../../problems';
 import { DOCUMENT_KINDS, DOCUMENT_RULES } from '../../records';
+import { SHOP_GSTIN } from '../gst/figures';
+import { HOLDS_ITS_NUMBER } from '../gstr1/number-runs';
 import { billsIn } from '../trade/daily';
 
 import type { Books } from '../../books';
@@ -17,15 +18,17 @@ export async function checkNumbers(books: Books, { from, to }: Period): Promise<
   const bills = await findBills(
     books,
     sql`kind in (${sql.join([...POSTING_KINDS, 'challan'])}) and date between ${from} and ${to}
-      and not confirmed and state <> 'draft'`,
+      and not confirmed and state <> 'draft' and ${HOLDS_ITS_NUMBER}`,
   );
   return { ...checkOf('unconfirmed', bills), fix: 'sync', blocks: true };
 }
 
 /** A malformed GSTIN is never saved, so this is the one bad GSTIN that a bill can hold. */
 async function checkOwnGstin(books: Books, period: Period): Promise<Check> {
-  const { gstin } = await getBusiness(books);
-  const bills = await findBills(books, sql`${billsIn('sale', period)} and partyGstin = ${gstin}`);
+  const bills = await findBills(
+    books,
+    sql`${billsIn('sale', period)} and partyGstin <> '' and partyGstin = ${SHOP_GSTIN}`,
+  );
   return { ...checkOf('ownGstin', bills), blocks: true };
 }
 

@@ -23,6 +23,7 @@ export type CheckKind =
   | 'repeatedBill'
   | 'negativeStock'
   | 'unbilledGoods'
+  | 'unbilledPurchases'
   | 'writeOff';
 
 /** A record that needs a look, and is opened to fix it. */

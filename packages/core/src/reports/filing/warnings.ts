@@ -7,6 +7,8 @@ import { recordsIn } from '../records-in';
 import { billsIn } from '../trade/daily';
 import { itemStockOn } from '../trade/stock';
 
+import type { Account } from '../../records';
+
 async function checkUnsent(books: Books): Promise<Check> {
   return { ...checkOf('unsent', []), fix: 'sync', count: await countPending(books) };
 }
@@ -52,14 +54,22 @@ async function checkNegativeStock(books: Books, period: Period): Promise<Check> 
   );
 }
 
-async function checkUnbilledGoods(books: Books, period: Period): Promise<Check> {
+async function findKhataGoods(books: Books, period: Period, account: Account): Promise<Finding[]> {
   const { rows } = await sql<Finding>`
-    select "table", records.id, name, records.date, credit as amount
+    select "table", records.id, name, records.date, debit + credit as amount
     from records cross join ledgerEntries on ledgerEntries.source = key
     left join parties on parties.id = data ->> 'partyId'
-    where ${recordsIn('khataEntry', period)} and account = 'unbilledSales'
+    where ${recordsIn('khataEntry', period)} and account = ${account}
     order by records.date`.execute(books.db);
-  return checkOf('unbilledGoods', rows);
+  return rows;
+}
+
+async function checkUnbilledGoods(books: Books, period: Period): Promise<Check> {
+  return checkOf('unbilledGoods', await findKhataGoods(books, period, 'unbilledSales'));
+}
+
+async function checkUnbilledPurchases(books: Books, period: Period): Promise<Check> {
+  return checkOf('unbilledPurchases', await findKhataGoods(books, period, 'unbilledPurchases'));
 }
 
 /** Section 17(5)(h): there is no credit on goods that were lost, destroyed or given away. */
@@ -84,5 +94,6 @@ export const WARNING_CHECKS: ((books: Books, period: Period) => Promise<Check>)[
   checkRepeatedBills,
   checkNegativeStock,
   checkUnbilledGoods,
+  checkUnbilledPurchases,
   checkWriteOffs,
 ];

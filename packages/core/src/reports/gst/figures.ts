@@ -1,10 +1,12 @@
 import { type RawBuilder, sql } from 'kysely';
 
+import { stateTaxName } from '../../gst';
 import { type Paise, sumOf } from '../../money';
 import { taxOf } from '../../records';
 import { type Cell, column, type ReportColumn } from '../table';
 
-import type { ReportLabels } from '../labels';
+import type { Period } from '../../dates';
+import type { ReportRequest } from '../report';
 
 export interface TaxFigures {
   taxable: Paise;
@@ -15,6 +17,16 @@ export interface TaxFigures {
 
 /** In SQL over `documents`: it was made under GST, and not before the shop registered. */
 export const UNDER_GST = sql<boolean>`documents.tax <> 'none'`;
+
+/** In SQL over `documents`: the shop's GSTIN on the day that it was issued. */
+export const SHOP_GSTIN = sql<string>`documents.shopGstin`;
+
+/** A period, narrowed to one GSTIN where the shop has billed under several. */
+export type ReturnScope = Period & { gstin?: string };
+
+export function underGstin({ gstin }: ReturnScope): RawBuilder<boolean> {
+  return gstin ? sql<boolean>`${UNDER_GST} and ${SHOP_GSTIN} = ${gstin}` : UNDER_GST;
+}
 
 /** The SQL columns of `TaxFigures`, summed over `lines`. */
 export function taxSums(sign: RawBuilder<unknown>): RawBuilder<unknown> {
@@ -61,10 +73,15 @@ export function mergeFigures<Row extends TaxFigures>(
 }
 
 /** `headsPlace` says whether a narrow screen shows the three taxes apart. */
-export function taxColumns(t: ReportLabels, headsPlace?: 'detail'): ReportColumn[] {
+export function taxColumns(
+  { business, t }: Pick<ReportRequest, 'business' | 't'>,
+  headsPlace?: 'detail',
+): ReportColumn[] {
   return [
     column(t('reports.columns.taxable'), 'money', 'detail'),
-    ...['IGST', 'CGST', 'SGST'].map((head) => column(head, 'money', headsPlace)),
+    ...['IGST', 'CGST', stateTaxName(business.stateCode)].map((head) =>
+      column(head, 'money', headsPlace),
+    ),
     column(t('reports.columns.tax'), 'money', 'figure'),
   ];
 }

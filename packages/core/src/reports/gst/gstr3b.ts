@@ -88,7 +88,7 @@ export async function gstr3b(request: ReportRequest): Promise<ReportBody> {
     chart: taxOf(charged) > 0 ? { kind: 'comparison', points } : undefined,
     columns: [
       column(t('reports.columns.particulars'), 'text', 'title'),
-      ...taxColumns(t, 'detail'),
+      ...taxColumns(request, 'detail'),
     ],
     rows: heldRows([
       headingRow(`3.1 ${t('reports.titles.sales')}`),

@@ -89,7 +89,12 @@ function entryRow(
   };
 }
 
-export async function salesRegister({ books, period, t }: ReportRequest): Promise<ReportBody> {
+export async function salesRegister({
+  books,
+  business,
+  period,
+  t,
+}: ReportRequest): Promise<ReportBody> {
   const entries = documentEntries(sql`${billsIn('sale', period)} and ${UNDER_GST}`);
   const sums = await sumEntries(books, entries);
 
@@ -106,7 +111,7 @@ export async function salesRegister({ books, period, t }: ReportRequest): Promis
     columns: [
       ...billColumns(t),
       column(t('reports.columns.placeOfSupply'), 'text'),
-      ...taxColumns(t),
+      ...taxColumns({ business, t }),
       column(t('common.total'), 'money'),
     ],
     rows: await registerRows(books, entries, read),
@@ -114,7 +119,12 @@ export async function salesRegister({ books, period, t }: ReportRequest): Promis
   };
 }
 
-export async function purchaseRegister({ books, period, t }: ReportRequest): Promise<ReportBody> {
+export async function purchaseRegister({
+  books,
+  business,
+  period,
+  t,
+}: ReportRequest): Promise<ReportBody> {
   const entries = purchaseEntries(billsIn('purchase', period), recordsIn('expense', period));
   const sums = await sumEntries(books, entries);
 
@@ -136,7 +146,7 @@ export async function purchaseRegister({ books, period, t }: ReportRequest): Pro
       ...billColumns(t),
       column(t('reports.columns.supplierNumber'), 'text'),
       column(t('reports.columns.supplierDate'), 'date'),
-      ...taxColumns(t),
+      ...taxColumns({ business, t }),
       column(t('common.total'), 'money'),
       column(t('reports.columns.claimed'), 'money'),
     ],

@@ -8,7 +8,12 @@ import { column, type ReportRow } from '../table';
 
 import type { ReportName } from '../names';
 
-export async function taxByRate({ books, period, t }: ReportRequest): Promise<ReportBody> {
+export async function taxByRate({
+  books,
+  business,
+  period,
+  t,
+}: ReportRequest): Promise<ReportBody> {
   const sales = mergeFigures(await suppliesIn(books, period), (supply) => supply.gstRate);
   const purchases = await inputCreditByRate(books, period);
 
@@ -26,7 +31,10 @@ export async function taxByRate({ books, period, t }: ReportRequest): Promise<Re
 
   return {
     headline: { label: t('reports.lines.taxOnSales'), amount: taxOf(sumFigures(sales)) },
-    columns: [column(t('reports.columns.rate'), 'percent', 'title'), ...taxColumns(t, 'detail')],
+    columns: [
+      column(t('reports.columns.rate'), 'percent', 'title'),
+      ...taxColumns({ business, t }, 'detail'),
+    ],
     rows: heldRows([
       ...section(t('reports.titles.sales'), sales, 'salesRegister'),
       ...section(t('reports.lines.claimedPurchases'), purchases, 'purchaseRegister'),
@@ -34,14 +42,19 @@ export async function taxByRate({ books, period, t }: ReportRequest): Promise<Re
   };
 }
 
-export async function hsnSummary({ books, period, t }: ReportRequest): Promise<ReportBody> {
+export async function hsnSummary({
+  books,
+  business,
+  period,
+  t,
+}: ReportRequest): Promise<ReportBody> {
   const codes = hsnRows(await suppliesIn(books, period));
   const columns = [
     column(t('reports.columns.hsn'), 'text', 'title'),
     column(t('reports.columns.rate'), 'percent', 'detail'),
     column(t('common.quantity'), 'quantity', 'detail'),
     column(t('reports.columns.unit'), 'text', 'unit'),
-    ...taxColumns(t),
+    ...taxColumns({ business, t }),
   ];
   const rows = codes.map((row): ReportRow => ({
     cells: [

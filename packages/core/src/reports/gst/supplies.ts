@@ -1,12 +1,19 @@
 import { type RawBuilder, sql } from 'kysely';
 
-import { groupsOf, hasFigures, sumFigures, type TaxFigures, taxSums, UNDER_GST } from './figures';
+import {
+  groupsOf,
+  hasFigures,
+  type ReturnScope,
+  sumFigures,
+  type TaxFigures,
+  taxSums,
+  underGstin,
+} from './figures';
 import { type TaxSplit, type Treatment, unitCode } from '../../gst';
 import { type Percent, type Quantity, sumOf } from '../../money';
 import { billsIn, SIGN } from '../trade/daily';
 
 import type { Books } from '../../books';
-import type { Period } from '../../dates';
 
 /** An inter-state invoice to a consumer is large above ₹1,00,000. The limit used to be ₹2,50,000. */
 const LARGE_SALE = { above: 10_000_000, since: '2024-08-01', earlierAbove: 25_000_000 };
@@ -18,7 +25,7 @@ export type SaleClass = 'b2b' | 'b2cl' | 'b2cs';
  * Selects a period's sales and returns, each with its `sign` and `saleClass`. A return follows its
  * bill. Where that bill is not in the books, it is taken to have been for the return's own value.
  */
-export function classedSales(period: Period): RawBuilder<unknown> {
+export function classedSales(period: ReturnScope): RawBuilder<unknown> {
   const limit = sql`iif(coalesce(bill.date, documents.date) < ${LARGE_SALE.since},
     ${LARGE_SALE.earlierAbove}, ${LARGE_SALE.above})`;
   return sql`
@@ -28,7 +35,7 @@ export function classedSales(period: Period): RawBuilder<unknown> {
       else 'b2cs'
     end as saleClass
     from documents left join documents as bill on bill.id = documents.originalId
-    where ${billsIn('sale', period)} and ${UNDER_GST}`;
+    where ${billsIn('sale', period)} and ${underGstin(period)}`;
 }
 
 /** In SQL over `lines`: the HSN code on the bill, or the item's where that was left blank. */
@@ -54,7 +61,7 @@ function treatmentOf({ gstRate, treatment }: Supply): Treatment {
 }
 
 /** Sorted by rate, then by place of supply. */
-export async function suppliesIn(books: Books, period: Period): Promise<Supply[]> {
+export async function suppliesIn(books: Books, period: ReturnScope): Promise<Supply[]> {
   const { rows } = await sql<Supply>`
     with sales as materialized (${classedSales(period)})
     select gstRate, placeOfSupply, ${LINE_HSN} as hsn, saleClass, unit, treatment, tax,

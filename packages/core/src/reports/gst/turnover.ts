@@ -1,5 +1,6 @@
 import { sql } from 'kysely';
 
+import { stateTaxName } from '../../gst';
 import {
   formatPercent,
   HUNDRED_PERCENT,
@@ -48,7 +49,7 @@ export async function turnover({ books, business, period, t }: ReportRequest): P
       { cells: [t('reports.lines.exemptSales'), total - taxable], link },
       totalRow(t('reports.lines.turnover'), total),
       { cells: ['CGST', half] },
-      { cells: ['SGST', half] },
+      { cells: [stateTaxName(business.stateCode), half] },
       totalRow(t('reports.lines.levy', { rate: formatPercent(rate) }), 2 * half),
     ]),
     note: t('reports.notes.turnover'),

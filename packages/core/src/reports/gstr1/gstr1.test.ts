@@ -376,3 +376,17 @@ test('bills from before the shop registered are left out', async () => {
 
   expect((await uploadFor(shop.books)).b2cs).toMatchObject([local(100, 18, 9)]);
 });
+
+test('an invoice with two rates has an item for each, and none at a blend of them', async () => {
+  const { books, addItem, addParty, issue } = await openTestShop();
+  const lines = [
+    [await addItem({ gstRate: 500 }), 1],
+    [await addItem(), 1],
+  ];
+  await issue('invoice', lines, { party: await addParty({ gstin: GSTINS.maharashtra }) });
+
+  expect((await uploadFor(books)).b2b[0].inv[0].itms).toMatchObject([
+    { itm_det: { rt: 18, txval: 100 } },
+    { itm_det: { rt: 5, txval: 100 } },
+  ]);
+});

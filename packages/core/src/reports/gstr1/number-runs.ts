@@ -1,8 +1,12 @@
-import { UNDER_GST } from '../gst/figures';
+import { sql } from 'kysely';
+
+import { type ReturnScope, underGstin } from '../gst/figures';
 
 import type { Books } from '../../books';
-import type { Period } from '../../dates';
 import type { DocumentKind } from '../../records';
+
+/** In SQL over `documents`: false for one that the server refused and the owner then threw away. */
+export const HOLDS_ITS_NUMBER = sql<boolean>`(confirmed or state <> 'deleted' or source in (select source from outbox))`;
 
 /** Numbers of one kind of document that follow each other without a break. */
 export interface NumberRun {
@@ -26,7 +30,7 @@ function prefixOf(number: string): string {
 export async function numberRuns(
   books: Books,
   kind: DocumentKind,
-  period: Period,
+  period: ReturnScope,
 ): Promise<NumberRun[]> {
   const documents = await books.db
     .selectFrom('documents')
@@ -34,7 +38,8 @@ export async function numberRuns(
     .where('kind', '=', kind)
     .where((eb) => eb.between('date', period.from, period.to))
     .where('sequence', 'is not', null)
-    .where(UNDER_GST)
+    .where(underGstin(period))
+    .where(HOLDS_ITS_NUMBER)
     .$narrowType<{ sequence: number }>()
     .orderBy('sequence')
     .execute();

@@ -3,7 +3,14 @@ import { sql } from 'kysely';
 import { type NumberRun, numberRuns } from './number-runs';
 import { getBusiness } from '../../business';
 import { type Paise, sumOf } from '../../money';
-import { groupsOf, mergeFigures, taxSums } from '../gst/figures';
+import {
+  groupsOf,
+  mergeFigures,
+  type ReturnScope,
+  SHOP_GSTIN,
+  taxSums,
+  UNDER_GST,
+} from '../gst/figures';
 import { classedSales, type HsnRow, hsnRows, suppliesIn, type Supply } from '../gst/supplies';
 
 import type { Books } from '../../books';
@@ -57,7 +64,7 @@ export interface Gstr1 {
 }
 
 /** A bill that has only untaxed lines is not listed, since table 8 reports those. */
-async function listedBills(books: Books, period: Period): Promise<ListedBill[]> {
+async function listedBills(books: Books, period: ReturnScope): Promise<ListedBill[]> {
   const { rows } = await sql<Omit<ListedBill, 'rates'> & { rates: string }>`
     select iif(sign > 0, saleClass, iif(saleClass = 'b2b', 'cdnr', 'cdnur')) as section,
       number, date, partyName, partyGstin, sales.placeOfSupply, sales.tax, grandTotal, (
@@ -95,7 +102,7 @@ function nilRows(supplies: Supply[]): NilRow[] {
   return rows.filter((row) => row.nilRated !== 0 || row.exempt !== 0 || row.nonGst !== 0);
 }
 
-async function issuedRuns(books: Books, period: Period): Promise<IssuedRun[]> {
+async function issuedRuns(books: Books, period: ReturnScope): Promise<IssuedRun[]> {
   const issued: IssuedRun[][] = [];
   for (const { code, label, kinds } of DOCUMENT_NATURES) {
     for (const kind of kinds) {
@@ -107,7 +114,7 @@ async function issuedRuns(books: Books, period: Period): Promise<IssuedRun[]> {
 }
 
 /** The return as the books stand, whether or not it is fit to file. */
-export async function readGstr1(books: Books, period: Period): Promise<Gstr1> {
+export async function readGstr1(books: Books, period: ReturnScope): Promise<Gstr1> {
   const supplies = await suppliesIn(books, period);
   const small = supplies.filter(
     (supply) => supply.saleClass === 'b2cs' && supply.treatment === 'taxable',
@@ -127,6 +134,22 @@ export async function readGstr1(books: Books, period: Period): Promise<Gstr1> {
     hsnB2c: hsnRows(coded.filter((supply) => !isB2b(supply))),
     issued: await issuedRuns(books, period),
   };
+}
+
+/** One return for each GSTIN that the shop issued documents under, which may not be today's. */
+export async function readGstr1ByGstin(books: Books, period: Period): Promise<Gstr1[]> {
+  const kinds = DOCUMENT_NATURES.flatMap((nature) => nature.kinds);
+  const { rows } = await sql<{ gstin: string }>`
+    select distinct ${SHOP_GSTIN} as gstin from documents
+    where kind in (${sql.join(kinds)}) and date between ${period.from} and ${period.to}
+      and state <> 'draft' and ${UNDER_GST}`.execute(books.db);
+
+  const returns: Gstr1[] = [];
+  for (const { gstin } of rows) {
+    const gstr1 = await readGstr1(books, rows.length > 1 ? { ...period, gstin } : period);
+    returns.push({ ...gstr1, gstin });
+  }
+  return returns;
 }
 
 export function billsUnder(gstr1: Gstr1, section: ListedBill['section']): ListedBill[] {

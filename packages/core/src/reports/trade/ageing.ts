@@ -2,6 +2,7 @@ import { sql } from 'kysely';
 
 import { type Day, type Period, plusDays } from '../../dates';
 import { type Paise, sumOf } from '../../money';
+import { lastRefund, OWING_SIDE } from '../../parties';
 import { type Side, TO_GET } from '../../records';
 import { partyBalancesOn } from '../accounts/ledger';
 import { type ReportBody, type ReportRequest, summedTable } from '../report';
@@ -22,6 +23,7 @@ interface Owing {
   id: string;
   name: string;
   owed: Paise;
+  refundedOn: Day | null;
 }
 
 type Aged = Owing & { bands: Paise[]; advance: Paise };
@@ -41,20 +43,32 @@ function bandDates(day: Day): Period[] {
   }));
 }
 
-/** Loose money pays the oldest debts, so a balance is owed on the newest. Any more is an advance. */
-function age(party: Owing, unsettled: Paise[]): Aged {
+/**
+ * Loose money pays the oldest debts, so a balance is owed on the newest. Any more is an advance,
+ * unless it was refunded: then it is as old as the last refund.
+ */
+function age(party: Owing, unsettled: Paise[], dates: Period[]): Aged {
   let left = party.owed;
   const bands = unsettled.map((amount) => {
     const due = Math.min(left, amount);
     left -= due;
     return due;
   });
-  return { ...party, bands, advance: left };
+  const { refundedOn } = party;
+  if (refundedOn === null) return { ...party, bands, advance: left };
+
+  const refundBand = dates.findIndex(({ from }) => from <= refundedOn);
+  return {
+    ...party,
+    bands: bands.map((due, band) => due + (band === refundBand ? left : 0)),
+    advance: 0,
+  };
 }
 
 /** As things stood at the end of a day, so what was paid or returned later is owed again. */
 async function ageingOn(books: Books, day: Day, side: Side): Promise<Aged[]> {
-  const unsettledByBand = bandDates(day).map(({ from, to }) => {
+  const dates = bandDates(day);
+  const unsettledByBand = dates.map(({ from, to }) => {
     const inBand = sql`partyId = owing.partyId and side = ${side} and date between ${from} and ${to}`;
     return sql`
       (select coalesce(sum(unsettled), 0) from debts where ${inBand} and unsettled > 0) +
@@ -74,12 +88,17 @@ async function ageingOn(books: Books, day: Day, side: Side): Promise<Aged[]> {
       from later cross join debts on debts.id = later.debtId and debts.partyId = later.partyId
       where date <= ${day}
     ),
-    owing as materialized (select partyId, ${side} * balance as owed from (${partyBalancesOn(day)}))
-    select partyId as id, coalesce(name, '') as name, owed,
-      json_array(${sql.join(unsettledByBand)}) as unsettled
-    from owing left join parties on parties.id = partyId
-    where owed > 0 order by owed desc, name`.execute(books.db);
-  return rows.map(({ unsettled, ...party }) => age(party, JSON.parse(unsettled)));
+    owing as materialized (select partyId, ${side} * balance as owed from (${partyBalancesOn(day)})),
+    banded as materialized (
+      select partyId, owed, json_array(${sql.join(unsettledByBand)}) as unsettled from owing where owed > 0
+    )
+    select partyId as id, coalesce(name, '') as name, owed, unsettled, iif(
+      ${OWING_SIDE} = ${side} and owed > (select sum(value) from json_each(unsettled)),
+      ${lastRefund('date', day)}, null
+    ) as refundedOn
+    from banded left join parties on parties.id = partyId
+    order by owed desc, name`.execute(books.db);
+  return rows.map(({ unsettled, ...party }) => age(party, JSON.parse(unsettled), dates));
 }
 
 export async function outstanding(

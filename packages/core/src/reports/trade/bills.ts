@@ -22,6 +22,7 @@ import {
   tradeByDay,
   withQuietDays,
 } from './daily';
+import { unbilledNote } from './unbilled';
 
 import type { ReportLabels } from '../labels';
 
@@ -104,6 +105,7 @@ export async function byBill(request: ReportRequest, trade: Trade): Promise<Repo
     ],
     rows: await registerRows(books, entries, (sources) => readBills(request, sources)),
     totals: [null, null, null, t('common.total'), headline.amount],
+    note: await unbilledNote(request, trade),
   };
 }
 
@@ -119,6 +121,7 @@ export async function byDay(request: ReportRequest, trade: Trade): Promise<Repor
     headline: headlineOf(request, trade, days),
     chart: chartOf(days, period),
     ...summedTable(t, [column(t('common.date'), 'date', 'title'), ...sumColumns(t)], rows),
+    note: await unbilledNote(request, trade),
   };
 }
 
@@ -141,5 +144,6 @@ export async function byParty(request: ReportRequest, trade: Trade): Promise<Rep
       [column(t('reports.columns.party'), 'text', 'title'), ...sumColumns(t)],
       rows,
     ),
+    note: await unbilledNote(request, trade),
   };
 }

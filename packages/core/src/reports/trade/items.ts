@@ -7,6 +7,8 @@ import { splitByMonths } from '../months';
 import { ranking, type ReportBody, type ReportRequest, summedTable } from '../report';
 import { column, type ReportRow } from '../table';
 import { billsIn, SIGN, type Trade } from './daily';
+import { unbilledNote } from './unbilled';
+import { dotted } from '../../text';
 
 /** Lines of no item come as one, which has only a value. */
 interface ItemTrade {
@@ -66,6 +68,6 @@ export async function byItem(request: ReportRequest, trade: Trade): Promise<Repo
     },
     chart: ranking(items.map(({ name, value }) => ({ label: name, amount: value }))),
     ...summedTable(t, columns, rows),
-    note: beforeGst,
+    note: dotted(beforeGst, await unbilledNote(request, trade)) || undefined,
   };
 }

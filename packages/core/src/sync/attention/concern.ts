@@ -7,11 +7,12 @@ export type Choice = 'retry' | 'discard' | 'useInstead' | 'saveAsNew' | 'accept'
 
 /** One entry under "Needs attention". */
 export interface Concern {
-  kind: 'refusal' | 'clash' | 'doubleConversion' | 'excessReturn';
+  kind:
+    'refusal' | 'clash' | 'doubleConversion' | 'excessReturn' | 'excessSalary' | 'excessRecovery';
   id: string;
-  /** The version that was refused or that lost, or the document converted or returned against. */
+  /** The version that was refused or that lost, or the document or employee that it is about. */
   subject: RecordSummary;
-  /** The version that stands in the subject's place, or the bills or returns made from it. */
+  /** The version that stands in the subject's place, or the records that together overdo it. */
   others: RecordSummary[];
   choices: Choice[];
   /** Why the server refused. */

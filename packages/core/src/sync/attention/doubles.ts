@@ -21,8 +21,8 @@ interface ExcessLine {
   qty: Quantity;
 }
 
-/** Its id follows from the documents involved, so a further one raises the matter afresh. */
-async function unlessAccepted(books: Books, double: Double): Promise<Concern[]> {
+/** Its id follows from the records involved, so a further one raises the matter afresh. */
+export async function unlessAccepted(books: Books, double: Double): Promise<Concern[]> {
   const { subjectId, otherIds, ...details } = double;
   const id = idFromCause(subjectId, details.kind, ...otherIds);
   if (await findRecord(books, 'acceptance', id)) return [];

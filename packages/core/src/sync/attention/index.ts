@@ -1,6 +1,7 @@
 import { listClashes, settleClash } from './clashes';
 import { listDoubleConversions, listExcessReturns } from './doubles';
 import { listRefusals, settleRefusal } from './refusals';
+import { listExcessStaffPay } from './staff-pay';
 import { type Books, inTransaction, saveRecord } from '../../books';
 import { Problem } from '../../problems';
 
@@ -17,6 +18,7 @@ export async function listConcerns(books: Books): Promise<Concern[]> {
     ...(await listClashes(books)),
     ...(await listDoubleConversions(books)),
     ...(await listExcessReturns(books)),
+    ...(await listExcessStaffPay(books)),
   ];
 }
 
@@ -27,6 +29,6 @@ export function settleConcern(books: Books, concern: Concern, choice: Choice): P
 
     if (kind === 'refusal') await settleRefusal(books, id, choice);
     else if (kind === 'clash') await settleClash(books, id, choice);
-    else await saveRecord(books, 'acceptance', { documentId: subject.id }, id);
+    else await saveRecord(books, 'acceptance', { subjectId: subject.id }, id);
   });
 }

@@ -16,6 +16,7 @@ import { useBusiness } from '@/features/account/hooks/useBusiness';
 import { useBooksAction, useBooksQuery } from '@/providers/queries';
 import { useText } from '@/providers/text';
 import { formatMoney, formatRupees } from '@bahi/core/money';
+import { schemesOf } from '@bahi/core/records';
 import {
   exportForAccountant,
   exportGstr1Json,
@@ -128,7 +129,7 @@ export function GstReturnScreen(): ReactNode {
     reviewReturn(books, chosen ?? (await periodToFile(books))),
   );
   const business = useBusiness().data;
-  if (business && !filesGstr1(business.scheme)) return <Navigate to="/reports" replace />;
+  if (business && !filesGstr1(schemesOf(business))) return <Navigate to="/reports" replace />;
 
   return (
     <LoadedPage query={query}>

@@ -24,6 +24,7 @@ import { Button, Card, Loaded, Page, Select } from '@/components';
 import { useBusiness } from '@/features/account/hooks/useBusiness';
 import { useToday } from '@/providers/session';
 import { useText } from '@/providers/text';
+import { schemesOf } from '@bahi/core/records';
 import {
   exportForAccountant,
   filesGstr1,
@@ -126,12 +127,12 @@ export function ReportsScreen(): ReactNode {
     <Page title={t('common.tabs.reports')}>
       <ChangedAfterFiling />
       <Loaded query={useBusiness()}>
-        {({ scheme }) => (
-          <SimpleGrid cols={reportMenu(scheme).length} spacing="sm">
-            {reportMenu(scheme).map(({ group, subjects }) => (
+        {(shop) => (
+          <SimpleGrid cols={reportMenu(schemesOf(shop)).length} spacing="sm">
+            {reportMenu(schemesOf(shop)).map(({ group, subjects }) => (
               <Card key={group} title={t(`reports.groups.${group}`)}>
                 <div>
-                  {group === 'gst' && filesGstr1(scheme) && (
+                  {group === 'gst' && filesGstr1(schemesOf(shop)) && (
                     <SubjectLink subject="gstr1" tone={TONES.gst} />
                   )}
                   {subjects.map((subject) => (

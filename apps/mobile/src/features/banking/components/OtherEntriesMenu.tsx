@@ -3,7 +3,7 @@ import { router } from 'expo-router';
 import { Menu, MenuRow, type MenuRowProps } from '@/components';
 import { useBusiness } from '@/features/account/hooks/useBusiness';
 import { useText } from '@/providers/text';
-import { MONEY_PURPOSES, type MoneyPurpose } from '@bahi/core/records';
+import { MONEY_PURPOSES, type MoneyPurpose, schemesOf } from '@bahi/core/records';
 
 import type { ReactNode } from 'react';
 
@@ -17,7 +17,8 @@ const LOOKS: Record<MoneyPurpose, Pick<MenuRowProps, 'icon' | 'tone'>> = {
 
 export function OtherEntriesMenu(): ReactNode {
   const t = useText();
-  const paysGst = useBusiness().data?.scheme !== 'unregistered';
+  const business = useBusiness().data;
+  const paysGst = !business || schemesOf(business).some((scheme) => scheme !== 'unregistered');
   return (
     <Menu title={t('banking.otherEntries')}>
       {MONEY_PURPOSES.map((purpose) => (

@@ -29,6 +29,7 @@ import {
 } from '@bahi/core/banking';
 import { saveRecord } from '@bahi/core/books';
 import { formatMoney } from '@bahi/core/money';
+import { schemesOf } from '@bahi/core/records';
 
 import { AccountField } from '../components/AccountField';
 import { EntryForm } from '../components/EntryForm';
@@ -82,7 +83,8 @@ function PaidInMoney({ control }: { control: GstControl }): ReactNode {
 function GstForm({ id, values }: { id?: string; values: GstFormValues }): ReactNode {
   const t = useText();
   const books = useBooks();
-  const isComposition = useBusiness().data?.scheme === 'composition';
+  const business = useBusiness().data;
+  const hasChargedTax = !business || schemesOf(business).includes('regular');
   const form = useForm({ resolver: zodResolver(gstFormSchema), defaultValues: values });
   const { control } = form;
   const save = useBooksAction(saveRecord<'gstPayment'>);
@@ -103,7 +105,7 @@ function GstForm({ id, values }: { id?: string; values: GstFormValues }): ReactN
       summary={<PaidInMoney control={control} />}
       onSave={(payment) => save('gstPayment', payment, id)}
     >
-      {!isComposition && (
+      {hasChargedTax && (
         <>
           {!id && (
             <DateInput

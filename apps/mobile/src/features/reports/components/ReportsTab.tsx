@@ -6,6 +6,7 @@ import { type IconName, Loaded, Menu, MenuRow } from '@/components';
 import { useBusiness } from '@/features/account/hooks/useBusiness';
 import { useText } from '@/providers/text';
 import { space, type Tone } from '@/theme';
+import { schemesOf } from '@bahi/core/records';
 import {
   filesGstr1,
   REPORT_SUBJECTS,
@@ -38,11 +39,11 @@ const ICONS: Record<ReportSubject, IconName> = {
   turnover: 'calculator-outline',
 };
 
-function GroupMenu({ group, subjects, scheme }: ReportGroup & { scheme: Scheme }): ReactNode {
+function GroupMenu({ group, subjects, schemes }: ReportGroup & { schemes: Scheme[] }): ReactNode {
   const t = useText();
   return (
     <Menu title={t(`reports.groups.${group}`)}>
-      {group === 'gst' && filesGstr1(scheme) && (
+      {group === 'gst' && filesGstr1(schemes) && (
         <MenuRow
           icon="cloud-upload-outline"
           tone={TONES.gst}
@@ -67,12 +68,12 @@ function GroupMenu({ group, subjects, scheme }: ReportGroup & { scheme: Scheme }
 export function ReportsTab(): ReactNode {
   return (
     <Loaded query={useBusiness()}>
-      {({ scheme }) => (
+      {(shop) => (
         <ScrollView contentContainerStyle={styles.content}>
           <ChangedAfterFiling />
-          {reportMenu(scheme).map((group) => (
+          {reportMenu(schemesOf(shop)).map((group) => (
             <Fragment key={group.group}>
-              <GroupMenu {...group} scheme={scheme} />
+              <GroupMenu {...group} schemes={schemesOf(shop)} />
               {group.group === 'books' && <AccountantCard />}
             </Fragment>
           ))}

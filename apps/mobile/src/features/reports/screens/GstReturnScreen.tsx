@@ -18,6 +18,7 @@ import {
 import { useBusiness } from '@/features/account/hooks/useBusiness';
 import { useText } from '@/providers/text';
 import { formatMoney, formatRupees } from '@bahi/core/money';
+import { schemesOf } from '@bahi/core/records';
 import {
   exportForAccountant,
   exportGstr1Json,
@@ -142,7 +143,7 @@ export function GstReturnScreen(): ReactNode {
   const chosen = returnPeriodSchema.safeParse(useLocalSearchParams()).data;
   const query = useReturnReview(chosen);
   const business = useBusiness().data;
-  if (business && !filesGstr1(business.scheme)) return <Redirect href="/" />;
+  if (business && !filesGstr1(schemesOf(business))) return <Redirect href="/" />;
 
   return (
     <LoadedScreen query={query}>

@@ -4,6 +4,7 @@ import { Button, Column, Loaded, LoadedScreen, Row, Screen, TopTabs } from '@/co
 import { useBusiness } from '@/features/account/hooks/useBusiness';
 import { useToday } from '@/providers/session';
 import { useText } from '@/providers/text';
+import { schemesOf } from '@bahi/core/records';
 import {
   exportReportPage,
   exportReportWorkbook,
@@ -102,8 +103,8 @@ export function ReportScreen(): ReactNode {
   const today = useToday();
   return (
     <LoadedScreen query={useBusiness()}>
-      {({ scheme }) => {
-        const found = findReport(scheme, params.name);
+      {(shop) => {
+        const found = findReport(schemesOf(shop), params.name);
         if (!found) return <Redirect href="/" />;
         const { subject, name } = found;
         const period =
