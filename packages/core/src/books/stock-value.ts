@@ -3,6 +3,7 @@ import { sql } from 'kysely';
 import { type Day, monthOf, monthPeriod } from '../dates';
 import { type Paise, type Quantity, shareOf, sumOf } from '../money';
 import { type Books, inTransaction } from './books';
+import { listOf } from './bulk';
 
 export interface StockValue {
   itemId: string;
@@ -20,13 +21,80 @@ export async function stockOf(books: Books, itemId: string): Promise<Quantity> {
   return qty ?? 0;
 }
 
-/** The oldest lot that the stock reaches into, with the totals from the newest lot down to it. */
-type Reach = [qty: Quantity, cost: Paise, qtySoFar: Quantity, costSoFar: Paise];
+type NetLot = [qty: Quantity, cost: Paise];
 
-function valueOf(onHand: Quantity, [qty, cost, qtySoFar, costSoFar]: Reach): Paise {
-  if (onHand >= qtySoFar) return costSoFar;
-  const fromOldestLot = onHand - (qtySoFar - qty);
-  return costSoFar - cost + shareOf(cost, fromOldestLot, qty);
+interface Holding {
+  itemId: string;
+  qty: Quantity;
+  /** Newest first, less what was returned out of them. None are read unless there is stock. */
+  lots: NetLot[];
+}
+
+/** Most stock lies in an item's last few lots. Where it does not, this many times more are read. */
+const LOTS_AT_A_TIME = 8;
+
+async function readHoldings(
+  books: Books,
+  day: Day,
+  mostLots: number,
+  itemIds?: string[],
+): Promise<Holding[]> {
+  const month = monthOf(day);
+  const wanted = itemIds ? sql`itemId in ${listOf(itemIds)}` : sql`true`;
+  const { rows } = await sql<Omit<Holding, 'lots'> & { lots: string }>`
+    with onHand as materialized (
+      select itemId, sum(qty) - (
+        select coalesce(sum(iif(month > ${month}, qtyIn - qtyOut, (
+          select sum(qty) from stockMoves
+          where itemId = stockLevels.itemId and date > ${day} and date <= ${monthPeriod(month).to}
+        ))), 0)
+        from itemMonths where itemId = stockLevels.itemId and month >= ${month}
+      ) as qty
+      from stockLevels where ${wanted} group by itemId
+    ),
+    returned as materialized (
+      select purchaseId, lineKey, sum(qty) as qty, sum(cost) as cost
+      from lotReturns where date <= ${day} group by purchaseId, lineKey
+    )
+    select itemId, qty, (
+      select json_group_array(json_array(qty, cost)) from (
+        select lots.qty - coalesce(returned.qty, 0) as qty, lots.cost - coalesce(returned.cost, 0) as cost
+        from lots left join returned on purchaseId = recordId and returned.lineKey = lots.lineKey
+        where onHand.qty > 0 and lots.itemId = onHand.itemId and date <= ${day}
+        order by date desc, recordId desc, lots.lineKey desc limit ${sql.lit(mostLots)}
+      )
+    ) as lots
+    from onHand`.execute(books.db);
+  return rows.map(({ itemId, qty, lots }) => ({ itemId, qty, lots: JSON.parse(lots) }));
+}
+
+/** Each with lots enough to cover its stock, or with all that it has. */
+async function holdingsOn(
+  books: Books,
+  day: Day,
+  itemIds?: string[],
+  mostLots = LOTS_AT_A_TIME,
+): Promise<Holding[]> {
+  const holdings = await readHoldings(books, day, mostLots, itemIds);
+  const shortIds = holdings
+    .filter(({ qty, lots }) => lots.length === mostLots && sumOf(lots, ([qty]) => qty) < qty)
+    .map((holding) => holding.itemId);
+  if (shortIds.length === 0) return holdings;
+
+  const deeper = await holdingsOn(books, day, shortIds, mostLots * LOTS_AT_A_TIME);
+  const byItem = new Map(deeper.map((holding) => [holding.itemId, holding]));
+  return holdings.map((holding) => byItem.get(holding.itemId) ?? holding);
+}
+
+function valueOf(holding: Holding): Paise {
+  let left = holding.qty;
+  let value = 0;
+  for (const [qty, cost] of holding.lots) {
+    if (qty >= left) return value + shareOf(cost, left, qty);
+    value += cost;
+    left -= qty;
+  }
+  return value;
 }
 
 /**
@@ -38,43 +106,11 @@ export async function stockValuesOn(
   day: Day,
   onlyItemId?: string,
 ): Promise<StockValue[]> {
-  const monthEnd = monthPeriod(monthOf(day)).to;
-  const wanted = onlyItemId ? sql`itemId = ${onlyItemId}` : sql`true`;
-  const lotsOfItem = sql`
-    select lots.qty - coalesce(returned.qty, 0) as qty, lots.cost - coalesce(returned.cost, 0) as cost,
-      date, recordId, lots.lineKey
-    from lots left join returned on purchaseId = recordId and returned.lineKey = lots.lineKey
-    where lots.itemId = onHand.itemId and date <= ${day}`;
-
-  const { rows } = await sql<{ itemId: string; qty: Quantity; reach: string | null }>`
-    with onHand as materialized (
-      select itemId, sum(qty) - (
-        select coalesce(sum(iif(month > ${monthOf(day)}, qtyIn - qtyOut, (
-          select sum(qty) from stockMoves
-          where itemId = stockLevels.itemId and date > ${day} and date <= ${monthEnd}
-        ))), 0)
-        from itemMonths where itemId = stockLevels.itemId and month >= ${monthOf(day)}
-      ) as qty
-      from stockLevels where ${wanted} group by itemId
-    ),
-    returned as materialized (
-      select purchaseId, lineKey, sum(qty) as qty, sum(cost) as cost
-      from lotReturns where date <= ${day} group by purchaseId, lineKey
-    )
-    select itemId, qty, iif(qty <= 0, null, coalesce(
-      (select json_array(qty, cost, qtySoFar, costSoFar) from (
-         select qty, cost, sum(qty) over newestFirst as qtySoFar, sum(cost) over newestFirst as costSoFar
-         from (${lotsOfItem})
-         window newestFirst as (order by date desc, recordId desc, lineKey desc rows unbounded preceding)
-       ) where qtySoFar >= onHand.qty limit 1),
-      (select json_array(0, 0, total(qty), total(cost)) from (${lotsOfItem}))
-    )) as reach
-    from onHand`.execute(books.db);
-
-  return rows.map(({ itemId, qty, reach }) => ({
-    itemId,
-    qty,
-    value: reach ? valueOf(qty, JSON.parse(reach)) : 0,
+  const holdings = await holdingsOn(books, day, onlyItemId ? [onlyItemId] : undefined);
+  return holdings.map((holding) => ({
+    itemId: holding.itemId,
+    qty: holding.qty,
+    value: valueOf(holding),
   }));
 }
 

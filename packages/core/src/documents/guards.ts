@@ -1,4 +1,4 @@
-import { type Books, findRecords, getRecord, type Saved } from '../books';
+import { type Books, findRecords, getRecord, runSql, type Saved } from '../books';
 import { financialYearLabel, financialYearOf } from '../dates';
 import { Problem } from '../problems';
 import {
@@ -39,8 +39,13 @@ export async function itemsLackingBatch(books: Books, bill: Bill): Promise<Saved
   const lines = bill.lines.filter(
     ({ godownId, batch, autoBatch }) => godownId !== null && !batch && autoBatch !== false,
   );
-  const items = await findRecords(books, 'item', itemIdsOf(lines));
-  return [...items.values()].filter((item) => item.batchTracked);
+  const tracked = await runSql<{ id: string }>(
+    books.db,
+    'select items.id from json_each(?) cross join items on items.id = value where batchTracked',
+    [JSON.stringify(itemIdsOf(lines))],
+  );
+  const ids = tracked.map((item) => item.id);
+  return [...(await findRecords(books, 'item', ids)).values()];
 }
 
 export async function guardBatches(books: Books, bill: Bill): Promise<void> {

@@ -29,6 +29,7 @@ function documentRow(
     partyId: document.party?.id ?? null,
     partyName: document.party?.name ?? '',
     partyGstin: document.party?.gstin ?? '',
+    shopGstin: document.shop.gstin,
     placeOfSupply: document.placeOfSupply,
     tax: document.tax,
     claimsCredit: flag(document.claimsCredit ?? false),

@@ -1,6 +1,6 @@
+import { addToTotals, Tally } from './totals';
 import { type Day, monthOf } from '../../dates';
 import { DOCUMENT_RULES } from '../../records';
-import { addToTotals, Tally } from './totals';
 
 import type { Database, Tables } from '../tables';
 import type { RowChanges } from './derivation';

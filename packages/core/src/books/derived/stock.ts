@@ -24,6 +24,7 @@ async function deriveItems(db: Database, { written, replaced }: Write): Promise<
       unit: item.unit,
       reorderLevel: item.reorderLevel,
       stocked: flag(item.stocked),
+      batchTracked: flag(item.batchTracked),
       archived: flag(item.archived),
     };
   });

@@ -30,6 +30,7 @@ export interface DocumentTables {
     partyId: string | null;
     partyName: string;
     partyGstin: string;
+    shopGstin: string;
     claimsCredit: Flag;
     /** The bill that a return is against. */
     originalId: string | null;

@@ -17,6 +17,7 @@ export interface StockTables {
     searchKey: string;
     barcodeKey: string;
     stocked: Flag;
+    batchTracked: Flag;
     archived: Flag;
   };
   batches: Batch & { source: number; id: string };

@@ -1,6 +1,6 @@
 import { type RawBuilder, sql } from 'kysely';
 
-import { accountTotals, type Books, listRecords } from '../../books';
+import { accountTotals, type Books, listRecords, type Tables } from '../../books';
 import { type Day, monthOf, monthPeriod, type Period } from '../../dates';
 import { type Paise, sumOf } from '../../money';
 import { type Account, ACCOUNT_GROUPS, type AccountGroup, type LedgerEntry } from '../../records';
@@ -59,24 +59,33 @@ export async function holderNames(books: Books): Promise<Map<string, string>> {
   return new Map(holders.map(({ id, name }) => [id, name]));
 }
 
-function linkOf({ account, holderId }: LedgerEntry, period: Period): ReportLink {
+function linkOf({ account, holderId }: Tables['balances'], period: Period): ReportLink {
   if (account === 'money') return { table: 'moneyAccount', id: holderId };
   return { report: BREAKDOWNS[account] ?? 'dayBook', period };
 }
 
+/** Sums the totals that several periods have for one account and holder. */
+function netByHolder(totals: LedgerEntry[]): Tables['balances'][] {
+  const nets = new Map<string, Tables['balances']>();
+  for (const { account, holderId, debit, credit } of totals) {
+    const soFar = nets.get(account + holderId)?.balance ?? 0;
+    nets.set(account + holderId, { account, holderId, balance: soFar + debit - credit });
+  }
+  return [...nets.values()];
+}
+
 /**
- * What each account moved by over some dates. Each cash or bank account and each expense category
- * has its own line. Employees share one for each side. The lines link to the request's period.
+ * What each account moved by. Each cash or bank account and each expense category has its own
+ * line. Employees share one for each side. The lines link to the request's period.
  */
-export async function ledgerLines(
+export async function linesFrom(
   { books, period, t }: ReportRequest,
-  dates: Period,
+  totals: LedgerEntry[],
 ): Promise<Line[]> {
   const names = await holderNames(books);
   const lines = new Map<string, Line>();
-  for (const total of await accountTotals(books, dates)) {
-    const { account, holderId } = total;
-    const balance = total.debit - total.credit;
+  for (const total of netByHolder(totals)) {
+    const { account, holderId, balance } = total;
     const key = names.has(holderId) ? holderId : `${account} ${Math.sign(balance)}`;
     const name = names.get(holderId) ?? t(`reports.accounts.${account}`);
     const soFar = lines.get(key)?.balance ?? 0;
@@ -85,16 +94,22 @@ export async function ledgerLines(
   return inChartOrder([...lines.values()].sort((a, b) => a.name.localeCompare(b.name)));
 }
 
+export async function ledgerLines(request: ReportRequest, dates: Period): Promise<Line[]> {
+  return linesFrom(request, await accountTotals(request.books, dates));
+}
+
 /** Selects each party's `partyId` and its `balance` at the end of a day. */
 export function partyBalancesOn(day: Day): RawBuilder<unknown> {
   const month = monthOf(day);
+  const monthEnd = monthPeriod(month).to;
+  const restOfMonth = sql`(
+    select coalesce(sum(debit - credit), 0) from ledgerEntries
+    where holderId = balances.holderId and date > ${day} and date <= ${monthEnd}
+  )`;
   return sql`
-    select holderId as partyId, balance - (
+    select holderId as partyId, balance - ${day < monthEnd ? restOfMonth : sql.lit(0)} - (
       select coalesce(sum(change), 0) from partyMonths
       where partyId = balances.holderId and month > ${month}
-    ) - (
-      select coalesce(sum(debit - credit), 0) from ledgerEntries
-      where holderId = balances.holderId and date > ${day} and date <= ${monthPeriod(month).to}
     ) as balance
     from balances where account = 'party'`;
 }

@@ -1,8 +1,8 @@
 import { sql } from 'kysely';
 
-import { inChartOrder, ledgerLines, type Line, lineOf, partyBalancesOn } from './ledger';
+import { inChartOrder, type Line, lineOf, linesFrom, partyBalancesOn } from './ledger';
 import { isTrading, openingStockOf, profitOf } from './trading';
-import { closingStockOn } from '../../books';
+import { accountTotals, closingStockOn } from '../../books';
 import { type Day, financialYearOf, financialYearPeriod, type Period, plusDays } from '../../dates';
 import { formatMoney, type Paise, sumOf } from '../../money';
 import { type ReportBody, type ReportRequest, summedTable } from '../report';
@@ -34,9 +34,11 @@ export async function trialLines(asked: ReportRequest): Promise<Line[]> {
   const request = { ...asked, period: year };
   const lastYearsEnd = plusDays(year.from, -1);
 
-  const earlier = await ledgerLines(request, { from: '', to: lastYearsEnd });
-  const allYears = await ledgerLines(request, { from: '', to: year.to });
-  const thisYear = earlier.length > 0 ? await ledgerLines(request, year) : allYears;
+  const earlierTotals = await accountTotals(books, { from: '', to: lastYearsEnd });
+  const yearsTotals = await accountTotals(books, year);
+  const earlier = await linesFrom(request, earlierTotals);
+  const thisYear = await linesFrom(request, yearsTotals);
+  const allYears = await linesFrom(request, [...earlierTotals, ...yearsTotals]);
   const stockBefore = await closingStockOn(books, lastYearsEnd);
 
   return inChartOrder([

@@ -7,7 +7,8 @@ export const DOCUMENT_TABLES = [
     placeOfSupply text not null, tax text not null, claimsCredit integer not null,
     originalId text, supplierNumber text,
     taxableTotal integer not null, cgst integer not null, sgst integer not null,
-    igst integer not null, roundOff integer not null, grandTotal integer not null
+    igst integer not null, roundOff integer not null, grandTotal integer not null,
+    shopGstin text not null
   )`,
   'create index documentsByDate on documents (date, id)',
   'create index documentsByKind on documents (kind, date, id)',

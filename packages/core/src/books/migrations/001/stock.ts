@@ -2,7 +2,8 @@ export const STOCK_TABLES = [
   `create table items (
     source integer primary key, id text not null unique, name text not null collate nocase,
     searchKey text not null, barcodeKey text not null, category text not null, hsn text not null,
-    unit text not null, reorderLevel integer, stocked integer not null, archived integer not null
+    unit text not null, reorderLevel integer, stocked integer not null, archived integer not null,
+    batchTracked integer not null
   )`,
   'create index itemsByName on items (name)',
   'create index itemsByBarcode on items (barcodeKey)',
