@@ -1,7 +1,7 @@
 import { insertRows, runSql } from '../bulk';
 import { takeOut, type Write } from './derivation';
 
-import type { Database } from '../tables';
+import type { Database, Tables } from '../tables';
 
 const UNSETTLED = `max(0, amount - (
   select coalesce(sum(amount), 0) from settlements where debtId = debts.id and partyId = debts.partyId
@@ -52,19 +52,39 @@ async function spreadBalances(db: Database, partyIds: string[]): Promise<void> {
   await runSql(db, spread, [JSON.stringify(partyIds)]);
 }
 
+type DebtRow = Tables['debts'];
+type BalanceChange = Tables['partyMonths'];
+
+function isAllThatMoved({ partyId, side, amount }: DebtRow, changes: BalanceChange[]): boolean {
+  const [only] = changes;
+  return changes.length === 1 && only?.partyId === partyId && only.change === side * amount;
+}
+
+/** True of a party's newest debt when nothing is set against it and no advance was waiting. */
+async function isDueInFull(db: Database, debt: DebtRow): Promise<boolean> {
+  const { id, partyId, side, date, amount } = debt;
+  const rows = await runSql(
+    db,
+    `select 1 from balances where account = 'party' and holderId = ? and ? * balance >= ?
+       and not exists (select 1 from settlements where debtId = ?)
+       and not exists (
+         select 1 from debts
+         where partyId = holderId and side = ? and unsettled > 0 and (date, id) > (?, ?)
+       )`,
+    [partyId, side, amount, id, side, date, id],
+  );
+  return rows.length > 0;
+}
+
 /** Keeps what is due on each debt. It runs once the parties' balances are up to date. */
 export async function deriveDues(
   db: Database,
   { written, replaced }: Write,
-  balanceChanges: { partyId: string }[],
+  balanceChanges: BalanceChange[],
 ): Promise<void> {
-  const oldDebts = await takeOut(db, 'debts', replaced);
   const debts = written.flatMap(({ source, date, version, posting: { debt } }) =>
     debt ? { source, id: version.id, date, ...debt, unsettled: debt.amount, due: 0 } : [],
   );
-  await insertRows(db, 'debts', debts);
-
-  const removed = await takeOut(db, 'settlements', replaced);
   const added = written.flatMap(({ source, posting }) =>
     (posting.settlements ?? []).map((settlement, position) => ({
       source,
@@ -72,11 +92,20 @@ export async function deriveDues(
       ...settlement,
     })),
   );
-  await insertRows(db, 'settlements', added);
+  const oldDebts = await takeOut(db, 'debts', replaced);
+  const removed = await takeOut(db, 'settlements', replaced);
+  const changes = [...oldDebts, ...debts, ...removed, ...added];
 
+  // A new bill on credit, which most saves are, leaves every other due as it is.
+  const lone = changes.length === 1 ? debts[0] : undefined;
+  if (lone && isAllThatMoved(lone, balanceChanges) && (await isDueInFull(db, lone))) {
+    return insertRows(db, 'debts', [{ ...lone, due: lone.amount }]);
+  }
+
+  await insertRows(db, 'debts', debts);
+  await insertRows(db, 'settlements', added);
   const settledIds = [...removed, ...added].map((settlement) => settlement.debtId);
   await applySettlements(db, [...debts.map((debt) => debt.id), ...settledIds]);
-
-  const changes = [...balanceChanges, ...oldDebts, ...debts, ...removed, ...added];
-  await spreadBalances(db, [...new Set(changes.map((change) => change.partyId))]);
+  const partyIds = [...balanceChanges, ...changes].map((change) => change.partyId);
+  await spreadBalances(db, [...new Set(partyIds)]);
 }
