@@ -6,3 +6,4 @@ export * from './over-refunded';
 export * from './party-form';
 export * from './reminders';
 export * from './statement';
+export * from './wording';

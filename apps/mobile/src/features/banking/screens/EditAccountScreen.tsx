@@ -1,3 +1,4 @@
+import { useEditedId } from '@/navigation/useRouteId';
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useForm, useWatch } from 'react-hook-form';
 
@@ -10,7 +11,6 @@ import {
   TextField,
   ToggleField,
 } from '@/components';
-import { useEditedId } from '@/features/parties/hooks/useRouteId';
 import { useBooksAction } from '@/providers/queries';
 import { useText } from '@/providers/text';
 import { ACCOUNT_KINDS, accountFormSchema, type AccountFormValues } from '@bahi/core/banking';

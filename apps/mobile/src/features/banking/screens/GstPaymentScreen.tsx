@@ -1,3 +1,5 @@
+import { useBusiness } from '@/providers/business';
+import { useEditedId } from '@/navigation/useRouteId';
 import { zodResolver } from '@hookform/resolvers/zod';
 import { type ReactNode, useState } from 'react';
 import { type Control, useForm, useFormState, useWatch } from 'react-hook-form';
@@ -14,8 +16,6 @@ import {
   showError,
   TextField,
 } from '@/components';
-import { useBusiness } from '@/features/account/hooks/useBusiness';
-import { useEditedId } from '@/features/parties/hooks/useRouteId';
 import { useBooksAction } from '@/providers/queries';
 import { useBooks, useToday } from '@/providers/session';
 import { useText } from '@/providers/text';

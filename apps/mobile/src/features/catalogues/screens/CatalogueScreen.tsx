@@ -1,3 +1,4 @@
+import { useBusiness } from '@/providers/business';
 import { type ReactNode, useState } from 'react';
 
 import {
@@ -9,7 +10,6 @@ import {
   showToast,
   useLeaveGuard,
 } from '@/components';
-import { useBusiness } from '@/features/account/hooks/useBusiness';
 import { goBack } from '@/navigation/go-back';
 import { useText } from '@/providers/text';
 import { SHOP_TYPES, type ShopType } from '@bahi/core/records';

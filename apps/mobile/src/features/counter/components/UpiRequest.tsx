@@ -1,5 +1,5 @@
+import { useBusiness } from '@/providers/business';
 import { Column, Notice, Text } from '@/components';
-import { useBusiness } from '@/features/account/hooks/useBusiness';
 import { UpiQr } from '@/features/printing/components/UpiQr';
 import { useText } from '@/providers/text';
 import { formatRupees, type Paise } from '@bahi/core/money';

@@ -1,9 +1,9 @@
+import { useBusiness } from '@/providers/business';
 import { zodResolver } from '@hookform/resolvers/zod';
 import { type ReactNode, useState } from 'react';
 import { useForm } from 'react-hook-form';
 
 import { Button, Pair, Sheet, TextField, ToggleField } from '@/components';
-import { useBusiness } from '@/features/account/hooks/useBusiness';
 import { GstRateField } from '@/features/items/components/GstRateField';
 import { UnitField } from '@/features/items/components/UnitField';
 import { useBooksAction } from '@/providers/queries';

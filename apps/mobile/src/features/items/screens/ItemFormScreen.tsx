@@ -1,3 +1,4 @@
+import { useEditedId } from '@/navigation/useRouteId';
 import { zodResolver } from '@hookform/resolvers/zod';
 import { type ReactNode, useState } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
@@ -13,7 +14,6 @@ import {
   TextField,
   ToggleField,
 } from '@/components';
-import { useEditedId } from '@/features/parties/hooks/useRouteId';
 import { useAlertPermission } from '@/features/stock/hooks/useAlertPermission';
 import { useBooksAction } from '@/providers/queries';
 import { useText } from '@/providers/text';

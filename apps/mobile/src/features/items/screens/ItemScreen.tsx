@@ -1,5 +1,5 @@
+import { useRouteId } from '@/navigation/useRouteId';
 import { Column, List, LoadedScreen, Screen, Text } from '@/components';
-import { useRouteId } from '@/features/parties/hooks/useRouteId';
 import { Batches } from '@/features/stock/components/Batches';
 import { MovementCard } from '@/features/stock/components/MovementCard';
 import { useItemStock, useMovements } from '@/features/stock/hooks/useStock';

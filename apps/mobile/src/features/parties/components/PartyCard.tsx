@@ -5,10 +5,8 @@ import { useIsOwner, useToday } from '@/providers/session';
 import { useText } from '@/providers/text';
 import { daysBetween } from '@bahi/core/dates';
 import { formatRupees } from '@bahi/core/money';
-import { type PartyRow, sideOfBalance } from '@bahi/core/parties';
+import { BALANCE_TONES, type PartyRow, sideOfBalance } from '@bahi/core/parties';
 import { formatPhone } from '@bahi/core/text';
-
-import { BALANCE_TONES } from './balance-tones';
 
 import type { ReactNode } from 'react';
 

@@ -3,9 +3,8 @@ import { router } from 'expo-router';
 import { Column, FigureCard, Notice, Pair } from '@/components';
 import { useText } from '@/providers/text';
 import { formatRupees } from '@bahi/core/money';
-import { BALANCE_SIDES } from '@bahi/core/parties';
+import { BALANCE_SIDES, BALANCE_TONES } from '@bahi/core/parties';
 
-import { BALANCE_TONES } from './balance-tones';
 import { usePartyTotals } from '../hooks/useParties';
 import { useToCollect } from '../hooks/useReminders';
 

@@ -4,9 +4,8 @@ import { Button, Card, Column, Pill, Row, Text } from '@/components';
 import { useText } from '@/providers/text';
 import { space } from '@/theme';
 import { formatRupees } from '@bahi/core/money';
-import { sideOfBalance, type Standing } from '@bahi/core/parties';
+import { BALANCE_TONES, sideOfBalance, type Standing } from '@bahi/core/parties';
 
-import { BALANCE_TONES } from './balance-tones';
 import { useRemind } from '../hooks/useReminders';
 
 import type { ReactNode } from 'react';

@@ -1,3 +1,4 @@
+import { useEditedId } from '@/navigation/useRouteId';
 import { zodResolver } from '@hookform/resolvers/zod';
 import { router, useLocalSearchParams } from 'expo-router';
 import { useForm, useWatch } from 'react-hook-form';
@@ -21,7 +22,6 @@ import { CreditFields } from '../components/CreditFields';
 import { GstFields } from '../components/GstFields';
 import { useConfirmNewParty } from '../hooks/useConfirmNewParty';
 import { usePartyFormValues } from '../hooks/usePartyFormValues';
-import { useEditedId } from '../hooks/useRouteId';
 
 import type { ReactNode } from 'react';
 

@@ -1,3 +1,4 @@
+import { useRouteId } from '@/navigation/useRouteId';
 import { Column, List, LoadedScreen, Screen, Text } from '@/components';
 import { useText } from '@/providers/text';
 import { space } from '@/theme';
@@ -9,7 +10,6 @@ import { KhataMenu } from '../components/KhataMenu';
 import { KhataRow } from '../components/KhataRow';
 import { StandingCard } from '../components/StandingCard';
 import { useKhata, useStanding } from '../hooks/useKhata';
-import { useRouteId } from '../hooks/useRouteId';
 
 import type { ReactNode } from 'react';
 

@@ -1,3 +1,4 @@
+import { shortBalanceText } from '@bahi/core/parties';
 import { zodResolver } from '@hookform/resolvers/zod';
 import { router } from 'expo-router';
 import { type ReactNode, useState } from 'react';
@@ -18,8 +19,6 @@ import { useBooksAction } from '@/providers/queries';
 import { useBooks } from '@/providers/session';
 import { useText } from '@/providers/text';
 import { accountForMode, accountKindOf } from '@bahi/core/banking';
-import { formatRupees } from '@bahi/core/money';
-import { sideOfBalance } from '@bahi/core/parties';
 import {
   modeOptions,
   paymentFormSchema,
@@ -55,11 +54,7 @@ export function PaymentForm({ id, values }: { id?: string; values: PaymentFormVa
   const { direction } = values;
   const open = useOpenDebts({ direction, partyId: party.field.value, paymentId: id }).data;
   const plan = open && planAsTyped(open, { amount, waived, chosenIds });
-  const balance = open?.balance
-    ? t(`parties.balanceAfter.${sideOfBalance(open.balance)}`, {
-        amount: formatRupees(Math.abs(open.balance)),
-      })
-    : undefined;
+  const balance = open?.balance ? shortBalanceText(t, open.balance) : undefined;
 
   function changeParty(partyId: string): void {
     party.field.onChange(partyId);

@@ -1,3 +1,4 @@
+import { useRouteId } from '@/navigation/useRouteId';
 import { router } from 'expo-router';
 
 import {
@@ -15,7 +16,6 @@ import {
   Text,
 } from '@/components';
 import { useDeleteEntry } from '@/features/banking/hooks/useDeleteEntry';
-import { useRouteId } from '@/features/parties/hooks/useRouteId';
 import { usePdf } from '@/features/printing/hooks/usePdf';
 import { useServices } from '@/providers/services';
 import { useText } from '@/providers/text';

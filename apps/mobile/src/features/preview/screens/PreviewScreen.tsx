@@ -1,4 +1,5 @@
-import { router, useLocalSearchParams } from 'expo-router';
+import { useRouteId } from '@/navigation/useRouteId';
+import { router } from 'expo-router';
 import { type ReactNode, useRef, useState } from 'react';
 
 import { Button, IconButton, LoadedScreen, Screen, Segments } from '@/components';
@@ -85,7 +86,7 @@ function BillPreview({ preview, refresh, onShowAll }: BillPreviewProps): ReactNo
 }
 
 export function PreviewScreen(): ReactNode {
-  const { id } = useLocalSearchParams<{ id: string }>();
+  const id = useRouteId();
   const [inFull, setInFull] = useState(false);
   const query = usePreview(id, inFull);
   return (

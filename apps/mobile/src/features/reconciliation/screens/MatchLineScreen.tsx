@@ -1,4 +1,4 @@
-import { useLocalSearchParams } from 'expo-router';
+import { useRouteId } from '@/navigation/useRouteId';
 import { type ReactNode, useState } from 'react';
 
 import {
@@ -77,7 +77,7 @@ function MatchFooter({
 
 export function MatchLineScreen(): ReactNode {
   const t = useText();
-  const lineId = String(useLocalSearchParams().id);
+  const lineId = useRouteId();
   const [daysBack, setDaysBack] = useState<number>(LOOK_BACK_DAYS[0]);
   const [ticked, setTicked] = useState<ReadonlySet<string>>(new Set());
   const query = useMatchChoices(lineId, daysBack);

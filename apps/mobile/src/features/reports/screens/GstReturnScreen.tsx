@@ -1,3 +1,4 @@
+import { useBusiness } from '@/providers/business';
 import { Redirect, router, useLocalSearchParams } from 'expo-router';
 import { type ReactNode, useState } from 'react';
 
@@ -15,7 +16,6 @@ import {
   Screen,
   Section,
 } from '@/components';
-import { useBusiness } from '@/features/account/hooks/useBusiness';
 import { useText } from '@/providers/text';
 import { formatMoney, formatRupees } from '@bahi/core/money';
 import { schemesOf } from '@bahi/core/records';

@@ -1,3 +1,4 @@
+import { useEditedId } from '@/navigation/useRouteId';
 import { zodResolver } from '@hookform/resolvers/zod';
 import { type ReactNode, useState } from 'react';
 import { useFieldArray, useForm, useFormState, useWatch } from 'react-hook-form';
@@ -17,7 +18,6 @@ import {
   TextField,
 } from '@/components';
 import { ItemPicker } from '@/features/item-picker/components/ItemPicker';
-import { useEditedId } from '@/features/parties/hooks/useRouteId';
 import { goBack } from '@/navigation/go-back';
 import { useBooksAction } from '@/providers/queries';
 import { useText } from '@/providers/text';

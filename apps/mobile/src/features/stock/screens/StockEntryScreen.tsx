@@ -1,3 +1,4 @@
+import { useRouteId } from '@/navigation/useRouteId';
 import { router } from 'expo-router';
 import { type ReactNode, useState } from 'react';
 
@@ -12,7 +13,6 @@ import {
   Screen,
   showToast,
 } from '@/components';
-import { useRouteId } from '@/features/parties/hooks/useRouteId';
 import { goBack } from '@/navigation/go-back';
 import { useBooksAction } from '@/providers/queries';
 import { useText } from '@/providers/text';

@@ -1,5 +1,4 @@
-import { useLocalSearchParams } from 'expo-router';
-
+import { useRouteId } from '@/navigation/useRouteId';
 import { EmptyState, List, ListCard, Pill, Screen, Text } from '@/components';
 import { useBooksQuery } from '@/providers/queries';
 import { useOpenBusiness } from '@/providers/session';
@@ -41,7 +40,7 @@ function SaveCard({
 
 export function HistoryScreen(): ReactNode {
   const t = useText();
-  const { id } = useLocalSearchParams<{ id: string }>();
+  const id = useRouteId();
   const { office } = useOpenBusiness();
   const history = useBooksQuery(['history', id], () => office.historyOf(id));
 

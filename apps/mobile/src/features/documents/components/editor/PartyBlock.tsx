@@ -1,10 +1,10 @@
+import { balanceText } from '@bahi/core/parties';
 import { type ReactNode, useState } from 'react';
 
 import { Column, PickerButton } from '@/components';
 import { PartyPicker } from '@/features/parties/components/PartyPicker';
 import { useText } from '@/providers/text';
 import { type Editing, isPurchase, partyTypeOf, withParty } from '@bahi/core/documents';
-import { formatRupees } from '@bahi/core/money';
 import { dotted } from '@bahi/core/text';
 import { stateLabel } from '@bahi/i18n';
 
@@ -26,16 +26,13 @@ export function PartyBlock({ bill, change }: Editing): ReactNode {
     change((bill) => withParty(bill, chosen));
   }
 
-  const side = t(balance > 0 ? 'common.toGet' : 'common.toGive');
-  const owed = balance !== 0 && `${side}: ${formatRupees(Math.abs(balance))}`;
-
   return (
     <Column gap="xs">
       <PickerButton
         label={t(`documents.${type}`)}
         text={party?.name}
         placeholder={isPurchase(bill) ? undefined : t('documents.walkIn')}
-        hint={party ? dotted(stateLabel(t, party.stateCode), owed) : undefined}
+        hint={party ? dotted(stateLabel(t, party.stateCode), balanceText(t, balance)) : undefined}
         onPress={() => setPicking(true)}
         onClear={() => choose(null)}
       />

@@ -1,4 +1,4 @@
-import { type Query, useBooksQuery } from '@/providers/queries';
+import { type Query, useBooksQuery } from './queries';
 import { getBusiness } from '@bahi/core/business';
 
 import type { Saved } from '@bahi/core/books';
