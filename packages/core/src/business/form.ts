@@ -14,6 +14,9 @@ import {
 /** A logo or signature. One that was just picked has no key yet, and one not yet fetched no URI. */
 const picture = z.object({ key: mediaKeySchema.nullable(), dataUri: z.string().nullable() });
 
+/** In pixels. Sharp on paper, and under the server's 1 MB even as an uncompressed PNG. */
+export const PICTURE_LONGEST_SIDE = 480;
+
 export type Picture = z.infer<typeof picture>;
 export const NO_PICTURE: Picture = { key: null, dataUri: null };
 

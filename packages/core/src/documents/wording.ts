@@ -6,8 +6,8 @@ import { DOCUMENT_RULES } from '../records';
 import { isExpiredOn } from './batches';
 import { type Bill, isPurchase } from './bill';
 import { rateUnit } from './line-units';
+import { dotted, type Labels } from '../text';
 
-import type { Labels } from '../text';
 import type { LastRate } from './last-rates';
 import type { NewLine } from './lines';
 import type { DocumentAction } from './standing';
@@ -29,11 +29,6 @@ export const STATUS_TONES = {
   returned: 'brand',
   cancelled: 'neutral',
 } as const satisfies Record<BillStatus, string>;
-
-/** Short facts side by side, leaving out those that are missing. */
-export function dotted(...facts: (string | false | null | undefined)[]): string {
-  return facts.filter(Boolean).join(' · ');
-}
 
 /** `₹100 / pcs · 5% off` */
 export function rateText(t: LineLabels, line: NewLine): string {

@@ -6,16 +6,8 @@ import { useText } from '@/providers/text';
 import { Button } from '../Button';
 import { Dialog } from '../layout/Dialog';
 
+import type { Question } from '@bahi/core/text';
 import type { ReactNode } from 'react';
-
-interface Question {
-  title: string;
-  message: string;
-  confirmLabel: string;
-  cancelLabel?: string;
-  /** What follows cannot be undone, so Enter says no. */
-  danger?: boolean;
-}
 
 const useAsked = create<{ asked?: Question & { resolve: (agreed: boolean) => void } }>(() => ({}));
 

@@ -18,8 +18,7 @@ import {
 } from 'react-hook-form';
 
 import { i18n, useText } from '@/providers/text';
-import { GST_RATES, isGstin, stateOfGstin, tidyGstin } from '@bahi/core/gst';
-import { formatPercent } from '@bahi/core/money';
+import { isGstin, stateOfGstin, tidyGstin } from '@bahi/core/gst';
 import { describeCode, stateOptions } from '@bahi/i18n';
 
 import { DateInput, type DateInputProps } from './DateInput';
@@ -151,11 +150,6 @@ export function ToggleField<Values extends FieldValues, Output>({
   const { value, ...field } = useField({ control, name });
   return <Switch {...field} {...props} checked={value} />;
 }
-
-export const GST_RATE_OPTIONS: Option<number>[] = GST_RATES.map((rate) => ({
-  value: rate,
-  label: formatPercent(rate),
-}));
 
 export function StateField<Values extends FieldValues, Output>(
   bound: Bound<Values, Output>,

@@ -1,17 +1,11 @@
 import { useWindowEvent } from '@mantine/hooks';
 
+import { leaveQuestion, type Translate } from '@bahi/i18n';
+
 import { confirm } from '../feedback/confirm';
 
-import type { Translate } from '@bahi/i18n';
-
 export function confirmLeaving(t: Translate): Promise<boolean> {
-  return confirm({
-    title: t('common.leave.title'),
-    message: t('common.leave.message'),
-    confirmLabel: t('common.leave.confirm'),
-    cancelLabel: t('common.leave.stay'),
-    danger: true,
-  });
+  return confirm(leaveQuestion(t));
 }
 
 /** Has the browser ask before the window is closed on unsaved changes. */

@@ -1,8 +1,7 @@
 import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
 import { launchImageLibraryAsync } from 'expo-image-picker';
 
-/** Sharp at the size it is printed, and under the 1 MB limit even as an uncompressed PNG. */
-const LONGEST_SIDE = 480;
+import { PICTURE_LONGEST_SIDE } from '@bahi/core/business';
 
 /** The system's photo picker needs no permission. */
 export async function pickPicture(): Promise<string | null> {
@@ -10,7 +9,8 @@ export async function pickPicture(): Promise<string | null> {
     .assets?.[0];
   if (!photo) return null;
 
-  const size = photo.width > photo.height ? { width: LONGEST_SIDE } : { height: LONGEST_SIDE };
+  const size =
+    photo.width > photo.height ? { width: PICTURE_LONGEST_SIDE } : { height: PICTURE_LONGEST_SIDE };
   // PNG keeps a logo's clear background, which JPEG would turn black.
   const format = photo.mimeType === 'image/png' ? SaveFormat.PNG : SaveFormat.JPEG;
   const image = await ImageManipulator.manipulate(photo.uri).resize(size).renderAsync();

@@ -5,8 +5,8 @@ import { today } from '../../dates';
 import { stateName } from '../../gst';
 import { priceUnit } from '../../items';
 import { formatPercent, ONE_RUPEE, ONE_UNIT, type Paise, type Quantity } from '../../money';
-import { safeFileName } from '../../text';
-import { type ExportColumn, WORKBOOK_TYPE, writeWorkbook } from '../table/workbook';
+import { safeFileName, WORKBOOK_TYPE } from '../../text';
+import { type ExportColumn, writeWorkbook } from '../table/workbook';
 
 import type { SheetKind } from './sheet';
 import type { Batch, Item, Party } from '../../records';

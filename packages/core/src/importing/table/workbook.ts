@@ -4,8 +4,6 @@ import { type CellObject, read, SSF, utils, type WorkBook, type WorkSheet, write
 import { MOST_COLUMNS, MOST_ROWS, saysSomething, type TableRow, TOP_ROWS } from './row';
 import { LIMITS, Problem } from '../../problems';
 
-export const WORKBOOK_TYPE = 'application/vnd.openxmlformats-officedocument.spreadsheetml.sheet';
-
 /** An .xlsx is a zip, and a small one can unpack to more than a phone's memory. */
 const MOST_UNPACKED_BYTES = 10 * LIMITS.importBytes;
 

@@ -4,7 +4,7 @@ import { type Books, inTransaction } from '../../books';
 import { getBusiness } from '../../business';
 import { checked, Problem } from '../../problems';
 import { schemesOf } from '../../records';
-import { safeFileName } from '../../text';
+import { safeFileName, WORKBOOK_TYPE } from '../../text';
 import { BLOCKING_CHECKS, refuseIfBlocked } from '../filing/blockers';
 import { gstr1Uploads } from '../gstr1/json';
 import { returnPeriodSchema, returnPeriodsIn } from '../gstr1/periods';
@@ -44,7 +44,7 @@ function returnFileName({ gstin, period }: Gstr1, index = 0, parts = 1): string 
 async function workbookFile(name: string, sheets: Sheet[]): Promise<ExportFile> {
   return {
     name: safeFileName(name, 'xlsx'),
-    mimeType: 'application/vnd.openxmlformats-officedocument.spreadsheetml.sheet',
+    mimeType: WORKBOOK_TYPE,
     content: await writeWorkbook(sheets),
   };
 }

@@ -9,12 +9,10 @@ import { useSession, useSessionState } from '@/providers/session';
 import { useText } from '@/providers/text';
 import { CODE_LENGTH, codeFormSchema, mobileFormSchema } from '@bahi/core/business';
 import { RESEND_CODE_SECONDS } from '@bahi/core/sync';
-import { formatPhone } from '@bahi/core/text';
+import { COUNTRY_CODE, formatPhone } from '@bahi/core/text';
 
 import { Doorway } from '../components/Doorway';
 import { LanguageSelect } from '../components/LanguageSelect';
-
-const INDIA = '+91';
 
 function MobileStep({ onCodeSent }: { onCodeSent: (phone: string) => void }): ReactNode {
   const t = useText();
@@ -23,7 +21,7 @@ function MobileStep({ onCodeSent }: { onCodeSent: (phone: string) => void }): Re
   const [failure, setFailure] = useState<unknown>(whySignedOut);
   const form = useForm({
     resolver: zodResolver(mobileFormSchema),
-    defaultValues: { phone: lastPhone?.replace(INDIA, '') ?? '' },
+    defaultValues: { phone: lastPhone?.replace(COUNTRY_CODE, '') ?? '' },
   });
 
   const sendCode = form.handleSubmit(({ phone }) =>
@@ -39,7 +37,7 @@ function MobileStep({ onCodeSent }: { onCodeSent: (phone: string) => void }): Re
           type="tel"
           size="md"
           label={t('account.signIn.mobile')}
-          leftSection={INDIA}
+          leftSection={COUNTRY_CODE}
           leftSectionWidth={48}
           autoFocus
         />

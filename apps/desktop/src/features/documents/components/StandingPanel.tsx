@@ -7,8 +7,9 @@ import { Card } from '@/components';
 import { PaymentDialog } from '@/features/payments/components/PaymentDialog';
 import { useText } from '@/providers/text';
 import { type Day, formatDay } from '@bahi/core/dates';
-import { dotted, isPurchase } from '@bahi/core/documents';
+import { isPurchase } from '@bahi/core/documents';
 import { formatRupees, type Paise } from '@bahi/core/money';
+import { dotted } from '@bahi/core/text';
 
 import { useBillActions } from '../hooks/useBillActions';
 import { billLink } from '../links';

@@ -1,5 +1,5 @@
 import { useBooksQuery } from '@/providers/queries';
-import { balanceOf, findRecords } from '@bahi/core/books';
+import { findRecords } from '@bahi/core/books';
 import {
   batchChoices,
   type BatchOnShelf,
@@ -8,6 +8,7 @@ import {
   godownOptions,
   itemIdsOf,
   itemsLackingBatch,
+  knownBalance,
   type LastRate,
   lastRates,
   type NewLine,
@@ -22,10 +23,9 @@ import type { Item } from '@bahi/core/records';
 
 // These only help with a bill, so the entry screen goes on without them while they are being read.
 
-/** Zero for a biller, whose books do not hold balances. */
 export function usePartyBalance(partyId: string | undefined): Paise {
-  const balance = useBooksQuery(['billPartyBalance', partyId], async (books) =>
-    partyId && books.user.role === 'owner' ? balanceOf(books, 'party', partyId) : 0,
+  const balance = useBooksQuery(['billPartyBalance', partyId], (books) =>
+    knownBalance(books, partyId),
   );
   return balance.data ?? 0;
 }

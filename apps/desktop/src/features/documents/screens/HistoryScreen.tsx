@@ -4,10 +4,9 @@ import { useParams } from 'react-router';
 import { EmptyState, Page, Pill, QueryTable } from '@/components';
 import { useText } from '@/providers/text';
 import { formatInstant } from '@bahi/core/dates';
-import { dotted } from '@bahi/core/documents';
 import { formatMoney } from '@bahi/core/money';
 import { numberText } from '@bahi/core/records';
-import { formatPhone } from '@bahi/core/text';
+import { dotted, formatPhone } from '@bahi/core/text';
 
 import { useHistory } from '../hooks/useBills';
 

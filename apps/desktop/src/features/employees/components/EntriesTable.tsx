@@ -7,7 +7,7 @@ import { useText } from '@/providers/text';
 import { formatDay } from '@bahi/core/dates';
 import { formatMoney, type Paise } from '@bahi/core/money';
 import { deleteStaffEntry, listStaffEntries, type StaffEntry } from '@bahi/core/payroll';
-import { monthName } from '@bahi/i18n';
+import { deleteEntryQuestion, monthName } from '@bahi/i18n';
 
 import type { ReactNode } from 'react';
 
@@ -25,13 +25,7 @@ export function EntriesTable({ employeeId }: { employeeId: string }): ReactNode 
   const deleteEntry = useBooksAction(deleteStaffEntry);
 
   async function askAndDelete(entry: StaffEntry): Promise<void> {
-    const agreed = await confirm({
-      title: t('payments.deleteTitle'),
-      message: t('payments.deleteMessage'),
-      confirmLabel: t('common.delete'),
-      danger: true,
-    });
-    if (!agreed) return;
+    if (!(await confirm(deleteEntryQuestion(t)))) return;
     await deleteEntry(entry);
     showToast(t('common.deleted'));
   }

@@ -6,7 +6,7 @@ import { Button, Loaded, MoreMenu, Page } from '@/components';
 import { useBooksAction, useBooksQuery } from '@/providers/queries';
 import { useText } from '@/providers/text';
 import { type EmployeeRow, getEmployee, setEmployeeArchived } from '@bahi/core/payroll';
-import { formatPhone } from '@bahi/core/text';
+import { dotted, formatPhone } from '@bahi/core/text';
 
 import { AdvanceDialog } from '../components/AdvanceDialog';
 import { EmployeeDialog } from '../components/EmployeeDialog';
@@ -61,7 +61,7 @@ export function EmployeeScreen(): ReactNode {
   return (
     <Page
       title={data?.name ?? t('payroll.employee')}
-      subtitle={data && [data.job, formatPhone(data.phone)].filter(Boolean).join(' · ')}
+      subtitle={data && dotted(data.job, formatPhone(data.phone))}
       back="/employees"
       actions={data && <Actions employee={data} />}
     >

@@ -5,7 +5,6 @@ import {
   DateField,
   FieldRow,
   FormDialog,
-  GST_RATE_OPTIONS,
   LoadedDialog,
   MoneyField,
   SelectField,
@@ -23,6 +22,7 @@ import {
   type ExpenseFormValues,
   saveExpense,
 } from '@bahi/core/expenses';
+import { GST_RATE_OPTIONS } from '@bahi/core/gst';
 
 import { useCategories } from '../hooks/useCategories';
 

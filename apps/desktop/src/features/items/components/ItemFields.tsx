@@ -3,7 +3,6 @@ import { type Control, useWatch } from 'react-hook-form';
 
 import {
   FieldRow,
-  GST_RATE_OPTIONS,
   MoneyField,
   SegmentsField,
   SelectField,
@@ -12,6 +11,7 @@ import {
   useField,
 } from '@/components';
 import { useText } from '@/providers/text';
+import { GST_RATE_OPTIONS } from '@bahi/core/gst';
 import {
   type ItemEntry,
   type ItemFormValues,

@@ -5,6 +5,7 @@ import { useText } from '@/providers/text';
 import { findItems, findSimilarItems, type ItemOnOffer, rankBestSellers } from '@bahi/core/counter';
 import { stockLabel } from '@bahi/core/items';
 import { formatRupees } from '@bahi/core/money';
+import { dotted } from '@bahi/core/text';
 
 import type { Books } from '@bahi/core/books';
 
@@ -31,7 +32,7 @@ export function ItemLookup({ price = 'salePrice', ...props }: ItemLookupProps): 
   function hintOf({ [price]: rate, stock, unit }: ItemOnOffer): string {
     const inStock =
       stock !== 0 && t('counter.picker.inStock', { stock: stockLabel(t, { unit }, stock) });
-    return [inStock, rate !== null && formatRupees(rate)].filter(Boolean).join(' · ');
+    return dotted(inStock, rate !== null && formatRupees(rate));
   }
 
   return <Lookup {...props} find={find} hintOf={hintOf} />;

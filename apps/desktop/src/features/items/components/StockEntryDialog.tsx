@@ -29,6 +29,7 @@ import {
   type StockEntryLine,
   undoStockEntry,
 } from '@bahi/core/stock';
+import { dotted } from '@bahi/core/text';
 import { unitLabel } from '@bahi/i18n';
 
 import { QuantityField } from './QuantityField';
@@ -116,7 +117,7 @@ function Entry({ entry, onClose }: EntryProps): ReactNode {
           <FigureRow
             key={index}
             strong
-            label={[item.name, godown, batch].filter(Boolean).join(' · ')}
+            label={dotted(item.name, godown, batch)}
             value={`${changeText(qty)} ${unitLabel(t, item.unit)}`}
           />
         ))}

@@ -8,6 +8,7 @@ import { useBooksQuery } from '@/providers/queries';
 import { useText } from '@/providers/text';
 import { formatRupees } from '@bahi/core/money';
 import { openReport, type ReportChoice } from '@bahi/core/reports';
+import { dotted } from '@bahi/core/text';
 
 import type { ReactNode } from 'react';
 
@@ -42,7 +43,7 @@ export function ReportCard({ name, period }: ReportChoice): ReactNode {
                 {formatRupees(headline.amount)}
               </Text>
               <Text size="xs" c="dimmed">
-                {[subtitles[0], headline.caption].filter(Boolean).join(' · ')}
+                {dotted(subtitles[0], headline.caption)}
               </Text>
             </Group>
             {chart && <ReportChart chart={chart} height={CHART_HEIGHT} />}

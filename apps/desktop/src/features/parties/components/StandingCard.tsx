@@ -8,9 +8,13 @@ import { useBooksAction } from '@/providers/queries';
 import { useText } from '@/providers/text';
 import { sendMessage } from '@/services/paper';
 import { formatRupees } from '@bahi/core/money';
-import { noteReminded, sideOfBalance, type Standing, writeReminder } from '@bahi/core/parties';
-
-import { BALANCE_TONES } from '../balance-tones';
+import {
+  BALANCE_TONES,
+  noteReminded,
+  sideOfBalance,
+  type Standing,
+  writeReminder,
+} from '@bahi/core/parties';
 
 import type { GaveOrGot } from '@bahi/core/payments';
 

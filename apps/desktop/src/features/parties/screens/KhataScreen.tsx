@@ -16,7 +16,7 @@ import {
   sideOfBalance,
   type Standing,
 } from '@bahi/core/parties';
-import { formatPhone } from '@bahi/core/text';
+import { dotted, formatPhone } from '@bahi/core/text';
 
 import { KhataActions } from '../components/KhataActions';
 import { StandingCard } from '../components/StandingCard';
@@ -42,7 +42,7 @@ function Khata({ standing }: { standing: Standing }): ReactNode {
   const columns: Column<BookRow>[] = [
     { title: t('common.date'), width: 120, cell: (row) => formatDay(row.date) },
     { title: t('parties.statement.details'), cell: (row) => entryHeading(row, t) },
-    { title: t('common.note'), cell: (row) => entryRemarks(row, t).join(' · ') },
+    { title: t('common.note'), cell: (row) => dotted(...entryRemarks(row, t)) },
     {
       title: t('parties.gave'),
       numeric: true,
@@ -59,7 +59,7 @@ function Khata({ standing }: { standing: Standing }): ReactNode {
   return (
     <Page
       title={party.name}
-      subtitle={facts.filter(Boolean).join(' · ')}
+      subtitle={dotted(...facts)}
       back="/parties"
       actions={<KhataActions party={party} />}
     >

@@ -25,6 +25,7 @@ import { daysBetween } from '@bahi/core/dates';
 import { formatMoney } from '@bahi/core/money';
 import {
   BALANCE_SIDES,
+  BALANCE_TONES,
   listParties,
   PARTY_ORDERS,
   PARTY_TYPES,
@@ -33,7 +34,6 @@ import {
 } from '@bahi/core/parties';
 import { formatPhone } from '@bahi/core/text';
 
-import { BALANCE_TONES } from '../balance-tones';
 import { PartyDialog } from '../components/PartyDialog';
 
 export function PartiesScreen(): ReactNode {

@@ -3,7 +3,7 @@ import { type FieldValues, useWatch } from 'react-hook-form';
 import { type Bound, type Option, SelectField } from '@/components';
 import { useBooksQuery } from '@/providers/queries';
 import { useText } from '@/providers/text';
-import { type AccountKind, listMoneyAccounts } from '@bahi/core/banking';
+import { type AccountKind, accountOptions, listMoneyAccounts } from '@bahi/core/banking';
 
 import type { ReactNode } from 'react';
 
@@ -27,12 +27,7 @@ export function AccountField<Values extends FieldValues, Output>({
     listMoneyAccounts(books, { withArchived: true }),
   );
 
-  const options: Option<string | null>[] = data
-    .filter(
-      (account) =>
-        account.id === chosenId || (!account.archived && (!kind || account.kind === kind)),
-    )
-    .map(({ id, name }) => ({ value: id, label: name }));
+  const options: Option<string | null>[] = accountOptions(data, { kind, chosenId });
   if (none) options.unshift({ value: null, label: none });
 
   return <SelectField {...bound} label={label ?? t('common.account')} options={options} />;

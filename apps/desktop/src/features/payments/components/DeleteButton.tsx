@@ -4,6 +4,7 @@ import { Button, confirm, showToast } from '@/components';
 import { useBooksAction } from '@/providers/queries';
 import { useText } from '@/providers/text';
 import { deleteRecord } from '@bahi/core/books';
+import { deleteEntryQuestion } from '@bahi/i18n';
 
 import type { ReactNode } from 'react';
 
@@ -16,11 +17,9 @@ export function DeleteButton({
 }): ReactNode {
   const t = useText();
   const remove = useBooksAction(deleteRecord);
-  const label = t('common.delete');
 
   async function askAndDelete(): Promise<void> {
-    const question = { title: t('payments.deleteTitle'), message: t('payments.deleteMessage') };
-    if (!(await confirm({ ...question, confirmLabel: label, danger: true }))) return;
+    if (!(await confirm(deleteEntryQuestion(t)))) return;
     await remove(id);
     onDeleted();
     showToast(t('common.deleted'));
@@ -31,7 +30,7 @@ export function DeleteButton({
       variant="subtle"
       tone="bad"
       icon={IoTrashOutline}
-      label={label}
+      label={t('common.delete')}
       onClick={askAndDelete}
     />
   );

@@ -16,11 +16,12 @@ import {
   type GaveOrGot,
   khataLineFormSchema,
   khataLineFormValues,
+  modeOptions,
   saveKhataLine,
 } from '@bahi/core/payments';
-import { type Party, PAYMENT_MODES } from '@bahi/core/records';
 
 import type { Saved } from '@bahi/core/books';
+import type { Party } from '@bahi/core/records';
 import type { ReactNode } from 'react';
 
 interface GaveOrGotDialogProps {
@@ -37,7 +38,6 @@ export function GaveOrGotDialog({ party, direction, onClose }: GaveOrGotDialogPr
     defaultValues: khataLineFormValues(party, direction, useToday()),
   });
   const { control } = form;
-  const modes = PAYMENT_MODES.map((value) => ({ value, label: t(`common.modes.${value}`) }));
 
   return (
     <FormDialog
@@ -54,7 +54,7 @@ export function GaveOrGotDialog({ party, direction, onClose }: GaveOrGotDialogPr
         control={control}
         name="handed"
         label={t(`payments.what.${direction}`)}
-        options={[{ value: 'goods', label: t('payments.goods') }, ...modes]}
+        options={[{ value: 'goods', label: t('payments.goods') }, ...modeOptions(t)]}
       />
       <TextField control={control} name="note" label={t('common.note')} />
     </FormDialog>

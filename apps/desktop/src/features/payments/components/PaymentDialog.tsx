@@ -18,23 +18,23 @@ import { useBooks } from '@/providers/session';
 import { useText } from '@/providers/text';
 import { accountForMode, accountKindOf } from '@bahi/core/banking';
 import { getRecord } from '@bahi/core/books';
-import { formatRupees } from '@bahi/core/money';
-import { sideOfBalance } from '@bahi/core/parties';
+import { shortBalanceText } from '@bahi/core/parties';
 import {
+  modeOptions,
   newPaymentFormValues,
   paymentFormSchema,
-  paymentFormValues,
   type PaymentFormValues,
+  paymentFormValues,
   type PaymentStart,
   readNamedDebts,
   savePayment,
   usualParty,
 } from '@bahi/core/payments';
-import { PAYMENT_MODES, type PaymentMode } from '@bahi/core/records';
 
 import { AccountField } from './AccountField';
 import { PaymentPlanView } from './PaymentPlanView';
 
+import type { PaymentMode } from '@bahi/core/records';
 import type { ReactNode } from 'react';
 
 interface PaymentFormProps {
@@ -66,11 +66,7 @@ function PaymentForm({
     partyId ? readNamedDebts(books, target) : null,
   ).data;
   const isRefund = open && open.refundable !== null;
-  const balance = open?.balance
-    ? t(`parties.balanceAfter.${sideOfBalance(open.balance)}`, {
-        amount: formatRupees(Math.abs(open.balance)),
-      })
-    : undefined;
+  const balance = open?.balance ? shortBalanceText(t, open.balance) : undefined;
 
   function changeParty(party: { id: string }): void {
     setPartyId(party.id);
@@ -119,7 +115,7 @@ function PaymentForm({
             control={control}
             name="mode"
             label={t('payments.mode')}
-            options={PAYMENT_MODES.map((value) => ({ value, label: t(`common.modes.${value}`) }))}
+            options={modeOptions(t)}
             onChosen={(next) => matchAccount(next).catch(showError)}
           />
           <AccountField control={control} name="accountId" kind={accountKindOf(mode)} />

@@ -16,6 +16,7 @@ import {
   hsnFormSchema,
   supplyHsn,
 } from '@bahi/core/reports';
+import { dotted } from '@bahi/core/text';
 
 import type { Period } from '@bahi/core/dates';
 
@@ -77,7 +78,7 @@ export function CheckCard({
         component="button"
         bdrs="md"
         label={name}
-        description={details.join(' · ')}
+        description={dotted(...details)}
         rightSection={<IoChevronForward aria-hidden />}
         onClick={() => open(finding)}
       />

@@ -4,10 +4,10 @@ import { IoChevronBack, IoChevronForward } from 'react-icons/io5';
 import { IconButton, Segments } from '@/components';
 import { useToday } from '@/providers/session';
 import { useText } from '@/providers/text';
-import { monthOf, type Period } from '@bahi/core/dates';
 import { periodAfter, periodBefore, RETURN_SPANS, returnPeriod, spanOf } from '@bahi/core/reports';
-import { monthName } from '@bahi/i18n';
+import { monthsName } from '@bahi/i18n';
 
+import type { Period } from '@bahi/core/dates';
 import type { ReactNode } from 'react';
 
 export function ReturnPeriodPicker({
@@ -20,7 +20,6 @@ export function ReturnPeriodPicker({
   const t = useText();
   const today = useToday();
   const isOver = period.to < today;
-  const months = new Set([period.from, period.to].map((day) => monthName(t, monthOf(day))));
 
   return (
     <>
@@ -36,7 +35,7 @@ export function ReturnPeriodPicker({
         onClick={() => onChange(periodBefore(period))}
       />
       <Text size="sm" fw={600} miw={124} ta="center" aria-live="polite">
-        {[...months].join(' – ')}
+        {monthsName(t, period)}
       </Text>
       <IconButton
         variant="default"

@@ -5,7 +5,7 @@ import { useBooksAction } from '@/providers/queries';
 import { i18n, useText } from '@/providers/text';
 import { formatQuantity } from '@bahi/core/money';
 import { type Choice, type Concern, settleConcern } from '@bahi/core/sync';
-import { describeCode } from '@bahi/i18n';
+import { describeCode, discardChangeQuestion } from '@bahi/i18n';
 
 import { RecordTable } from './RecordTable';
 
@@ -17,11 +17,8 @@ export function ConcernCard({ concern }: { concern: Concern }): ReactNode {
   const { kind, subject, others, reason, excess, choices } = concern;
 
   async function choose(choice: Choice): Promise<void> {
-    const warning = { title: t('sync.choices.discard'), message: t('backup.discardWarning') };
-    const agreed =
-      choice !== 'discard' ||
-      (await confirm({ ...warning, confirmLabel: t('common.delete'), danger: true }));
-    if (agreed) await settle(concern, choice);
+    if (choice === 'discard' && !(await confirm(discardChangeQuestion(t)))) return;
+    await settle(concern, choice);
   }
 
   return (

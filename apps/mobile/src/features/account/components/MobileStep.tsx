@@ -7,12 +7,11 @@ import { useServices } from '@/providers/services';
 import { useSessionState } from '@/providers/session';
 import { useText } from '@/providers/text';
 import { mobileFormSchema } from '@bahi/core/business';
+import { COUNTRY_CODE } from '@bahi/core/text';
 
-import { useAttempt } from '../hooks/useAttempt';
 import { Failure } from './Failure';
 import { Intro } from './Intro';
-
-const INDIA = '+91';
+import { useAttempt } from '../hooks/useAttempt';
 
 interface MobileStepProps {
   onCodeSent: (phone: string) => void;
@@ -24,10 +23,10 @@ export function MobileStep({ onCodeSent, onChangeLanguage }: MobileStepProps): R
   const { session } = useServices();
   const lastPhone = useSessionState((state) => state.phone) ?? '';
   const whySignedOut = useSessionState((state) => state.problem);
-  const [country, setCountry] = useState(INDIA);
+  const [country, setCountry] = useState(COUNTRY_CODE);
   const form = useForm({
     resolver: zodResolver(mobileFormSchema),
-    defaultValues: { phone: lastPhone.replace(INDIA, '') },
+    defaultValues: { phone: lastPhone.replace(COUNTRY_CODE, '') },
   });
   const { attempt, failure } = useAttempt();
 
@@ -49,7 +48,7 @@ export function MobileStep({ onCodeSent, onChangeLanguage }: MobileStepProps): R
         <Column style={{ minWidth: 96 }}>
           <Select
             label={t('account.signIn.country')}
-            options={[{ value: country, label: INDIA, hint: t('account.signIn.india') }]}
+            options={[{ value: country, label: COUNTRY_CODE, hint: t('account.signIn.india') }]}
             value={country}
             onChange={setCountry}
           />

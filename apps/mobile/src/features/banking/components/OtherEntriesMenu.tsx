@@ -1,7 +1,7 @@
-import { useBusiness } from '@/providers/business';
 import { router } from 'expo-router';
 
 import { Menu, MenuRow, type MenuRowProps } from '@/components';
+import { useBusiness } from '@/providers/business';
 import { useText } from '@/providers/text';
 import { MONEY_PURPOSES, type MoneyPurpose, schemesOf } from '@bahi/core/records';
 

@@ -1,8 +1,8 @@
-import { useRouteId } from '@/navigation/useRouteId';
 import { router } from 'expo-router';
 
 import { Button, Column, EmptyState, HeroCard, List, LoadedScreen, Screen } from '@/components';
 import { BookColumns, BookRowCard } from '@/features/parties/components/BookRowCard';
+import { useRouteId } from '@/navigation/useRouteId';
 import { useText } from '@/providers/text';
 import { formatRupees } from '@bahi/core/money';
 

@@ -1,4 +1,3 @@
-import { useEditedId } from '@/navigation/useRouteId';
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useForm, useWatch } from 'react-hook-form';
 
@@ -11,6 +10,7 @@ import {
   TextField,
   ToggleField,
 } from '@/components';
+import { useEditedId } from '@/navigation/useRouteId';
 import { useBooksAction } from '@/providers/queries';
 import { useText } from '@/providers/text';
 import { ACCOUNT_KINDS, accountFormSchema, type AccountFormValues } from '@bahi/core/banking';

@@ -1,5 +1,3 @@
-import { useBusiness } from '@/providers/business';
-import { useEditedId } from '@/navigation/useRouteId';
 import { zodResolver } from '@hookform/resolvers/zod';
 import { type ReactNode, useState } from 'react';
 import { type Control, useForm, useFormState, useWatch } from 'react-hook-form';
@@ -16,6 +14,8 @@ import {
   showError,
   TextField,
 } from '@/components';
+import { useEditedId } from '@/navigation/useRouteId';
+import { useBusiness } from '@/providers/business';
 import { useBooksAction } from '@/providers/queries';
 import { useBooks, useToday } from '@/providers/session';
 import { useText } from '@/providers/text';

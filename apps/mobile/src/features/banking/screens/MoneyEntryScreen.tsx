@@ -1,10 +1,10 @@
-import { useEditedId } from '@/navigation/useRouteId';
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useLocalSearchParams } from 'expo-router';
 import { useForm } from 'react-hook-form';
 import { z } from 'zod';
 
 import { DateField, LoadedScreen, Pair, TextField } from '@/components';
+import { useEditedId } from '@/navigation/useRouteId';
 import { useBooksAction } from '@/providers/queries';
 import { useText } from '@/providers/text';
 import { moneyEntryFormSchema, type MoneyEntryFormValues } from '@bahi/core/banking';

@@ -1,8 +1,8 @@
-import { useEditedId } from '@/navigation/useRouteId';
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useForm } from 'react-hook-form';
 
 import { DateField, LoadedScreen, Pair, TextField } from '@/components';
+import { useEditedId } from '@/navigation/useRouteId';
 import { useBooksAction } from '@/providers/queries';
 import { useText } from '@/providers/text';
 import { transferFormSchema, type TransferFormValues } from '@bahi/core/banking';

@@ -1,4 +1,3 @@
-import { useBusiness } from '@/providers/business';
 import { type ReactNode, useState } from 'react';
 
 import {
@@ -11,6 +10,7 @@ import {
   useLeaveGuard,
 } from '@/components';
 import { goBack } from '@/navigation/go-back';
+import { useBusiness } from '@/providers/business';
 import { useText } from '@/providers/text';
 import { SHOP_TYPES, type ShopType } from '@bahi/core/records';
 

@@ -1,6 +1,6 @@
-import { useBusiness } from '@/providers/business';
 import { Column, Notice, Text } from '@/components';
 import { UpiQr } from '@/features/printing/components/UpiQr';
+import { useBusiness } from '@/providers/business';
 import { useText } from '@/providers/text';
 import { formatRupees, type Paise } from '@bahi/core/money';
 import { upiLink } from '@bahi/core/printing';

@@ -1,7 +1,7 @@
-import { useBusiness } from '@/providers/business';
 import { useWatch } from 'react-hook-form';
 
 import { Pair, SelectField, TextField, ToggleField } from '@/components';
+import { useBusiness } from '@/providers/business';
 import { useText } from '@/providers/text';
 import { GST_RATE_OPTIONS } from '@bahi/core/gst';
 

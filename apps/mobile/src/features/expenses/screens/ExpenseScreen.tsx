@@ -1,10 +1,10 @@
-import { useEditedId } from '@/navigation/useRouteId';
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useForm, useWatch } from 'react-hook-form';
 
 import { DateField, LoadedScreen, Pair, TextField } from '@/components';
 import { AccountField } from '@/features/banking/components/AccountField';
 import { EntryForm } from '@/features/banking/components/EntryForm';
+import { useEditedId } from '@/navigation/useRouteId';
 import { useBooksAction } from '@/providers/queries';
 import { useText } from '@/providers/text';
 import { monthOf } from '@bahi/core/dates';

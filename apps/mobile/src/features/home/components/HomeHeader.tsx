@@ -1,9 +1,9 @@
-import { useBusiness } from '@/providers/business';
 import { router } from 'expo-router';
 import { type ReactNode, useState } from 'react';
 
 import { Avatar, Icon, IconButton, Row, Tappable, Text } from '@/components';
 import { BusinessSwitcher } from '@/features/account/components/BusinessSwitcher';
+import { useBusiness } from '@/providers/business';
 import { useText } from '@/providers/text';
 import { layout, space, TOUCH_SIZE } from '@/theme';
 

@@ -1,4 +1,3 @@
-import { useBusiness } from '@/providers/business';
 import { zodResolver } from '@hookform/resolvers/zod';
 import { type ReactNode, useState } from 'react';
 import { useForm } from 'react-hook-form';
@@ -6,6 +5,7 @@ import { useForm } from 'react-hook-form';
 import { Button, Pair, Sheet, TextField, ToggleField } from '@/components';
 import { GstRateField } from '@/features/items/components/GstRateField';
 import { UnitField } from '@/features/items/components/UnitField';
+import { useBusiness } from '@/providers/business';
 import { useBooksAction } from '@/providers/queries';
 import { useIsOwner } from '@/providers/session';
 import { useText } from '@/providers/text';

@@ -1,8 +1,8 @@
-import { useBusiness } from '@/providers/business';
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useForm } from 'react-hook-form';
 
 import { Button, Sheet, TextField, ToggleField, usePress } from '@/components';
+import { useBusiness } from '@/providers/business';
 import { useBooksAction } from '@/providers/queries';
 import { useIsOwner } from '@/providers/session';
 import { useText } from '@/providers/text';

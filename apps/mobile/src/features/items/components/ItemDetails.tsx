@@ -1,5 +1,5 @@
-import { useBusiness } from '@/providers/business';
 import { Card, FigureRow } from '@/components';
+import { useBusiness } from '@/providers/business';
 import { useText } from '@/providers/text';
 import { itemFacts } from '@bahi/core/items';
 

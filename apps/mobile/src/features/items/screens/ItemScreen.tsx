@@ -1,8 +1,8 @@
-import { useRouteId } from '@/navigation/useRouteId';
 import { Column, List, LoadedScreen, Screen, Text } from '@/components';
 import { Batches } from '@/features/stock/components/Batches';
 import { MovementCard } from '@/features/stock/components/MovementCard';
 import { useItemStock, useMovements } from '@/features/stock/hooks/useStock';
+import { useRouteId } from '@/navigation/useRouteId';
 import { useIsOwner } from '@/providers/session';
 import { useText } from '@/providers/text';
 

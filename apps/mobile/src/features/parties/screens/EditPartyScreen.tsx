@@ -1,10 +1,10 @@
-import { useEditedId } from '@/navigation/useRouteId';
 import { zodResolver } from '@hookform/resolvers/zod';
 import { router, useLocalSearchParams } from 'expo-router';
 import { useForm, useWatch } from 'react-hook-form';
 import { z } from 'zod';
 
 import { FormScreen, LoadedScreen, Segments } from '@/components';
+import { useEditedId } from '@/navigation/useRouteId';
 import { useBooksAction } from '@/providers/queries';
 import { useIsOwner } from '@/providers/session';
 import { useText } from '@/providers/text';

@@ -1,5 +1,5 @@
-import { useRouteId } from '@/navigation/useRouteId';
 import { Column, List, LoadedScreen, Screen, Text } from '@/components';
+import { useRouteId } from '@/navigation/useRouteId';
 import { useText } from '@/providers/text';
 import { space } from '@/theme';
 import { formatPhone } from '@bahi/core/text';

@@ -1,4 +1,3 @@
-import { shortBalanceText } from '@bahi/core/parties';
 import { zodResolver } from '@hookform/resolvers/zod';
 import { router } from 'expo-router';
 import { type ReactNode, useState } from 'react';
@@ -19,6 +18,7 @@ import { useBooksAction } from '@/providers/queries';
 import { useBooks } from '@/providers/session';
 import { useText } from '@/providers/text';
 import { accountForMode, accountKindOf } from '@bahi/core/banking';
+import { shortBalanceText } from '@bahi/core/parties';
 import {
   modeOptions,
   paymentFormSchema,

@@ -1,8 +1,8 @@
-import { useEditedId } from '@/navigation/useRouteId';
 import { useLocalSearchParams } from 'expo-router';
 import { z } from 'zod';
 
 import { LoadedScreen } from '@/components';
+import { useEditedId } from '@/navigation/useRouteId';
 
 import { PaymentForm } from '../components/PaymentForm';
 import { usePaymentFormValues } from '../hooks/usePayment';

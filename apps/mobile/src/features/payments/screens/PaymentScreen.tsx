@@ -1,4 +1,3 @@
-import { useRouteId } from '@/navigation/useRouteId';
 import { router } from 'expo-router';
 
 import {
@@ -17,6 +16,7 @@ import {
 } from '@/components';
 import { useDeleteEntry } from '@/features/banking/hooks/useDeleteEntry';
 import { usePdf } from '@/features/printing/hooks/usePdf';
+import { useRouteId } from '@/navigation/useRouteId';
 import { useServices } from '@/providers/services';
 import { useText } from '@/providers/text';
 import { type PaymentReceipt, paymentReceiptHtml, paymentReceiptText } from '@bahi/core/payments';

@@ -1,4 +1,3 @@
-import { useRouteId } from '@/navigation/useRouteId';
 import { router } from 'expo-router';
 import { type ReactNode, useRef, useState } from 'react';
 
@@ -6,6 +5,7 @@ import { Button, IconButton, LoadedScreen, Screen, Segments } from '@/components
 import { DocumentActions } from '@/features/documents/components/DocumentActions';
 import { BillPaper } from '@/features/printing/components/paper/BillPaper';
 import { ReceiptPaper } from '@/features/printing/components/paper/ReceiptPaper';
+import { useRouteId } from '@/navigation/useRouteId';
 import { useServices } from '@/providers/services';
 import { useIsOwner } from '@/providers/session';
 import { useText } from '@/providers/text';

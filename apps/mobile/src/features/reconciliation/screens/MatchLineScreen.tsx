@@ -1,4 +1,3 @@
-import { useRouteId } from '@/navigation/useRouteId';
 import { type ReactNode, useState } from 'react';
 
 import {
@@ -12,6 +11,7 @@ import {
   showToast,
 } from '@/components';
 import { goBack } from '@/navigation/go-back';
+import { useRouteId } from '@/navigation/useRouteId';
 import { useBooksAction } from '@/providers/queries';
 import { useText } from '@/providers/text';
 import { formatRupees } from '@bahi/core/money';

@@ -1,9 +1,9 @@
-import { useBusiness } from '@/providers/business';
 import { router } from 'expo-router';
 import { Fragment, type ReactNode } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 
 import { type IconName, Loaded, Menu, MenuRow } from '@/components';
+import { useBusiness } from '@/providers/business';
 import { useText } from '@/providers/text';
 import { space, type Tone } from '@/theme';
 import { schemesOf } from '@bahi/core/records';

@@ -1,4 +1,3 @@
-import { useBusiness } from '@/providers/business';
 import { Redirect, router, useLocalSearchParams } from 'expo-router';
 import { type ReactNode, useState } from 'react';
 
@@ -16,6 +15,7 @@ import {
   Screen,
   Section,
 } from '@/components';
+import { useBusiness } from '@/providers/business';
 import { useText } from '@/providers/text';
 import { formatMoney, formatRupees } from '@bahi/core/money';
 import { schemesOf } from '@bahi/core/records';

@@ -1,7 +1,7 @@
-import { useBusiness } from '@/providers/business';
 import { Redirect, router, useLocalSearchParams } from 'expo-router';
 
 import { Button, Column, Loaded, LoadedScreen, Row, Screen, TopTabs } from '@/components';
+import { useBusiness } from '@/providers/business';
 import { useToday } from '@/providers/session';
 import { useText } from '@/providers/text';
 import { schemesOf } from '@bahi/core/records';

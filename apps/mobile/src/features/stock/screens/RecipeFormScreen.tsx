@@ -1,4 +1,3 @@
-import { useEditedId } from '@/navigation/useRouteId';
 import { zodResolver } from '@hookform/resolvers/zod';
 import { type ReactNode, useState } from 'react';
 import { useFieldArray, useForm, useFormState, useWatch } from 'react-hook-form';
@@ -19,6 +18,7 @@ import {
 } from '@/components';
 import { ItemPicker } from '@/features/item-picker/components/ItemPicker';
 import { goBack } from '@/navigation/go-back';
+import { useEditedId } from '@/navigation/useRouteId';
 import { useBooksAction } from '@/providers/queries';
 import { useText } from '@/providers/text';
 import { space } from '@/theme';

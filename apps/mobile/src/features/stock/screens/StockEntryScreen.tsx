@@ -1,4 +1,3 @@
-import { useRouteId } from '@/navigation/useRouteId';
 import { router } from 'expo-router';
 import { type ReactNode, useState } from 'react';
 
@@ -14,6 +13,7 @@ import {
   showToast,
 } from '@/components';
 import { goBack } from '@/navigation/go-back';
+import { useRouteId } from '@/navigation/useRouteId';
 import { useBooksAction } from '@/providers/queries';
 import { useText } from '@/providers/text';
 import { formatDay } from '@bahi/core/dates';

@@ -1,5 +1,5 @@
-import { useRouteId } from '@/navigation/useRouteId';
 import { EmptyState, List, ListCard, Pill, Screen, Text } from '@/components';
+import { useRouteId } from '@/navigation/useRouteId';
 import { useBooksQuery } from '@/providers/queries';
 import { useOpenBusiness } from '@/providers/session';
 import { useText } from '@/providers/text';

@@ -5,8 +5,9 @@ import { useWatch } from 'react-hook-form';
 import { Button, FieldRow, SelectField, TextField } from '@/components';
 import { useIsOwner } from '@/providers/session';
 import { useText } from '@/providers/text';
-import { type Bill, dotted, expiryWords, inBatch } from '@bahi/core/documents';
+import { type Bill, expiryWords, inBatch } from '@bahi/core/documents';
 import { expiryText, stockText } from '@bahi/core/items';
+import { dotted } from '@bahi/core/text';
 
 import { useBatchChoices } from '../../hooks/useEntryQueries';
 

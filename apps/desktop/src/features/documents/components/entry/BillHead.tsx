@@ -5,7 +5,6 @@ import { Card, DateInput, type DateInputProps } from '@/components';
 import { PartyLookup } from '@/features/parties/components/PartyLookup';
 import { useText } from '@/providers/text';
 import {
-  dotted,
   type Editing,
   hasDueDate,
   isPurchase,
@@ -13,8 +12,9 @@ import {
   withDate,
   withParty,
 } from '@bahi/core/documents';
-import { formatRupees } from '@bahi/core/money';
+import { balanceText } from '@bahi/core/parties';
 import { DOCUMENT_RULES, type Party } from '@bahi/core/records';
+import { dotted } from '@bahi/core/text';
 import { stateLabel } from '@bahi/i18n';
 
 import classes from './BillEntry.module.css';
@@ -31,8 +31,6 @@ function PartyBox({ bill, change }: Editing): ReactNode {
   const { party } = bill;
   const type = partyTypeOf(bill);
   const balance = usePartyBalance(party?.id);
-  const side = t(balance > 0 ? 'common.toGet' : 'common.toGive');
-  const owed = balance !== 0 && `${side}: ${formatRupees(Math.abs(balance))}`;
 
   function choose(chosen: Saved<Party> | null): void {
     change((bill) => withParty(bill, chosen));
@@ -46,7 +44,7 @@ function PartyBox({ bill, change }: Editing): ReactNode {
       type={type}
       label={t(`documents.${type}`)}
       placeholder={t(isPurchase(bill) ? 'parties.search' : 'documents.walkIn')}
-      description={party && dotted(stateLabel(t, party.stateCode), owed)}
+      description={party && dotted(stateLabel(t, party.stateCode), balanceText(t, balance))}
       autoFocus={bill.kind !== 'cashSale' && !party && bill.lines.length === 0}
       chosen={party?.name}
       rightSection={

@@ -4,7 +4,6 @@ import { IoClose, IoOptionsOutline } from 'react-icons/io5';
 import { useText } from '@/providers/text';
 import {
   type BillLine,
-  dotted,
   type Editing,
   expiryWords,
   gstText,
@@ -18,6 +17,7 @@ import {
 } from '@bahi/core/documents';
 import { stockText, unitsOf } from '@bahi/core/items';
 import { formatMoney, type Percent } from '@bahi/core/money';
+import { dotted } from '@bahi/core/text';
 import { unitLabel } from '@bahi/i18n';
 
 import { FigureBox, NameCell, Remark, RowButton } from './LineParts';

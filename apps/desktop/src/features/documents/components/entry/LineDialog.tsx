@@ -11,9 +11,8 @@ import {
   withLine,
   withReturnLine,
 } from '@bahi/core/documents';
-import { GST_RATES } from '@bahi/core/gst';
+import { GST_RATE_OPTIONS } from '@bahi/core/gst';
 import { unitsOf } from '@bahi/core/items';
-import { formatPercent } from '@bahi/core/money';
 import { baseQuantity, type Item } from '@bahi/core/records';
 import { unitLabel, unitOptions } from '@bahi/i18n';
 
@@ -24,8 +23,6 @@ import { type LineForm, useLineForm } from '../../hooks/useLineForm';
 
 import type { OpenedLine } from '../../hooks/useOpenLine';
 import type { ReactNode } from 'react';
-
-const GST_OPTIONS = GST_RATES.map((rate) => ({ value: rate, label: formatPercent(rate) }));
 
 const FIXED = { readOnly: true, variant: 'filled', tabIndex: -1, rightSection: <span /> };
 
@@ -89,7 +86,7 @@ function PriceFields({ form: { control }, line, bill, item }: FieldsProps): Reac
             control={control}
             name="gstRate"
             label={t('items.fields.gstRate')}
-            options={GST_OPTIONS}
+            options={GST_RATE_OPTIONS}
           />
         )}
         {!item && bill.shop.gstin !== '' && (

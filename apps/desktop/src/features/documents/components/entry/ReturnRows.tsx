@@ -4,7 +4,6 @@ import { useBooks } from '@/providers/session';
 import { useText } from '@/providers/text';
 import {
   type BillLine,
-  dotted,
   type Editing,
   lineAmount,
   withoutLine,
@@ -15,6 +14,7 @@ import { findItemByBarcode } from '@bahi/core/items';
 import { formatMoney, formatPercent, formatQuantity } from '@bahi/core/money';
 import { Problem } from '@bahi/core/problems';
 import { baseQuantity } from '@bahi/core/records';
+import { dotted } from '@bahi/core/text';
 import { unitLabel } from '@bahi/i18n';
 
 import { FigureBox, NameCell, Remark, RowButton } from './LineParts';

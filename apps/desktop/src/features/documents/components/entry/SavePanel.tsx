@@ -6,7 +6,6 @@ import { useText } from '@/providers/text';
 import {
   type Bill,
   type BillTotals,
-  dotted,
   type Editing,
   figureRows,
   hasPlaceOfSupply,
@@ -16,6 +15,7 @@ import {
 } from '@bahi/core/documents';
 import { formatMoney } from '@bahi/core/money';
 import { DOCUMENT_RULES } from '@bahi/core/records';
+import { dotted } from '@bahi/core/text';
 import { stateLabel } from '@bahi/i18n';
 
 import { ShortcutButton } from '../ShortcutButton';

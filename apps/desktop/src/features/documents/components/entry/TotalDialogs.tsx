@@ -15,11 +15,12 @@ import {
   printedTotalFormSchema,
   printedTotalFormValues,
 } from '@bahi/core/documents';
-import { PAYMENT_MODES, type PaymentMode } from '@bahi/core/records';
+import { modeOptions } from '@bahi/core/payments';
 
 import { type BillDialogProps, EntryDialog } from './EntryDialog';
 
 import type { Paise } from '@bahi/core/money';
+import type { PaymentMode } from '@bahi/core/records';
 import type { ReactNode } from 'react';
 
 const DISCOUNT_KINDS = [
@@ -106,7 +107,7 @@ export function PaidNowDialog({
         control={control}
         name="mode"
         label={t('documents.money.mode')}
-        options={PAYMENT_MODES.map((value) => ({ value, label: t(`common.modes.${value}`) }))}
+        options={modeOptions(t)}
         onChosen={followMode}
       />
       <AccountField control={control} name="accountId" kind={accountKindOf(mode)} />

@@ -1,10 +1,10 @@
-import { balanceText } from '@bahi/core/parties';
 import { type ReactNode, useState } from 'react';
 
 import { Column, PickerButton } from '@/components';
 import { PartyPicker } from '@/features/parties/components/PartyPicker';
 import { useText } from '@/providers/text';
 import { type Editing, isPurchase, partyTypeOf, withParty } from '@bahi/core/documents';
+import { balanceText } from '@bahi/core/parties';
 import { dotted } from '@bahi/core/text';
 import { stateLabel } from '@bahi/i18n';
 
