@@ -1,3 +1,4 @@
+import { router } from 'expo-router';
 import initSqlJs from 'sql.js/dist/sql-wasm-browser.js';
 import wasmUrl from 'sql.js/dist/sql-wasm-browser.wasm';
 import { v7 } from 'uuid';
@@ -12,8 +13,8 @@ import { sqlJsDatabases } from './databases';
 import { DatePicker } from './DatePicker';
 import { fileStandIns } from './files';
 import { paperStandIns } from './paper';
+
 import './preview.css';
-import { router } from 'expo-router';
 
 import type { Services } from '@/services/types';
 import type { Network, SecretStore, SettingsStore } from '@bahi/core/sync';

@@ -1,13 +1,12 @@
 import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
 import { type NativeStackNavigationOptions, router, Stack } from 'expo-router';
+import { type PropsWithChildren, type ReactNode, useEffect, useRef } from 'react';
 
 import { BusinessProvider } from '@/providers/BusinessProvider';
 import { useIsOwner, useSessionState } from '@/providers/session';
 
 import { BackToHome } from './BackToHome';
 import { CrashGuard } from './CrashGuard';
-
-import { type PropsWithChildren, type ReactNode, useEffect, useRef } from 'react';
 
 // A route's folder says how it opens and who may see it: `(modals)` and `(owner)`.
 

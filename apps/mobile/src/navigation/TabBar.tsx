@@ -39,6 +39,15 @@ export function TabBar({
     );
   }
 
+  const firstTabs = [
+    tab('index', t('common.tabs.home'), 'home-outline', 'home'),
+    tab('parties', t('common.tabs.parties'), 'people-outline', 'people'),
+  ];
+  const lastTabs = [
+    tab('items', t('common.tabs.items'), 'cube-outline', 'cube'),
+    tab('books', t(isOwner ? 'common.tabs.books' : 'common.tabs.bills'), 'book-outline', 'book'),
+  ];
+
   const shape = sidebar
     ? [styles.sidebar, { paddingTop: insets.top + space.lg }]
     : [styles.bar, { paddingBottom: insets.bottom }];
@@ -47,8 +56,7 @@ export function TabBar({
       role="tablist"
       style={[shape, { backgroundColor: colors.card, borderColor: colors.divider }]}
     >
-      {tab('index', t('common.tabs.home'), 'home-outline', 'home')}
-      {tab('parties', t('common.tabs.parties'), 'people-outline', 'people')}
+      {firstTabs}
       <Tappable
         aria-label={t('common.tabs.newSale')}
         onPress={() => router.push('/edit-document?kind=invoice')}
@@ -61,8 +69,7 @@ export function TabBar({
       >
         <Icon name="add" tone="onFill" size={30} />
       </Tappable>
-      {tab('items', t('common.tabs.items'), 'cube-outline', 'cube')}
-      {tab('books', t(isOwner ? 'common.tabs.books' : 'common.tabs.bills'), 'book-outline', 'book')}
+      {lastTabs}
     </View>
   );
 }

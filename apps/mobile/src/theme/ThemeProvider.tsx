@@ -3,7 +3,6 @@ import { useColorScheme } from 'react-native';
 import { z } from 'zod';
 
 import { useSetting } from '@/stores/settings';
-
 import { type Colors, darkColors, lightColors } from '@bahi/theme';
 
 export interface Theme {

@@ -9,10 +9,10 @@ import { CODE_LENGTH, codeFormSchema } from '@bahi/core/business';
 import { RESEND_CODE_SECONDS } from '@bahi/core/sync';
 import { formatPhone } from '@bahi/core/text';
 
-import { useAttempt } from '../hooks/useAttempt';
-import { useCountdown } from '../hooks/useCountdown';
 import { Failure } from './Failure';
 import { Intro } from './Intro';
+import { useAttempt } from '../hooks/useAttempt';
+import { useCountdown } from '../hooks/useCountdown';
 
 import type { ReactNode } from 'react';
 

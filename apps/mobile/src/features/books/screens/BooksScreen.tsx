@@ -1,4 +1,5 @@
 import { router, useFocusEffect, useLocalSearchParams } from 'expo-router';
+import { type ReactNode, useCallback } from 'react';
 import { z } from 'zod';
 
 import { Screen, TopTabs } from '@/components';
@@ -8,8 +9,6 @@ import { ExpensesTab } from '@/features/expenses/components/ExpensesTab';
 import { ReportsTab } from '@/features/reports/components/ReportsTab';
 import { useIsOwner } from '@/providers/session';
 import { useText } from '@/providers/text';
-
-import { type ReactNode, useCallback } from 'react';
 
 const TABS = ['bills', 'cashAndBank', 'expenses', 'reports'] as const;
 const tabParam = z.enum(TABS).catch('bills');

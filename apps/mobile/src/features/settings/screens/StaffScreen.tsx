@@ -1,10 +1,8 @@
-import { ListCard, Loaded, Notice, Pill, Screen } from '@/components';
+import { ListCard, Loaded, Notice, Pill, Screen, IconTile } from '@/components';
 import { useBooksQuery } from '@/providers/queries';
 import { useOpenBusiness } from '@/providers/session';
 import { useText } from '@/providers/text';
 import { formatPhone } from '@bahi/core/text';
-
-import { IconTile } from '@/components';
 
 import type { ReactNode } from 'react';
 

@@ -1,9 +1,8 @@
 import { Button, ListCard, Row } from '@/components';
+import { useShareCopy } from '@/features/printing/hooks/useShareCopy';
 import { useBooksAction } from '@/providers/queries';
 import { useText } from '@/providers/text';
 import { type CopyToSend, dismissCopyToSend } from '@bahi/core/sync';
-
-import { useShareCopy } from '@/features/printing/hooks/useShareCopy';
 
 import type { ReactNode } from 'react';
 
