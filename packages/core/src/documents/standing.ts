@@ -68,7 +68,10 @@ export async function standingOf(books: Books, document: Saved<Document>): Promi
 
   const returns = await returnsAgainst(books, document.id);
   const ties = [document.sourceId, document.original?.id, row.convertedToId];
-  const linkedIds = [...ties.flatMap((id) => id ?? []), ...returns.map(({ id }) => id)];
+  const linkedIds = [
+    ...ties.filter((id) => typeof id === 'string'),
+    ...returns.map(({ id }) => id),
+  ];
   const actions = actionsOn(books, document, row, returns);
   const awaited: DocumentAction[] = row.status === 'draft' ? ['edit'] : ['pay', 'convert'];
   return {

@@ -1,3 +1,4 @@
+import { dotted } from '@bahi/core/text';
 import { IoCubeOutline } from 'react-icons/io5';
 import { useParams } from 'react-router';
 
@@ -71,9 +72,11 @@ function Summary({ stock }: { stock: ItemStock }): ReactNode {
           {batches.map((batch) => (
             <FigureRow
               key={batch.id}
-              label={[batch.code, expiryText(batch.expiry), batch.expired && t('items.expired')]
-                .filter(Boolean)
-                .join(' · ')}
+              label={dotted(
+                batch.code,
+                expiryText(batch.expiry),
+                batch.expired && t('items.expired'),
+              )}
               value={stockLabel(t, item, batch.qty)}
               tone={batch.expired ? 'bad' : undefined}
             />
