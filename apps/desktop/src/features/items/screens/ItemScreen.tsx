@@ -1,4 +1,3 @@
-import { dotted } from '@bahi/core/text';
 import { IoCubeOutline } from 'react-icons/io5';
 import { useParams } from 'react-router';
 
@@ -30,6 +29,7 @@ import {
   type Movement,
   movementTitle,
 } from '@bahi/core/stock';
+import { dotted } from '@bahi/core/text';
 
 import { ItemActions } from '../components/ItemActions';
 
