@@ -25,6 +25,7 @@ export function TabBar({
     const tone = active ? 'brand' : 'secondary';
     return (
       <Tappable
+        key={route}
         role="tab"
         aria-label={label}
         aria-selected={active}

@@ -3,22 +3,10 @@ import { readdirSync, readFileSync } from 'node:fs';
 import { describe, expect, test } from 'vitest';
 import { CFB } from 'xlsx';
 
-import { importStatement, lacksStatementColumns, openStatement, previewStatement } from '..';
-import { guessStatement } from './mapping';
-import { STATEMENT_VOCABULARY } from './vocabulary';
+import { importStatement, openStatement, previewStatement, readStatement } from '..';
 import { textFile, workbookFile } from '../../../test/files';
 import { openTestShop } from '../../../test/shop';
 import { getReconciliation } from '../../reconciliation';
-import { readTable } from '../table/table';
-
-/** Reads a statement as the chosen mapping says, or as seems likeliest when none is given. */
-function readStatement(bytes, chosen) {
-  const table = readTable(bytes, STATEMENT_VOCABULARY);
-  const { mapping, lines, unreadable } = chosen
-    ? previewStatement(table, chosen)
-    : guessStatement(table);
-  return { mapping, lines, unreadable };
-}
 
 const FIXTURES = new URL('fixtures/', import.meta.url);
 const sample = (name) => readFileSync(new URL(name, FIXTURES));
@@ -267,8 +255,8 @@ describe('what cannot be read', () => {
     expect(() => readStatement(half)).toThrow('importing.notATable');
   });
 
-  test('a file with no dates or amounts is seen to lack its columns', () => {
-    expect(lacksStatementColumns(read('Name,Town', 'Ravi,Pune').mapping)).toBe(true);
+  test('a file with no dates or amounts is refused', () => {
+    expect(() => read('Name,Town', 'Ravi,Pune')).toThrow('importing.noStatementColumns');
   });
 
   test('a file over 20 MB is refused', () => {

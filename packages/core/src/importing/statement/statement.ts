@@ -1,4 +1,11 @@
 import { guessStatement } from './mapping';
+import {
+  type BankLine,
+  lacksStatementColumns,
+  previewStatement,
+  type Statement,
+  type StatementPreview,
+} from './preview';
 import { STATEMENT_VOCABULARY } from './vocabulary';
 import {
   type Books,
@@ -9,12 +16,11 @@ import {
   saveAutomaticRecords,
   saveRecord,
 } from '../../books';
-import { idFromCause } from '../../records';
+import { Problem } from '../../problems';
+import { idFromCause, type StatementMapping } from '../../records';
 import { inSteps, type OnProgress } from '../progress';
 import { plainKey } from '../table/headings';
 import { readTable, type Table } from '../table/table';
-
-import type { BankLine, StatementPreview } from './preview';
 
 export interface StatementFile {
   table: Table;
@@ -22,6 +28,14 @@ export interface StatementFile {
 }
 
 const LONGEST_HEADINGS = 2000;
+
+/** Reads a bank statement as the mapping says, or as seems likeliest when none is given. */
+export function readStatement(bytes: Uint8Array, mapping?: StatementMapping): Statement {
+  const table = readTable(bytes, STATEMENT_VOCABULARY);
+  const read = mapping ? previewStatement(table, mapping) : guessStatement(table);
+  if (lacksStatementColumns(read.mapping)) throw new Problem('importing.noStatementColumns');
+  return { mapping: read.mapping, lines: read.lines, unreadable: read.unreadable };
+}
 
 function layoutId(accountId: string): string {
   return idFromCause(accountId, 'statementLayout');
