@@ -61,7 +61,13 @@ const TESTS = ['**/*.test.{ts,tsx}'];
 export default defineConfig([
   globalIgnores(['**/dist', '**/.expo', 'apps/mobile/android', 'apps/mobile/ios']),
   expo,
-  { files: ['**/*.mts'], languageOptions: { parser: typescriptParser } },
+  {
+    files: ['**/*.mts'],
+    languageOptions: {
+      parser: typescriptParser,
+      globals: { Buffer: 'readonly', preview: 'readonly' },
+    },
+  },
   prettier,
   {
     plugins: { 'unused-imports': unusedImports },

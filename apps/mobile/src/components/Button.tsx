@@ -46,7 +46,7 @@ export function Button({
       style={[
         styles.button,
         layout.centre,
-        fill && layout.fill,
+        fill && styles.sharing,
         { backgroundColor: grounds[variant] },
       ]}
     >
@@ -72,4 +72,5 @@ const styles = StyleSheet.create({
     paddingVertical: space.xs,
     borderRadius: radius.control,
   },
+  sharing: { flex: 1, paddingHorizontal: space.xs },
 });

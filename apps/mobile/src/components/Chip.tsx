@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 
-import { layout, radius, space, TOUCH_SIZE, useTheme } from '@/theme';
+import { layout, space, TOUCH_SIZE, useTheme } from '@/theme';
 
 import { Icon } from './Icon';
 import { Tappable } from './Tappable';
@@ -9,6 +9,8 @@ import { useIsNarrow } from './useIsNarrow';
 
 import type { Action } from './Button';
 import type { ReactNode } from 'react';
+
+const HEIGHT = 38;
 
 interface ChipProps extends Action {
   selected?: boolean;
@@ -47,10 +49,10 @@ const styles = StyleSheet.create({
   chip: {
     flexDirection: 'row',
     gap: space.xs,
-    minHeight: 38,
+    minHeight: HEIGHT,
     paddingHorizontal: space.md,
     paddingVertical: space.xs,
-    borderRadius: radius.round,
+    borderRadius: HEIGHT / 2,
     borderWidth: 1,
   },
 });

@@ -1,6 +1,9 @@
 import type { Tour } from '../tour.mts';
 
-export async function walk({ t, open, tap, type, shot }: Tour) {
+export { DEMO_OWNER as ownLogin } from '@bahi/server/dev/logins';
+
+export async function walk({ t, open, tap, type, goOffline, shot }: Tour) {
+  await goOffline();
   await open('/cash-sale');
   await shot('empty');
   await tap('Cola 750 ml');

@@ -2,6 +2,8 @@ import { chooseFile } from '../choose-file.mts';
 
 import type { Tour } from '../tour.mts';
 
+export { DEMO_OWNER as ownLogin } from '@bahi/server/dev/logins';
+
 /** A statement of the account's latest postings, and of a fee that the books lack. */
 async function statementOf({ page }: Tour, accountId: string): Promise<string[]> {
   const latest = await page.evaluate((id) => {
@@ -29,6 +31,7 @@ export async function walk(tour: Tour) {
   const { t, open, tap, shot, idOf } = tour;
   const accountId = await idOf('moneyAccount', '"bank"');
 
+  await tour.goOffline();
   await open(`/reconcile?accountId=${accountId}`);
   await shot('start');
   const statement = await statementOf(tour, accountId);

@@ -6,6 +6,7 @@ import { space } from '@/theme';
 
 import { IconButton } from '../IconButton';
 import { Text } from '../Text';
+import { useIsNarrow } from '../useIsNarrow';
 import { Column, Row } from './Stacks';
 
 import type { ReactNode } from 'react';
@@ -21,6 +22,7 @@ export interface HeaderProps {
 
 export function Header({ title, subtitle, exit = 'back', actions }: HeaderProps): ReactNode {
   const t = useText();
+  const isCrowded = useIsNarrow() && !!subtitle && !!actions;
   return (
     <Row gap="xs" style={[styles.header, { paddingLeft: exit === 'none' ? space.lg : space.xs }]}>
       {exit === 'back' && (
@@ -28,7 +30,7 @@ export function Header({ title, subtitle, exit = 'back', actions }: HeaderProps)
       )}
       {exit === 'close' && <IconButton icon="close" label={t('common.close')} onPress={goBack} />}
       <Column gap="none" fill>
-        <Text role="heading" variant="title" numberOfLines={2}>
+        <Text role="heading" variant={isCrowded ? 'strong' : 'title'} numberOfLines={2}>
           {title}
         </Text>
         {!!subtitle && (

@@ -2,7 +2,17 @@ import { type ReactNode, useEffect, useRef, useState } from 'react';
 import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
 
-import { Chip, Column, confirm, Divider, IconButton, LongList, Row, Text } from '@/components';
+import {
+  Chip,
+  Column,
+  confirm,
+  Divider,
+  IconButton,
+  LongList,
+  Row,
+  Text,
+  useIsNarrow,
+} from '@/components';
 import { useText } from '@/providers/text';
 import { layout, space } from '@/theme';
 import { formatRupees } from '@bahi/core/money';
@@ -21,6 +31,7 @@ function CartHeading({ till, count }: { till: Till; count: number }): ReactNode 
   const customer = useStore(till.state, ({ cart }) => cart.party?.name);
   const discount = useStore(till.state, ({ cart }) => cart.billDiscount);
   const [discounting, setDiscounting] = useState(false);
+  const HoldButton = useIsNarrow() ? IconButton : Chip;
   const remarks = dotted(
     discount > 0 && `${t('documents.line.discount')}: ${formatRupees(discount)}`,
     customer,
@@ -51,7 +62,7 @@ function CartHeading({ till, count }: { till: Till; count: number }): ReactNode 
         label={t('documents.totals.discount')}
         onPress={() => setDiscounting(true)}
       />
-      <Chip icon="pause" label={t('counter.hold')} onPress={till.hold} />
+      <HoldButton icon="pause" label={t('counter.hold')} onPress={till.hold} />
       <IconButton icon="trash-outline" label={t('counter.clear')} onPress={clear} />
       {discounting && <CartDiscount till={till} onClose={() => setDiscounting(false)} />}
     </Row>

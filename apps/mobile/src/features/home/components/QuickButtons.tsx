@@ -4,7 +4,7 @@ import { StyleSheet } from 'react-native';
 import { Card, IconTile, Tappable, Text } from '@/components';
 import { useIsOwner } from '@/providers/session';
 import { useText } from '@/providers/text';
-import { space } from '@/theme';
+import { space, TOUCH_SIZE } from '@/theme';
 
 import type { ReactNode } from 'react';
 
@@ -57,5 +57,11 @@ const styles = StyleSheet.create({
     paddingHorizontal: space.xs,
     paddingVertical: space.md,
   },
-  button: { flexGrow: 1, minWidth: 52, alignItems: 'center', gap: space.xs, paddingHorizontal: 2 },
+  button: {
+    flexGrow: 1,
+    minWidth: TOUCH_SIZE,
+    alignItems: 'center',
+    gap: space.xs,
+    paddingHorizontal: 2,
+  },
 });

@@ -39,7 +39,7 @@ export function GaveOrGotButton({
         style={[styles.face, layout.centre, ground]}
         onPress={onPress}
       >
-        <Text variant="strong" tone="onFill" align="center">
+        <Text variant="strong" tone="onFill" numberOfLines={1} adjustsFontSizeToFit>
           {t(`parties.${direction}`)}
         </Text>
         <Text variant="label" tone="onFill" numberOfLines={1}>

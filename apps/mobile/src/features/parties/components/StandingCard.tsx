@@ -1,6 +1,6 @@
 import { StyleSheet } from 'react-native';
 
-import { Button, Card, Column, Pill, Row, Text } from '@/components';
+import { Button, Card, Column, IconButton, Pill, Row, Text, useIsNarrow } from '@/components';
 import { useText } from '@/providers/text';
 import { space } from '@/theme';
 import { formatRupees } from '@bahi/core/money';
@@ -9,6 +9,18 @@ import { BALANCE_TONES, sideOfBalance, type Standing } from '@bahi/core/parties'
 import { useRemind } from '../hooks/useReminders';
 
 import type { ReactNode } from 'react';
+
+function RemindButton({ onPress }: { onPress: () => unknown }): ReactNode {
+  const t = useText();
+  const isNarrow = useIsNarrow();
+  const action = { icon: 'logo-whatsapp', label: t('parties.remind'), onPress } as const;
+  if (isNarrow) return <IconButton tone="brand" {...action} />;
+  return (
+    <Column style={styles.remind}>
+      <Button variant="tinted" {...action} />
+    </Column>
+  );
+}
 
 export function StandingCard({ standing }: { standing: Standing }): ReactNode {
   const t = useText();
@@ -35,16 +47,7 @@ export function StandingCard({ standing }: { standing: Standing }): ReactNode {
             {amount}
           </Text>
         </Column>
-        {balance > 0 && due > 0 && (
-          <Column style={styles.remind}>
-            <Button
-              variant="tinted"
-              icon="logo-whatsapp"
-              label={t('parties.remind')}
-              onPress={() => remind(party.id)}
-            />
-          </Column>
-        )}
+        {balance > 0 && due > 0 && <RemindButton onPress={() => remind(party.id)} />}
       </Row>
       <Row wrap gap="xs">
         {overdue > 0 && (
