@@ -75,7 +75,10 @@ export default defineConfig([
       'import/internal-regex': '^(@/|@bahi/)',
       'import/ignore': ['node_modules'],
       'import/resolver': {
-        typescript: { project: ['apps/*/tsconfig.json'], noWarnOnMultipleProjects: true },
+        typescript: {
+          project: [`${import.meta.dirname}/apps/*/tsconfig.json`],
+          noWarnOnMultipleProjects: true,
+        },
       },
     },
     rules: {

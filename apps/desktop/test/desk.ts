@@ -3,11 +3,11 @@ import { expect, inject, onTestFinished } from 'vitest';
 import { launchChromium } from '@bahi/core/test/chromium';
 import { testClock } from '@bahi/core/test/clock';
 import { OWNER_PHONE } from '@bahi/core/test/shop';
-
-import { userAt } from './user';
 import { serveDesktop } from '@bahi/server/desktop';
 import { buildTestServer } from '@bahi/server/test/server';
 import { openPhone } from '@bahi/server/test/world';
+
+import { userAt } from './user';
 
 export { BILLER_PHONE, openPhone } from '@bahi/server/test/world';
 

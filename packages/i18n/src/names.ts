@@ -1,6 +1,6 @@
 import { stateCodes, stateName, unitLabel, UNITS } from '@bahi/core/gst';
 
-import english from './locales/en';
+import english from './locales/en.json';
 
 import type { Translate } from './text';
 

@@ -1,7 +1,7 @@
 import { createInstance, type i18n as I18n } from 'i18next';
 
 import { isLanguage, type Language, LANGUAGES } from './languages';
-import english from './locales/en';
+import english from './locales/en.json';
 
 import type { Translate } from './text';
 

@@ -1,4 +1,4 @@
-import type english from './locales/en';
+import type english from './locales/en.json';
 import type { Labels } from '@bahi/core/text';
 
 type KeysOf<Tree> = {

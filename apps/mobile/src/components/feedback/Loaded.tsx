@@ -4,8 +4,8 @@ import { i18n, useText } from '@/providers/text';
 import { space, useTheme } from '@/theme';
 import { describeError } from '@bahi/i18n';
 
-import { Screen } from '../layout/Screen';
 import { EmptyState } from './EmptyState';
+import { Screen } from '../layout/Screen';
 
 import type { Query } from '@/providers/queries';
 import type { ReactNode } from 'react';

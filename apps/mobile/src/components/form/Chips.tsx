@@ -1,6 +1,6 @@
 import { Chip } from '../Chip';
-import { Row } from '../layout/Stacks';
 import { Labelled, type LabelProps } from './Labelled';
+import { Row } from '../layout/Stacks';
 
 import type { ChoiceProps } from './option';
 import type { ReactNode } from 'react';

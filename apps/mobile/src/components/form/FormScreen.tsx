@@ -5,9 +5,9 @@ import { useText } from '@/providers/text';
 import { Problem } from '@bahi/core/problems';
 
 import { Button } from '../Button';
+import { useLeaveGuard } from './useLeaveGuard';
 import { showError, showToast } from '../feedback/toast';
 import { Screen, type ScreenProps } from '../layout/Screen';
-import { useLeaveGuard } from './useLeaveGuard';
 
 import type { ReactNode } from 'react';
 

@@ -1,14 +1,13 @@
-import { type ReactNode, useState } from 'react';
+import { type ReactElement, type ReactNode, useState } from 'react';
 
 import { nameSpellings, searchWords } from '@bahi/core/text';
 
-import { Sheet } from '../layout/Sheet';
-import { Column } from '../layout/Stacks';
 import { PickerList, PickerRow } from './PickerList';
 import { type Action, Button } from '../Button';
+import { Sheet } from '../layout/Sheet';
+import { Column } from '../layout/Stacks';
 
 import type { ChoiceProps, Option } from './option';
-import type { ReactElement } from 'react';
 
 /** A list this short is quicker to read than to search. */
 const SHORT_LIST = 10;

@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 
-import { useText } from '@/providers/text';
 import { useSync } from '@/providers/session';
+import { useText } from '@/providers/text';
 import { space } from '@/theme';
 
 import { EmptyState } from '../feedback/EmptyState';
