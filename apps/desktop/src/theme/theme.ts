@@ -37,7 +37,11 @@ export const theme = createTheme({
   cursorType: 'pointer',
   respectReducedMotion: true,
   fontFamily: 'system-ui, sans-serif',
-  headings: { fontWeight: '600', sizes: { h1: { fontSize: '20px' }, h2: { fontSize: '16px' } } },
+  headings: {
+    fontWeight: '600',
+    // A page's title is cut to one line, which must hold the vowel signs above and below it.
+    sizes: { h1: { fontSize: '20px', lineHeight: '1.5' }, h2: { fontSize: '16px' } },
+  },
   spacing: { xs: '8px', sm: '12px', md: '16px', lg: '24px', xl: '32px' },
   defaultRadius: 'md',
   radius: { md: '12px', lg: '16px' },
@@ -69,6 +73,7 @@ export const theme = createTheme({
   },
   components: {
     Checkbox: { defaultProps: { radius: 'sm', iconColor: 'var(--onFill)' } },
+    Notification: { defaultProps: { withBorder: true } },
     InputWrapper: {
       defaultProps: { inputWrapperOrder: ['label', 'input', 'error', 'description'] },
     },

@@ -11,6 +11,14 @@ export function weekdayName(t: Translate, weekday: number | null): string {
   return name ? t(`payroll.weekdays.${name}`) : t('payroll.noWeeklyOff');
 }
 
+const letters = new Intl.Segmenter();
+
+/** The first letter with its vowel sign, as a calendar heads its columns. */
+export function weekdayInitial(t: Translate, weekday: number): string {
+  const [first] = letters.segment(weekdayName(t, weekday));
+  return first?.segment ?? '';
+}
+
 /** `₹12,000 a month` */
 export function wageText(t: Translate, wage: Paise, paidPer: Employee['paidPer']): string {
   return t(paidPer === 'month' ? 'expenses.perMonth' : 'payroll.perDay', {

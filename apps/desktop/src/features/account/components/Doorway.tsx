@@ -27,7 +27,9 @@ export function Doorway({
         <Text fz={40} fw={700} lh={1.2}>
           {t('common.appName')}
         </Text>
-        <Text size="lg">{t('account.welcome.tagline')}</Text>
+        <Text size="lg" textWrap="balance">
+          {t('account.welcome.tagline')}
+        </Text>
       </Stack>
       <Center component="main" flex={1} p="lg" bg="var(--card)">
         <Stack w={width} maw="100%">

@@ -39,9 +39,7 @@
 
 .frame thead small {
   display: block;
-  width: 26px;
-  margin: auto;
-  overflow: hidden;
+  min-width: 24px;
   font-size: 10px;
   font-weight: 400;
   line-height: 1.5;

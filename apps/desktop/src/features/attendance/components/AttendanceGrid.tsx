@@ -2,7 +2,7 @@ import { Group } from '@mantine/core';
 import { type ReactNode, useState } from 'react';
 import { IoLockClosedOutline } from 'react-icons/io5';
 
-import { weekdayName } from '@/features/employees/wording';
+import { weekdayInitial } from '@/features/employees/wording';
 import { useBooksAction } from '@/providers/queries';
 import { useBooks } from '@/providers/session';
 import { useText } from '@/providers/text';
@@ -32,7 +32,7 @@ export function AttendanceGrid({ dates, rows }: AttendanceMonth): ReactNode {
             {dates.map((date, index) => (
               <th key={date} aria-current={date === now ? 'date' : undefined}>
                 {index + 1}
-                <small>{weekdayName(t, weekdayOf(date))}</small>
+                <small>{weekdayInitial(t, weekdayOf(date))}</small>
               </th>
             ))}
             <th className={classes.count}>{t('payroll.figures.overtimeHours')}</th>

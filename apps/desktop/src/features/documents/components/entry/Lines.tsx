@@ -65,7 +65,7 @@ export function Lines(props: LinesProps): ReactNode {
               {t('items.fields.unit')}
             </th>
             <th style={{ width: 104 }}>{t('documents.line.rate')}</th>
-            <th style={{ width: 84 }}>{t('documents.line.discount')} %</th>
+            <th style={{ width: 96 }}>{t('documents.line.discount')} %</th>
             <th style={{ width: 112 }}>{t('common.amount')}</th>
             <th style={{ width: 76 }} aria-label={t('common.more')} />
           </tr>
