@@ -1,5 +1,6 @@
 import { expect, test } from 'vitest';
 
+import { getRecord } from '@bahi/core/books';
 import { listBills } from '@bahi/core/documents';
 import { findItemByBarcode } from '@bahi/core/items';
 import { rupees, units } from '@bahi/core/test/shop';
@@ -174,4 +175,41 @@ test('a biller over a credit limit must take the difference now', async () => {
   await onPhone(() => phone.shop.balanceOf(party)).toBe(rupees(100));
   await desk.see('Make a copy');
   expect(await desk.page.getByRole('button', { name: /Edit|Cancel bill|Delete/ }).count()).toBe(0);
+});
+
+/** An open purchase of one bulb at ₹70, from a supplier who charges no tax. */
+async function openPurchase() {
+  const shop = await openShop();
+  const supplier = await shop.phone.shop.addParty({ type: 'supplier', name: 'Pune Lights' });
+  const desk = await shop.openDesk();
+  const keys = keyboardAt(desk);
+
+  await desk.goTo('/edit-document?kind=purchaseBill');
+  await keys.type('Supplier', 'pune', 'Enter');
+  await keys.type("Supplier's bill no.", 'P-8', 'Enter', 'Enter');
+  await keys.type(ITEM_BOX, 'bulb', 'Enter');
+  await desk.fill({ 'Rate: LED bulb': '70' });
+  return { ...shop, supplier, desk };
+}
+
+test("a purchase takes the total printed on the supplier's bill", async () => {
+  const { phone, supplier, desk, onPhone } = await openPurchase();
+
+  await desk.press("Total on the supplier's bill");
+  await desk.fill({ Amount: '70.40' });
+  await desk.save('Done');
+  await desk.press('Save');
+
+  await onPhone(() => phone.shop.balanceOf(supplier)).toBe(-rupees(70.4));
+});
+
+test("a purchase at a new rate offers to update the item's price", async () => {
+  const { phone, bulb, desk, onPhone } = await openPurchase();
+
+  await desk.press('Save');
+  await desk.press('Update prices');
+
+  await onPhone(() => getRecord(phone.books, 'item', bulb.id)).toMatchObject({
+    purchasePrice: rupees(70),
+  });
 });
