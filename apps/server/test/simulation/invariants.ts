@@ -1,6 +1,6 @@
 import { expect } from 'vitest';
 
-import { balanceOf, type Books, countPending, freeCreditOf } from '@bahi/core/books';
+import { accountTotals, balanceOf, type Books, countPending, freeCreditOf } from '@bahi/core/books';
 import { sumOf } from '@bahi/core/money';
 import { checkVersion, confirmedNumberOf, type Version } from '@bahi/core/records';
 
@@ -41,8 +41,17 @@ function expectSoundNumbers({ numbersSeen }: Simulation, onServer: Version[]) {
   expect(numbersSeen).toEqual(new Set(bills.map(({ id }, index) => `${id} ${sequences[index]}`)));
 }
 
-function balancesIn({ db }: Books) {
-  return db.selectFrom('balances').selectAll().where('balance', '!=', 0).execute();
+/** Each holder's balance, then that of each account that has no holders. */
+async function balancesIn(books: Books) {
+  const held = await books.db.selectFrom('balances').selectAll().execute();
+  const others = (await accountTotals(books, { from: '', to: '9999' }))
+    .filter(({ account, holderId }) => account !== 'party' && holderId === '')
+    .map(({ account, holderId, debit, credit }) => ({
+      account,
+      holderId,
+      balance: debit - credit,
+    }));
+  return [...held, ...others].filter(({ balance }) => balance !== 0);
 }
 
 function stockIn({ db }: Books) {

@@ -1,10 +1,23 @@
+import { sql } from 'kysely';
+
 import type { Books } from './books';
 import type { Day, Period } from '../dates';
 import type { Paise } from '../money';
 import type { Account, LedgerEntry, Side } from '../records';
 
-/** Debits less credits, over all dates. */
-export async function balanceOf(books: Books, account: Account, holderId = ''): Promise<Paise> {
+/** An account that has no holders keeps no running balance, so its days are added up. */
+async function balanceFromDays(books: Books, account: Account): Promise<Paise> {
+  const { balance } = await books.db
+    .selectFrom('accountDays')
+    .select(sql<Paise>`coalesce(sum(debit - credit), 0)`.as('balance'))
+    .where('account', '=', account)
+    .executeTakeFirstOrThrow();
+  return balance;
+}
+
+/** Debits less credits over all dates, of one holder or else of the whole account. */
+export async function balanceOf(books: Books, account: Account, holderId?: string): Promise<Paise> {
+  if (holderId === undefined) return balanceFromDays(books, account);
   const row = await books.db
     .selectFrom('balances')
     .select('balance')

@@ -29,6 +29,7 @@ async function sentBalances({ db }: Books): Promise<Map<string, Paise>> {
     .select(['holderId', 'debit', 'credit'])
     .where('source', 'in', db.selectFrom('outbox').select('source'))
     .where('account', '=', 'party')
+    .$narrowType<{ holderId: string }>()
     .execute();
 
   const sent = new Map(balances.map((row) => [row.holderId, row.balance]));

@@ -28,7 +28,7 @@ export function versionFromRow<T extends Table>(
 }
 
 export function savedFromRow<Data>(row: DataRow): Saved<Data> {
-  return { ...JSON.parse(row.data), id: row.id };
+  return Object.assign(JSON.parse(row.data), { id: row.id });
 }
 
 function idList(ids: readonly string[]): string {

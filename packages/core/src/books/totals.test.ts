@@ -80,11 +80,11 @@ const rowsOf = async (books, query) =>
 const TOTALS = [
   [
     'select account, holderId, balance from balances where balance <> 0 order by 1, 2',
-    'select account, holderId, sum(debit - credit) as net from ledgerEntries group by 1, 2 having net <> 0',
+    'select account, holderId, sum(debit - credit) as net from ledgerEntries where holderId is not null group by 1, 2 having net <> 0',
   ],
   [
     'select date, account, holderId, debit, credit from accountDays where debit or credit order by 1, 2, 3',
-    `select date, account, iif(account = 'party', '', holderId), sum(debit), sum(credit) from ledgerEntries group by 1, 2, 3`,
+    `select date, account, iif(account = 'party', '', coalesce(holderId, '')), sum(debit), sum(credit) from ledgerEntries group by 1, 2, 3`,
   ],
   [
     'select itemId, godownId, batchId, qty from stockLevels where qty <> 0 order by 1, 2, 3',

@@ -134,5 +134,6 @@ export function taxSplitOf(bill: Bill): TaxSplit {
 
 export function priceBill(bill: Bill): PricedDocument<BillLine> {
   if (bill.returnable) return priceReturn(bill.returnable, bill.lines);
-  return priceDocument({ ...bill, tax: taxSplitOf(bill) });
+  const { lines, billDiscount, printedTotal } = bill;
+  return priceDocument({ lines, billDiscount, printedTotal, tax: taxSplitOf(bill) });
 }

@@ -33,17 +33,15 @@ async function previousOf(books: Books, bill: Bill): Promise<Document | null> {
 export function draftOf(books: Books, bill: Bill, madeBy = books.user.phone): Saved<Document> {
   const { godownId, printedTotal, payBy, paidInFull, returnable, openedFrom, ...fields } = bill;
   const priced = priceBill(bill);
-  return {
-    ...fields,
-    ...priced,
+  return Object.assign(fields, priced, {
     supplierBill: bill.supplierBill?.number.trim() ? bill.supplierBill : undefined,
     original: bill.original?.number.trim() ? bill.original : undefined,
     money: moneyOf(bill, priced.grandTotal),
     tax: taxSplitOf(bill),
-    state: 'draft',
+    state: 'draft' as const,
     number: null,
     madeBy,
-  };
+  });
 }
 
 /** Prices, numbers and saves a bill. Issuing it again is an edit, and keeps its number. */
@@ -52,11 +50,9 @@ export function issueBill(books: Books, written: Bill): Promise<Saved<Document>>
     const previous = await previousOf(books, written);
     const issued = previous?.state === 'issued' ? previous : null;
     const bill = await withReturnable(books, written);
-    const document: Saved<Document> = {
-      ...draftOf(books, bill, previous?.madeBy),
-      state: 'issued',
-      number: issued?.number ?? (await proposeNumber(books, bill.kind, bill.date)),
-    };
+    const document = draftOf(books, bill, previous?.madeBy);
+    document.state = 'issued';
+    document.number = issued?.number ?? (await proposeNumber(books, bill.kind, bill.date));
 
     guardBill(bill, document.grandTotal);
     if (issued) await guardEdit(books, issued, document);

@@ -50,8 +50,8 @@ export async function proposeNumber(
     sequence: Math.max(series.start, (await highestSequence(books, kind, year)) + 1),
   };
   return {
-    ...proposal,
     confirmed: false,
     provisional: `${sequenceText(proposal)}-${books.device.suffix}`,
+    ...proposal,
   };
 }

@@ -130,7 +130,9 @@ export function priceDocument<Line extends LineToPrice>(
   const lines = document.lines.map((line, index) => {
     const amount = (amounts[index] ?? 0) - (discounts[index] ?? 0);
     const gstRate = gstRateOf(line, amount);
-    return { ...line, gstRate, ...taxOn(amount, gstRate, document.tax, !!line.taxIncluded) };
+    const figures = taxOn(amount, gstRate, document.tax, !!line.taxIncluded);
+    // In V8 a spread that gains fields gives each line a shape of its own, which slows every reader.
+    return Object.assign({}, line, { gstRate }, figures);
   });
 
   const totals = totalsOf(lines);

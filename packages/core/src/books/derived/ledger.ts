@@ -12,7 +12,7 @@ function byDay(entries: Entry[]): Tables['accountDays'][] {
   const tally = new Tally<Tables['accountDays']>();
   for (const entry of entries) {
     const { account, date } = entry;
-    const holderId = account === 'party' ? '' : entry.holderId;
+    const holderId = account === 'party' ? '' : (entry.holderId ?? '');
     const zero = { date, account, holderId, debit: 0, credit: 0 };
     const total = tally.at(date + account + holderId, zero);
     total.debit += entry.debit;
@@ -24,6 +24,7 @@ function byDay(entries: Entry[]): Tables['accountDays'][] {
 function byHolder(entries: Entry[]): Tables['balances'][] {
   const tally = new Tally<Tables['balances']>();
   for (const { account, holderId, debit, credit } of entries) {
+    if (holderId === null) continue;
     tally.at(account + holderId, { account, holderId, balance: 0 }).balance += debit - credit;
   }
   return tally.rows();
@@ -32,7 +33,7 @@ function byHolder(entries: Entry[]): Tables['balances'][] {
 function byPartyAndMonth(entries: Entry[]): Tables['partyMonths'][] {
   const tally = new Tally<Tables['partyMonths']>();
   for (const { account, holderId: partyId, date, debit, credit } of entries) {
-    if (account !== 'party') continue;
+    if (account !== 'party' || partyId === null) continue;
     const month = monthOf(date);
     tally.at(month + partyId, { partyId, month, change: 0 }).change += debit - credit;
   }
@@ -42,7 +43,15 @@ function byPartyAndMonth(entries: Entry[]): Tables['partyMonths'][] {
 export async function deriveLedger(db: Database, write: Write): Promise<void> {
   const removed = await takeOut(db, 'ledgerEntries', write.replaced);
   const added = write.written.flatMap(({ source, date, posting }) =>
-    (posting.entries ?? []).map((entry, position) => ({ source, position, date, ...entry })),
+    (posting.entries ?? []).map(({ account, holderId, debit, credit }, position) => ({
+      source,
+      position,
+      date,
+      account,
+      holderId: holderId || null,
+      debit,
+      credit,
+    })),
   );
   await insertRows(db, 'ledgerEntries', added);
 

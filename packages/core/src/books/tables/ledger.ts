@@ -3,10 +3,16 @@ import type { Paise } from '../../money';
 import type { Account, Debt, LedgerEntry, Settlement } from '../../records';
 
 export interface LedgerTables {
-  ledgerEntries: LedgerEntry & { source: number; position: number; date: Day };
+  ledgerEntries: Omit<LedgerEntry, 'holderId'> & {
+    source: number;
+    position: number;
+    date: Day;
+    /** Null for an account that has no holders, which keeps the entry out of the holders' index. */
+    holderId: string | null;
+  };
   /** Entries summed by day. All parties share one row, with a blank holder. */
   accountDays: LedgerEntry & { date: Day };
-  /** Debits less credits over all dates. A party's is positive when it owes the shop. */
+  /** Each holder's debits less credits. A party's is positive when it owes the shop. */
   balances: { account: Account; holderId: string; balance: Paise };
   /** What a month added to a party's balance. */
   partyMonths: { partyId: string; month: Month; change: Paise };

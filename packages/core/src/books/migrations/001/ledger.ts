@@ -1,10 +1,11 @@
 export const LEDGER_TABLES = [
   `create table ledgerEntries (
     source integer not null, position integer not null, date text not null,
-    account text not null, holderId text not null, debit integer not null, credit integer not null,
+    account text not null, holderId text, debit integer not null, credit integer not null,
     primary key (source, position)
   ) without rowid`,
-  'create index entriesByHolder on ledgerEntries (holderId, date, source, debit, credit)',
+  `create index entriesByHolder on ledgerEntries (holderId, date, source, debit, credit)
+    where holderId is not null`,
 
   `create table accountDays (
     account text not null, holderId text not null, date text not null,
