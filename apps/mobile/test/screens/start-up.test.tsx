@@ -40,6 +40,6 @@ describe('by the time Home shows', () => {
   });
 
   test('only the language in use has loaded', () => {
-    expect(filesLoadedFrom('i18n/src/locales')).toEqual(filesLoadedFrom('i18n/src/locales/en'));
+    expect(filesLoadedFrom('i18n/src/locales')).toEqual([expect.stringMatching(/en\.json$/)]);
   });
 });
