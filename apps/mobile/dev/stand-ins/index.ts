@@ -1,4 +1,5 @@
 import { router } from 'expo-router';
+import { BackHandler } from 'react-native';
 import initSqlJs from 'sql.js/dist/sql-wasm-browser.js';
 import wasmUrl from 'sql.js/dist/sql-wasm-browser.wasm';
 import { v7 } from 'uuid';
@@ -76,3 +77,6 @@ const { focus } = HTMLElement.prototype;
 HTMLElement.prototype.focus = function focusInPlace() {
   focus.call(this, { preventScroll: true });
 };
+
+// A browser has no Android back button, and logs an error whenever a sheet listens for one.
+BackHandler.addEventListener = () => ({ remove: () => undefined });
