@@ -24,7 +24,7 @@ export function TopTabs<Value>({ options, value, onChange }: ChoiceProps<Value>)
       >
         {options.map((option, index) => {
           const active = option.value === value;
-          const underline = { borderColor: active ? colors.brand : 'transparent' };
+          const underline = active && { borderColor: colors.brand };
           return (
             <Tappable
               key={option.label}
@@ -48,5 +48,11 @@ export function TopTabs<Value>({ options, value, onChange }: ChoiceProps<Value>)
 const styles = StyleSheet.create({
   bar: { borderBottomWidth: 1, marginBottom: space.md },
   tabs: { flexGrow: 1, paddingHorizontal: space.sm },
-  tab: { flexGrow: 1, minHeight: 56, paddingHorizontal: space.sm, borderBottomWidth: 3 },
+  tab: {
+    flexGrow: 1,
+    minHeight: 56,
+    paddingHorizontal: space.sm,
+    borderBottomWidth: 3,
+    borderColor: 'transparent',
+  },
 });

@@ -17,6 +17,8 @@ import { PictureInput } from './PictureInput';
 import type { BusinessForm, BusinessFormValues } from '@bahi/core/business';
 import type { ReactNode } from 'react';
 
+const PICTURES = ['logo', 'signature'] as const;
+
 export function BusinessFields({
   form,
 }: {
@@ -33,6 +35,7 @@ export function BusinessFields({
   function pictureField(name: 'logo' | 'signature'): ReactNode {
     return (
       <Controller
+        key={name}
         control={control}
         name={name}
         render={({ field }) => (
@@ -80,10 +83,7 @@ export function BusinessFields({
           label={t('account.business.upiId')}
           hint={t('account.business.upiHint')}
         />
-        <Pair>
-          {pictureField('logo')}
-          {pictureField('signature')}
-        </Pair>
+        <Pair>{PICTURES.map(pictureField)}</Pair>
       </Section>
     </>
   );
