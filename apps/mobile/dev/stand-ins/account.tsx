@@ -23,6 +23,7 @@ export const accountStandIns: AccountServices = {
     verify: async ({ prompt }) => window.confirm(prompt),
   },
   hideInTaskSwitcher: async (hidden) => console.info(`Hidden in the task switcher: ${hidden}`),
+  openSystemSettings: async () => console.info("The phone's settings would open"),
   uptime: () => performance.now(),
   randomBytes: (count) => crypto.getRandomValues(new Uint8Array(count)),
 };

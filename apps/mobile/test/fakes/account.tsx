@@ -19,6 +19,7 @@ export function fakeAccountServices() {
     hideInTaskSwitcher: async (hidden) => {
       handset.hiddenInTaskSwitcher = hidden;
     },
+    openSystemSettings: jest.fn(async () => undefined),
     uptime: () => handset.uptime,
     randomBytes,
   };

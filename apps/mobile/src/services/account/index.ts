@@ -1,4 +1,5 @@
 import { getRandomValues } from 'expo-crypto';
+import { openSettings } from 'expo-linking';
 import { getLocales } from 'expo-localization';
 
 import { biometrics } from './biometrics';
@@ -12,6 +13,7 @@ export const accountServices: AccountServices = {
   pickPicture,
   biometrics,
   hideInTaskSwitcher,
+  openSystemSettings: openSettings,
   uptime: () => performance.now(),
   randomBytes: (count) => getRandomValues(new Uint8Array(count)),
 };

@@ -12,6 +12,8 @@ export interface AccountServices {
   pickPicture(): Promise<string | null>;
   biometrics: Biometrics;
   hideInTaskSwitcher(hidden: boolean): Promise<void>;
+  /** Opens the app's page in the phone's settings, where a refused permission can be given. */
+  openSystemSettings(): Promise<void>;
   /** Milliseconds on a clock that nobody can set. */
   uptime(): number;
   randomBytes(count: number): Uint8Array;
