@@ -51,7 +51,7 @@ test('a medicine is added by the strip, with its first batch', async () => {
   await tap('Save');
   await tap(/Paracetamol/);
 
-  await seeFigure('In stock', '45 tablet');
+  await seeFigure('In stock', '45 tablets');
   await seeFigure('Stock value', '₹60');
   await see('Expiry 08/2027');
 });

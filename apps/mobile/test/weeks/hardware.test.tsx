@@ -110,11 +110,11 @@ async function ordersALoadAndReceivesItInTheYard() {
 
 async function bringsThirtyBagsToTheShop() {
   await fromHome('Items', 'Cement', 'Move');
-  await choose('From godown', '200 bag');
+  await choose('From godown', '200 bags');
   await type('Quantity', '30');
   await save();
-  await seeFigure('Shop', '50 bag');
-  await seeFigure('Yard', '170 bag');
+  await seeFigure('Shop', '50 bags');
+  await seeFigure('Yard', '170 bags');
 }
 
 async function quotesABuilderAndWinsTheOrder() {
@@ -132,7 +132,7 @@ async function sendsPipeToAnotherStateWithFreight() {
   await tap('New sale');
   await choose('Customer', 'Hubli Traders');
   await addSaleLine('PVC pipe', { Quantity: '40', Discount: '5' });
-  await see('0 metre in stock');
+  await see('0 metres in stock');
   await chooseTheYard();
   await changeLine('Charge or other item', { Name: 'Freight', Rate: '200' });
   // 3,800 + 200, at 18%

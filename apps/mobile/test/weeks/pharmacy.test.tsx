@@ -150,7 +150,7 @@ async function sendsThreeBottlesBackAndWritesOffOne() {
   await fromHome('Items', 'Expiring', SYRUP, 'Write off', 'Expired');
   await type('Quantity', '1');
   await save();
-  await seeFigure('In stock', '0 bottle');
+  await seeFigure('In stock', '0 bottles');
 }
 
 async function reordersWhatIsLow() {
@@ -174,7 +174,7 @@ async function countsMoneyAndDues() {
 async function readsStockProfitAndTax() {
   // 180 − 4 − 45 tablets, all from the 150 that cost ₹220.
   await openReport('Stock');
-  await see(/131 tablet/);
+  await see(/131 tablets/);
   await seeFigure('Stock value', '₹192.13');
 
   // Before tax, 8.57 + 200 + 55.63 + 42.21 − 100 was sold, out of goods of 560 − 180 − 192.13.

@@ -1,7 +1,6 @@
 import { z } from 'zod';
 
 import { type Bill, type BillLine, taxSplitOf, withChangedLine } from '../documents';
-import { type UnitKey, unitLabel } from '../gst';
 import { stockLabel } from '../items';
 import {
   divideRounded,
@@ -18,6 +17,7 @@ import {
 } from '../money';
 import { Problem } from '../problems';
 
+import type { UnitKey } from '../gst';
 import type { Labels } from '../text';
 
 /** Units of goods that are weighed, poured or cut, and so can be sold in any amount. */
@@ -40,10 +40,13 @@ export function commonMeasures(
 ): { label: string; qty: Quantity }[] {
   const small = THOUSANDTHS.get(unit);
   if (!small) return [];
-  return [100, 250, 500, 750].map((qty) => ({ label: `${qty} ${unitLabel(t, small)}`, qty }));
+  return [100, 250, 500, 750].map((qty) => ({
+    label: stockLabel(t, { unit: small }, qty * ONE_UNIT),
+    qty,
+  }));
 }
 
-/** `3` of what is counted, but `0.25 kg`, and `4 tablet` of something priced by the strip. */
+/** `3` of what is counted, but `0.25 kg`, and `4 tablets` of something priced by the strip. */
 export function countText(t: Labels<UnitKey>, line: BillLine): string {
   const needsUnit = isLoose(line.unit) || line.unitFactor || line.ratePer;
   return needsUnit ? stockLabel(t, line, line.qty) : formatQuantity(line.qty);

@@ -1,3 +1,4 @@
+import { withUnitWords } from '../items';
 import { formatRupees, type Paise } from '../money';
 import { type Document, moneyWith, numberText } from '../records';
 import { type Bill, takesFromStock } from './bill';
@@ -6,9 +7,11 @@ import { ITEM_PRICES, type NewPrices } from './new-prices';
 import { type BillWarning, billWarnings, type WarningOptions } from './warnings';
 
 import type { Books, Saved } from '../books';
+import type { UnitKey } from '../gst';
 import type { Labels, Question } from '../text';
 
 type QuestionLabels = Labels<
+  | UnitKey
   | `documents.warnings.${BillWarning['reason'] | 'title' | 'confirm'}`
   | `documents.cancel.${'title' | 'message' | 'final' | 'keep' | 'handBack' | 'takeBack'}`
   | `documents.cancel.${'deleteTitle' | 'deleteDraftTitle'}`
@@ -40,7 +43,7 @@ export async function warningsQuestion(
   options?: WarningOptions,
 ): Promise<Question | null> {
   const warnings = (await billWarnings(books, bill, options)).map(({ reason, details }) =>
-    t(`documents.warnings.${reason}`, details),
+    t(`documents.warnings.${reason}`, withUnitWords(t, details)),
   );
   if (warnings.length === 0) return null;
 

@@ -1,4 +1,4 @@
-import { formatQuantity, type Paise, type Quantity, roundToRupee, shareOf, sumOf } from '../money';
+import { type Paise, type Quantity, roundToRupee, shareOf, sumOf } from '../money';
 import { Problem } from '../problems';
 import { baseQuantity, type Document, type DocumentLine, taxOf } from '../records';
 import { quantityIn } from './line-units';
@@ -84,8 +84,8 @@ export function priceReturn<Line extends ReturnLine>(
     const sold = named?.line.itemId === line.itemId ? named : undefined;
     const qty = baseQuantity(line);
     if (!sold || qty > sold.left) {
-      const left = `${formatQuantity(quantityIn(line, sold?.left ?? 0))} ${line.unit}`;
-      throw new Problem('documents.moreThanLeft', { name: line.name, left });
+      const left = quantityIn(line, sold?.left ?? 0);
+      throw new Problem('documents.moreThanLeft', { name: line.name, qty: left, unit: line.unit });
     }
     const figures = figuresFor(sold, qty);
     takeBack(sold, qty, figures);

@@ -2,7 +2,7 @@ import { sql } from 'kysely';
 
 import { type Books, findRecords } from '../books';
 import { financialYearOf, formatDay } from '../dates';
-import { formatQuantity, formatRupees, ONE_RUPEE, sumOf } from '../money';
+import { formatRupees, ONE_RUPEE, sumOf } from '../money';
 import { baseQuantity, DOCUMENT_RULES, taxOf } from '../records';
 import { isExpiredOn } from './batches';
 import { type Bill, type BillLine, isPurchase, isSale, priceBill, takesFromStock } from './bill';
@@ -59,9 +59,11 @@ async function negativeStock(books: Books, bill: Bill): Promise<BillWarning[]> {
   return [...byShelf].flatMap(([shelf, line]) => {
     const item = items.get(line.itemId ?? '');
     if (!item) return [];
-    const stock = `${formatQuantity(before.get(shelf) ?? 0)} ${item.unit}`;
     const name = line.batch ? `${line.name} (${line.batch.code})` : line.name;
-    return { reason: 'negativeStock', details: { name, stock } };
+    return {
+      reason: 'negativeStock',
+      details: { name, qty: before.get(shelf) ?? 0, unit: item.unit },
+    };
   });
 }
 

@@ -1,3 +1,5 @@
+import { ONE_UNIT, type Quantity } from '../money';
+
 import type { Labels } from '../text';
 
 /** The units a shop sells in, each with the code (UQC) that GST returns know it by. */
@@ -54,7 +56,10 @@ function isKnown(unit: string): unit is KnownUnit {
   return UNIT_CODES.has(unit);
 }
 
-/** An imported item may have a unit that is not one of ours. It stays as it was written. */
-export function unitLabel(t: Labels<UnitKey>, unit: string): string {
-  return isKnown(unit) ? t(`common.units.${unit}`) : unit;
+/**
+ * The unit's word as it stands after this quantity: `bottle`, or `bottles`. An imported item may
+ * have a unit that is not one of ours, which stays as it was written.
+ */
+export function unitLabel(t: Labels<UnitKey>, unit: string, qty: Quantity = ONE_UNIT): string {
+  return isKnown(unit) ? t(`common.units.${unit}`, { count: Math.abs(qty) / ONE_UNIT }) : unit;
 }

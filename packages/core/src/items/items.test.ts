@@ -8,7 +8,6 @@ import {
   itemFormValues,
   listItems,
   newItemFormValues,
-  packsText,
   parseExpiry,
   saveItem,
   updateItem,
@@ -257,8 +256,4 @@ test('a batch code typed in either case is one batch', async () => {
   const { id } = await (await openTestShop()).addItem();
 
   expect(batchId(id, ' ab12')).toBe(batchId(id, 'AB12'));
-});
-
-test('34 tablets are 2 strips of 15 and 4 loose', () => {
-  expect(packsText(STRIPS, units(34))).toBe('2 strip + 4 tablet');
 });

@@ -1,4 +1,4 @@
-import { formatQuantity, ONE_UNIT, type Paise, type Quantity, shareOf } from '../money';
+import { ONE_UNIT, type Paise, type Quantity, shareOf } from '../money';
 
 import type { Item } from '../records';
 
@@ -29,19 +29,4 @@ export function inBaseUnit({ altUnit }: Units, qty: Quantity, unit: string): Qua
 /** What a quantity in the base unit costs at the item's purchase price. */
 export function costAtPurchasePrice(item: Item, qty: Quantity): Paise {
   return shareOf(item.purchasePrice ?? 0, qty, priceUnit(item).factor);
-}
-
-/** `34 tablet` */
-export function stockText(item: Pick<Item, 'unit'>, qty: Quantity): string {
-  return `${formatQuantity(qty)} ${item.unit}`;
-}
-
-/** Stock as it stands on the shelf, `2 strip + 4 tablet`. Null when it fills no whole pack. */
-export function packsText(item: Units, qty: Quantity): string | null {
-  const pack = item.altUnit;
-  if (!pack || pack.factor <= ONE_UNIT || qty < pack.factor) return null;
-
-  const packs = stockText(pack, Math.floor(qty / pack.factor) * ONE_UNIT);
-  const loose = qty % pack.factor;
-  return loose === 0 ? packs : `${packs} + ${stockText(item, loose)}`;
 }

@@ -1,7 +1,15 @@
 import { type UnitKey, unitLabel } from '../gst';
-import { formatPercent, formatRupees, type Paise, type Quantity } from '../money';
-import { priceUnit, stockText } from './units';
+import {
+  formatPercent,
+  formatQuantity,
+  formatRupees,
+  ONE_UNIT,
+  type Paise,
+  type Quantity,
+} from '../money';
+import { priceUnit } from './units';
 
+import type { ProblemDetails } from '../problems';
 import type { Item } from '../records';
 import type { Labels } from '../text';
 import type { ItemFilter } from './list';
@@ -25,9 +33,31 @@ export const ITEM_FILTER_LABELS = {
   archived: 'common.archived',
 } as const satisfies Record<ItemFilter, string>;
 
-/** `34 tablet`, with the unit in the reader's language. */
+/** `34 tablets`: how every screen and message says a quantity with its unit. */
 export function stockLabel(t: Labels<UnitKey>, item: Pick<Item, 'unit'>, qty: Quantity): string {
-  return stockText({ unit: unitLabel(t, item.unit) }, qty);
+  return `${formatQuantity(qty)} ${unitLabel(t, item.unit, qty)}`;
+}
+
+/** Stock as it stands on the shelf, `2 strips + 4 tablets`. Null when it fills no whole pack. */
+export function packsText(
+  t: Labels<UnitKey>,
+  item: Pick<Item, 'unit' | 'altUnit'>,
+  qty: Quantity,
+): string | null {
+  const pack = item.altUnit;
+  if (!pack || pack.factor <= ONE_UNIT || qty < pack.factor) return null;
+
+  const packs = stockLabel(t, pack, Math.floor(qty / pack.factor) * ONE_UNIT);
+  const loose = qty % pack.factor;
+  return loose === 0 ? packs : `${packs} + ${stockLabel(t, item, loose)}`;
+}
+
+/** A warning or refusal gives a `unit`, and any `qty` of it, as stored. This puts them in words. */
+export function withUnitWords(t: Labels<UnitKey>, details: ProblemDetails): ProblemDetails {
+  const { qty, unit } = details;
+  if (typeof unit !== 'string') return details;
+  if (typeof qty === 'number') return { ...details, qty: stockLabel(t, { unit }, qty) };
+  return { ...details, unit: unitLabel(t, unit) };
 }
 
 /** `₹33.70 / strip` */
@@ -58,7 +88,7 @@ export function itemFacts(
     ['items.fields.reorderLevel', reorderLevel !== null && stockLabel(t, item, reorderLevel)],
     [
       'items.fields.altUnit',
-      altUnit && `1 ${altUnit.unit} = ${stockLabel(t, item, altUnit.factor)}`,
+      altUnit && `${stockLabel(t, altUnit, ONE_UNIT)} = ${stockLabel(t, item, altUnit.factor)}`,
     ],
     [
       'items.fields.gstRate',

@@ -13,17 +13,19 @@ function textOf(cell: Cell, { type }: ReportColumn, unit: Cell | undefined): str
   const text = cellText(cell, type);
   if (typeof cell !== 'number') return text;
   if (type === 'money') return formatMoney(cell);
-  return type === 'quantity' && unit ? `${text} ${unit}` : text;
+  return unit ? `${text} ${unit}` : text;
 }
 
 export function foldRow(columns: ReportColumn[], cells: Cell[]): FoldedRow {
   const folded: FoldedRow = { title: '', details: [], figures: [] };
   const labelsFigures = columns.filter((column) => column.place === 'figure').length > 1;
   const unit = cells[columns.findIndex((column) => column.place === 'unit')];
+  // The unit's word agrees with the row's last quantity, such as its closing stock.
+  const unitFollows = columns.map((column) => column.type).lastIndexOf('quantity');
 
   columns.forEach((column, index) => {
     const cell = cells[index] ?? null;
-    const text = textOf(cell, column, unit);
+    const text = textOf(cell, column, index === unitFollows ? unit : null);
     if (text === '') return;
     if (column.place === 'title') folded.title = text;
     if (column.place === 'figure') {

@@ -1,4 +1,5 @@
 import type { ReportName } from './names';
+import type { UnitKey } from '../gst';
 import type { EntryKey } from '../parties';
 import type { Account } from '../records';
 import type { Labels } from '../text';
@@ -79,6 +80,7 @@ type LineTitle =
 
 export type ReportKey =
   | EntryKey
+  | UnitKey
   | `common.${CommonWord}`
   | `reports.${'asOn' | 'bills' | 'items' | 'parties'}`
   | `reports.accounts.${Account | 'creditors' | 'closingStock' | 'earlierProfit' | 'yearsProfit'}`

@@ -36,7 +36,7 @@ async function shopInDecember() {
       return Object.fromEntries(
         checks.map(({ kind, findings }) => [
           kind,
-          findings.map((finding) => findingTexts(finding).join(' ')),
+          findings.map((finding) => findingTexts(t, finding).join(' ')),
         ]),
       );
     },

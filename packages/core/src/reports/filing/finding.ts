@@ -1,12 +1,15 @@
 import { type RawBuilder, sql } from 'kysely';
 
 import { type Day, formatDay, type Period } from '../../dates';
-import { formatQuantity, formatRupees, type Paise, type Quantity } from '../../money';
+import { stockLabel } from '../../items';
+import { formatRupees, type Paise, type Quantity } from '../../money';
 import { claimedExpenses } from '../gst/purchases';
 import { recordsIn } from '../records-in';
 
 import type { Books } from '../../books';
+import type { UnitKey } from '../../gst';
 import type { Table } from '../../records';
+import type { Labels } from '../../text';
 
 /** More come into view as these are fixed. */
 const FINDINGS_SHOWN = 10;
@@ -81,12 +84,13 @@ export async function findExpenses(
 }
 
 /** Its name first, then whichever of its number, date, amount and quantity it has. */
-export function findingTexts({ name, number, date, amount, qty, unit }: Finding): string[] {
+export function findingTexts(t: Labels<UnitKey>, finding: Finding): string[] {
+  const { name, number, date, amount, qty, unit = '' } = finding;
   return [
     name,
     number,
     date && formatDay(date),
     amount !== undefined && formatRupees(amount),
-    qty !== undefined && `${formatQuantity(qty)} ${unit}`,
+    qty !== undefined && stockLabel(t, { unit }, qty),
   ].flatMap((text) => text || []);
 }

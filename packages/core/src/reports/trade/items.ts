@@ -8,6 +8,7 @@ import { ranking, type ReportBody, type ReportRequest, summedTable } from '../re
 import { column, type ReportRow } from '../table';
 import { billsIn, SIGN, type Trade } from './daily';
 import { unbilledNote } from './unbilled';
+import { unitCells } from './unit-cells';
 import { dotted } from '../../text';
 
 /** Lines of no item come as one, which has only a value. */
@@ -55,8 +56,9 @@ export async function byItem(request: ReportRequest, trade: Trade): Promise<Repo
     column(t('reports.columns.unit'), 'text', 'unit'),
     column(t('reports.columns.value'), 'money', 'figure'),
   ];
+  const unitCell = unitCells(t);
   const rows = items.map(({ id, name, qty, unit, value }): ReportRow => ({
-    cells: [name, qty, unit, value],
+    cells: [name, qty, unit && unitCell(unit, qty ?? 0), value],
     link: id ? { table: 'item', id } : undefined,
   }));
   const beforeGst = business.scheme === 'regular' ? t('reports.lines.beforeGst') : undefined;

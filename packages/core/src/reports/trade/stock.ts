@@ -12,6 +12,7 @@ import {
   summedTable,
 } from '../report';
 import { column, type ReportRow } from '../table';
+import { unitCells } from './unit-cells';
 
 import type { Day, Period } from '../../dates';
 import type { ReportLabels } from '../labels';
@@ -54,8 +55,9 @@ export async function stockSummary({ books, period, t }: ReportRequest): Promise
     column(t('reports.columns.unit'), 'text', 'unit'),
     column(t('reports.columns.value'), 'money', 'figure'),
   ];
+  const unitCell = unitCells(t);
   const rows = items.map(({ itemId, name, qty, unit, value }): ReportRow => ({
-    cells: [name, qty, unit, value],
+    cells: [name, qty, unitCell(unit, qty), value],
     link: { table: 'item', id: itemId },
   }));
   return {
@@ -88,10 +90,11 @@ async function movementsIn(books: Books, period: Period): Promise<Map<string, Mo
 export async function stockMovement({ books, period, t }: ReportRequest): Promise<ReportBody> {
   const items = await itemStockOn(books, period.to);
   const movements = await movementsIn(books, period);
+  const unitCell = unitCells(t);
   const rows = items.flatMap(({ itemId, name, unit, qty }): ReportRow[] => {
     const { qtyIn, qtyOut } = movements.get(itemId) ?? { qtyIn: 0, qtyOut: 0 };
     if (qty === 0 && qtyIn === 0 && qtyOut === 0) return [];
-    const cells = [name, unit, qty - qtyIn + qtyOut, qtyIn, qtyOut, qty];
+    const cells = [name, unitCell(unit, qty), qty - qtyIn + qtyOut, qtyIn, qtyOut, qty];
     return [{ cells, link: { table: 'item', id: itemId } }];
   });
   return {

@@ -18,5 +18,5 @@ export interface Concern {
   /** Why the server refused. */
   reason?: Problem['code'];
   /** What came back beyond what was billed, in base units. */
-  excess?: { name: string; qty: Quantity }[];
+  excess?: { name: string; qty: Quantity; unit: string }[];
 }

@@ -1,6 +1,7 @@
 import { sql } from 'kysely';
 
 import { type Books, findRecord, findRecords } from '../../books';
+import { quantityIn } from '../../documents';
 import { idFromCause } from '../../records';
 import { summariesOf } from '../summary';
 
@@ -78,10 +79,10 @@ async function excessReturnOf(books: Books, billId: string, all: ExcessLine[]): 
 
   const excess = all
     .filter((line) => line.billId === billId)
-    .map(({ billKey, qty }) => ({
-      name: lines.find((line) => line.originalKey === billKey)?.name ?? '',
-      qty,
-    }));
+    .flatMap(({ billKey, qty }) => {
+      const line = lines.find(({ originalKey }) => originalKey === billKey);
+      return line ? { name: line.name, qty: quantityIn(line, qty), unit: line.unit } : [];
+    });
   return unlessAccepted(books, { kind: 'excessReturn', subjectId: billId, otherIds, excess });
 }
 

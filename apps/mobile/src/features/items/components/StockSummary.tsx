@@ -21,7 +21,7 @@ export function StockSummary({ stock }: { stock: ItemStock }): ReactNode {
       <HeroCard
         label={t('items.inStock')}
         value={stockLabel(t, item, qty)}
-        caption={packsText(item, qty) ?? undefined}
+        caption={packsText(t, item, qty) ?? undefined}
       />
       {level === 'low' && (
         <Notice tone="warning" icon="alert-circle-outline" message={t('items.filters.low')} />

@@ -15,7 +15,8 @@ import { HsnSheet } from './HsnSheet';
 import type { Period } from '@bahi/core/dates';
 
 function FindingRow({ finding, onPress }: { finding: Finding; onPress: () => void }): ReactNode {
-  const [title, ...details] = findingTexts(finding);
+  const t = useText();
+  const [title, ...details] = findingTexts(t, finding);
   return (
     <Tappable onPress={onPress} style={styles.finding}>
       <Row>

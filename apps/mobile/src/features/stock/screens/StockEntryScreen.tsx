@@ -79,7 +79,7 @@ function Entry({ entry }: { entry: StockEntry }): ReactNode {
           key={position}
           title={item.name}
           subtitle={dotted(godown, batch)}
-          value={`${changeText(qty)} ${unitLabel(t, item.unit)}`}
+          value={`${changeText(qty)} ${unitLabel(t, item.unit, qty)}`}
           valueTone={toneOfChange(qty)}
           onPress={() => router.push(`/item/${item.id}`)}
         />

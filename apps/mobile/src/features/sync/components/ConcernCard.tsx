@@ -1,7 +1,7 @@
 import { Button, Card, confirm, Notice, Text } from '@/components';
 import { useBooksAction } from '@/providers/queries';
 import { i18n, useText } from '@/providers/text';
-import { formatQuantity } from '@bahi/core/money';
+import { stockLabel } from '@bahi/core/items';
 import { type Choice, type Concern, settleConcern } from '@bahi/core/sync';
 import { describeCode, discardChangeQuestion } from '@bahi/i18n';
 
@@ -26,11 +26,11 @@ export function ConcernCard({ concern }: { concern: Concern }): ReactNode {
         {t(`sync.concerns.${kind}`)}
       </Text>
       {reason && <Text variant="small">{describeCode(i18n, reason)}</Text>}
-      {excess.map(({ name, qty }, index) => (
+      {excess.map(({ name, qty, unit }, index) => (
         <Notice
           key={index}
           tone="warning"
-          message={t('backup.excess', { name, qty: formatQuantity(qty) })}
+          message={t('backup.excess', { name, qty: stockLabel(t, { unit }, qty) })}
         />
       ))}
       <RecordCard record={subject} opens={!wasReplaced} />

@@ -4,8 +4,8 @@ import { Card, Column, Row, Stepper, Tappable, Text } from '@/components';
 import { useText } from '@/providers/text';
 import { layout, space, TOUCH_SIZE } from '@/theme';
 import { type BillLine, lineAmount } from '@bahi/core/documents';
+import { stockLabel } from '@bahi/core/items';
 import { formatQuantity, formatRupees } from '@bahi/core/money';
-import { unitLabel } from '@bahi/i18n';
 
 import type { ReactNode } from 'react';
 
@@ -21,7 +21,7 @@ interface LineCardProps {
 export function LineCard({ line, onStep, onOpen, children, footnotes }: LineCardProps): ReactNode {
   const t = useText();
   // The rate names the unit, unless it is quoted for another.
-  const count = formatQuantity(line.qty) + (line.ratePer ? ` ${unitLabel(t, line.unit)}` : '');
+  const count = line.ratePer ? stockLabel(t, line, line.qty) : formatQuantity(line.qty);
   return (
     <Card style={styles.card}>
       <Tappable aria-label={line.name} hitSlop={space.md} onPress={onOpen}>
