@@ -25,6 +25,7 @@ const { values, positionals } = parseArgs({
   },
 });
 
+const PREVIEW_STYLES = path.join(import.meta.dirname, '../stand-ins/preview.css');
 const looks = { themes: values.theme.split(','), sizes: values.size.split(',') };
 const allWalks = readdirSync(new URL('walks', import.meta.url)).map(
   (file) => path.parse(file).name,
@@ -40,6 +41,8 @@ async function openDemoShop(language, login) {
   page.on('pageerror', (error) => console.error(error.message));
   // Cuts off the bundler's live reload, so that a file saved meanwhile does not restart the walk.
   await page.routeWebSocket(/./, () => {});
+  // A preview started with --no-dev is quicker to walk, but Expo serves it without its styles.
+  page.on('load', () => page.addStyleTag({ path: PREVIEW_STYLES }));
   await page.goto(values.url, { timeout: 300_000 });
 
   await page.waitForFunction(
