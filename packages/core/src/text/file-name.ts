@@ -1,5 +1,3 @@
-export const WORKBOOK_TYPE = 'application/vnd.openxmlformats-officedocument.spreadsheetml.sheet';
-
 /** Indian letters take three bytes each, and a file name has 255. */
 const LONGEST_NAME = 70;
 

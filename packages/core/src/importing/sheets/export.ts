@@ -5,8 +5,8 @@ import { today } from '../../dates';
 import { stateName } from '../../gst';
 import { priceUnit } from '../../items';
 import { formatPercent, ONE_RUPEE, ONE_UNIT, type Paise, type Quantity } from '../../money';
-import { safeFileName, WORKBOOK_TYPE } from '../../text';
-import { type ExportColumn, writeWorkbook } from '../table/workbook';
+import { safeFileName } from '../../text';
+import { WORKBOOK_TYPE, type Worksheet, type WorksheetCell, writeWorkbook } from '../../workbooks';
 
 import type { SheetKind } from './sheet';
 import type { Batch, Item, Party } from '../../records';
@@ -27,6 +27,8 @@ interface ShelfFigures {
   cost?: Paise;
   now?: Quantity;
 }
+
+type ExportColumn<Row> = [heading: string, width: number, cell: (row: Row) => WorksheetCell];
 
 type ItemRow = Saved<Item> & ShelfFigures;
 type PartyRow = Saved<Party> & { now: Paise };
@@ -92,8 +94,14 @@ const PARTY_COLUMNS: ExportColumn<PartyRow>[] = [
   ['Pakki Bahi ID', 38, (row) => row.id],
 ];
 
+function sheetOf<Row>(name: string, columns: ExportColumn<Row>[], rows: Row[]): Worksheet {
+  const headings = columns.map(([heading]) => heading);
+  const cells = rows.map((row) => columns.map(([, , cell]) => cell(row)));
+  return { name, widths: columns.map(([, width]) => width), rows: [headings, ...cells] };
+}
+
 /** A row for each godown and batch that an item is in or started in, and one for any other item. */
-async function itemsWorkbook(books: Books): Promise<Uint8Array> {
+async function itemsSheet(books: Books): Promise<Worksheet> {
   const godowns = new Map((await listRecords(books, 'godown')).map(({ id, name }) => [id, name]));
   const batches = new Map((await listRecords(books, 'batch')).map((batch) => [batch.id, batch]));
   const openings = await listRecords(books, 'openingStock');
@@ -123,10 +131,10 @@ async function itemsWorkbook(books: Books): Promise<Uint8Array> {
     [...(shelvesOf.get(item.id)?.values() ?? [{}])].map((shelf) => ({ ...item, ...shelf })),
   );
   const columns = ITEM_COLUMNS.filter(([heading]) => heading !== 'Godown' || godowns.size > 1);
-  return writeWorkbook('Items', columns, rows);
+  return sheetOf('Items', columns, rows);
 }
 
-async function partiesWorkbook(books: Books): Promise<Uint8Array> {
+async function partiesSheet(books: Books): Promise<Worksheet> {
   const balances = await books.db
     .selectFrom('balances')
     .select(['holderId', 'balance'])
@@ -135,17 +143,18 @@ async function partiesWorkbook(books: Books): Promise<Uint8Array> {
   const now = new Map(balances.map((row) => [row.holderId, row.balance]));
   const parties = (await listRecords(books, 'party')).filter((party) => !party.archived);
   const rows = parties.map((party) => ({ ...party, now: now.get(party.id) ?? 0 }));
-  return writeWorkbook('Parties', PARTY_COLUMNS, rows);
+  return sheetOf('Parties', PARTY_COLUMNS, rows);
 }
 
 /** All that is not archived, as a workbook. An empty shop gets the headings, to fill in. */
 export function exportSheet(books: Books, kind: SheetKind): Promise<ExportedSheet> {
   return inTransaction(books, async (books) => {
     const { name } = await getBusiness(books);
+    const sheet = await (kind === 'items' ? itemsSheet(books) : partiesSheet(books));
     return {
       name: safeFileName(`${kind} ${today(books.clock)} ${name}`, 'xlsx'),
       mimeType: WORKBOOK_TYPE,
-      bytes: await (kind === 'items' ? itemsWorkbook(books) : partiesWorkbook(books)),
+      bytes: await writeWorkbook([sheet]),
     };
   });
 }

@@ -1,5 +1,5 @@
 import { unzipSync } from 'fflate';
-import { type CellObject, read, SSF, utils, type WorkBook, type WorkSheet, write } from 'xlsx';
+import { type CellObject, read, SSF, utils, type WorkBook, type WorkSheet } from 'xlsx';
 
 import { MOST_COLUMNS, MOST_ROWS, saysSomething, type TableRow, TOP_ROWS } from './row';
 import { LIMITS, Problem } from '../../problems';
@@ -92,23 +92,4 @@ export function workbookSheets(bytes: Uint8Array, zipped: boolean): TableRow[][]
   const workbook = openWorkbook(bytes, zipped);
   const date1904 = workbook.Workbook?.WBProps?.date1904 ?? false;
   return Object.values(workbook.Sheets).map((sheet) => sheetRows(sheet, date1904));
-}
-
-/** Text becomes a string cell, so it keeps its leading zeros and can never be a formula. */
-export type ExportCell = string | number | null;
-
-export type ExportColumn<Row> = [heading: string, width: number, cell: (row: Row) => ExportCell];
-
-export function writeWorkbook<Row>(
-  name: string,
-  columns: readonly ExportColumn<Row>[],
-  rows: readonly Row[],
-): Uint8Array {
-  const headings = columns.map(([heading]) => heading);
-  const cells = rows.map((row) => columns.map(([, , cell]) => cell(row)));
-  const sheet = utils.aoa_to_sheet([headings, ...cells], { dense: true });
-  sheet['!cols'] = columns.map(([, width]) => ({ wch: width }));
-
-  const options = { type: 'array', bookType: 'xlsx', bookSST: true, compression: true } as const;
-  return new Uint8Array(write(utils.book_new(sheet, name), options));
 }

@@ -1,10 +1,11 @@
 import { type ExportJob, readTables, type RowLimit, step } from './read-tables';
-import { type Sheet, tableSheet, writeWorkbook } from './workbook';
+import { tableSheet } from './table-sheet';
 import { type Books, inTransaction } from '../../books';
 import { getBusiness } from '../../business';
 import { checked, Problem } from '../../problems';
 import { schemesOf } from '../../records';
-import { safeFileName, WORKBOOK_TYPE } from '../../text';
+import { safeFileName } from '../../text';
+import { WORKBOOK_TYPE, type Worksheet, writeWorkbook } from '../../workbooks';
 import { BLOCKING_CHECKS, refuseIfBlocked } from '../filing/blockers';
 import { gstr1Uploads } from '../gstr1/json';
 import { returnPeriodSchema, returnPeriodsIn } from '../gstr1/periods';
@@ -41,7 +42,7 @@ function returnFileName({ gstin, period }: Gstr1, index = 0, parts = 1): string 
   return parts > 1 ? `${name} part ${index + 1} of ${parts}` : name;
 }
 
-async function workbookFile(name: string, sheets: Sheet[]): Promise<ExportFile> {
+async function workbookFile(name: string, sheets: Worksheet[]): Promise<ExportFile> {
   return {
     name: safeFileName(name, 'xlsx'),
     mimeType: WORKBOOK_TYPE,

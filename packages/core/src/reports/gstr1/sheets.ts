@@ -5,7 +5,7 @@ import { dateLabel, placeLabel, unitLabel } from './template-labels';
 import { type Paise, sumOf } from '../../money';
 import { taxOf } from '../../records';
 
-import type { Sheet } from '../export/workbook';
+import type { Worksheet } from '../../workbooks';
 import type { RateFigures } from '../gst/purchases';
 import type { HsnRow } from '../gst/supplies';
 import type { Cell } from '../table';
@@ -123,7 +123,7 @@ function sheet<Row>(
   title: string,
   rows: Row[],
   fields: Field<NoInfer<Row>>[],
-): Sheet {
+): Worksheet {
   return {
     name,
     widths: fields.map(
@@ -139,7 +139,7 @@ function sheet<Row>(
   };
 }
 
-function sheetsOf(gstr1: Gstr1): Sheet[] {
+function sheetsOf(gstr1: Gstr1): Worksheet[] {
   const rowsOf = (section: ListedBill['section']): BillRow[] =>
     billsUnder(gstr1, section).flatMap((bill) =>
       bill.rates.map((rate) => ({ ...rate, placeOfSupply: bill.placeOfSupply, bill })),
@@ -205,8 +205,8 @@ function sheetsOf(gstr1: Gstr1): Sheet[] {
 }
 
 /** The sheets of each workbook to import. */
-export function gstr1Workbooks(gstr1: Gstr1): Sheet[][] {
-  const fits = (sheets: Sheet[]): boolean =>
+export function gstr1Workbooks(gstr1: Gstr1): Worksheet[][] {
+  const fits = (sheets: Worksheet[]): boolean =>
     sumOf(sheets, ({ rows }) => rows.length) <= ROWS_THE_TOOL_TAKES;
   return writeInParts(gstr1, sheetsOf, fits);
 }
