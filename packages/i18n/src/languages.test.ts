@@ -68,10 +68,10 @@ test('Assamese is written with its own ৰ, never the Bengali র', async () => 
   expect(texts.filter((text) => text.includes('র'))).toEqual([]);
 });
 
-test('a count is shown in the digits 0–9 in a language that has digits of its own', async () => {
+test('a count has lakh commas and the digits 0–9, even in a language with digits of its own', async () => {
   const t = await textIn(createI18n(), 'bn');
 
-  expect(t('home.bills', { count: 25 })).toContain('25');
+  expect(t('home.bills', { count: 125000 })).toContain('1,25,000');
 });
 
 test('only the chosen language is loaded', async () => {

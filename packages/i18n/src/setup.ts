@@ -1,20 +1,32 @@
-import { createInstance, type i18n as I18n } from 'i18next';
+import { createInstance, type FormatterModule, type i18n as I18n } from 'i18next';
+
+import { formatCount } from '@bahi/core/money';
 
 import { isLanguage, type Language, LANGUAGES } from './languages';
 import english from './locales/en.json';
 
 import type { Translate } from './text';
 
+/** Every number put into a text gets lakh commas. One that is a name, like a year, goes as text. */
+const counts: FormatterModule = {
+  type: 'formatter',
+  format: (value) => (typeof value === 'number' ? formatCount(value) : value),
+  // No text names a format, so there are none to set up.
+  init() {},
+  add() {},
+  addCached() {},
+};
+
 /** Starts in English. Any other language is loaded only when it is first asked for. */
 export function createI18n(): I18n {
-  const i18n = createInstance();
+  const i18n = createInstance().use(counts);
   void i18n.init({
     lng: 'en',
     fallbackLng: 'en',
     resources: { en: { translation: english } },
     initAsync: false,
     // React, and the HTML and printer renderers, each escape text in their own way.
-    interpolation: { escapeValue: false },
+    interpolation: { escapeValue: false, alwaysFormat: true },
   });
   return i18n;
 }

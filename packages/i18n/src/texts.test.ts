@@ -14,11 +14,17 @@ const SOURCE_FOLDERS = [
   'packages/i18n/src',
 ];
 
-const source = SOURCE_FOLDERS.flatMap((folder) =>
+const sourceFiles = SOURCE_FOLDERS.flatMap((folder) =>
   readdirSync(path.join(ROOT, folder), { recursive: true })
     .filter((file) => /\.tsx?$/.test(file) && !file.includes('.test.'))
-    .map((file) => readFileSync(path.join(ROOT, folder, file), 'utf8')),
-).join('\n');
+    .map((file) => path.join(folder, file)),
+);
+
+const source = [...sourceFiles, 'apps/mobile/app.config.ts']
+  .map((file) => readFileSync(path.join(ROOT, file), 'utf8'))
+  .join('\n');
+
+const quotedNames = new Set(source.match(/(?<=['"])\w+(\.\w+)+(?=['"])/g));
 
 const keys = [
   ...new Set(Object.keys(await textsOf('en')).map((key) => key.replace(/_(one|other)$/, ''))),
@@ -38,10 +44,7 @@ const keyShapes = [...source.matchAll(/`(\w+\.[\w.]*\$\{[^`]*)`/g)].map(
 function isUsed(key) {
   const problemCode = key.replace('.problems.', '.');
   return [key, problemCode].some(
-    (name) =>
-      source.includes(`'${name}'`) ||
-      source.includes(`"${name}"`) ||
-      keyShapes.some((shape) => shape.test(name)),
+    (name) => quotedNames.has(name) || keyShapes.some((shape) => shape.test(name)),
   );
 }
 

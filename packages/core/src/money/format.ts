@@ -41,6 +41,11 @@ export function formatQuantity(quantity: Quantity): string {
   return withoutTrailingZeros(withLakhCommas(decimalText(quantity, 3)));
 }
 
+/** `1,25,000` */
+export function formatCount(count: number): string {
+  return withoutTrailingZeros(withLakhCommas(count.toFixed(3)));
+}
+
 /** `18%` or `0.25%` */
 export function formatPercent(percent: Percent): string {
   return `${percentText(percent)}%`;

@@ -1,5 +1,5 @@
 import { formatDay, type Period } from '../dates';
-import { formatAmount, formatPercent, formatQuantity } from '../money';
+import { formatAmount, formatCount, formatPercent, formatQuantity } from '../money';
 
 import type { ReportName } from './names';
 import type { Business, Table } from '../records';
@@ -58,7 +58,7 @@ export function cellText(cell: Cell | undefined, type: CellType): string {
   if (type === 'money') return formatAmount(cell);
   if (type === 'quantity') return formatQuantity(cell);
   if (type === 'percent') return formatPercent(cell);
-  return String(cell);
+  return formatCount(cell);
 }
 
 /** `01/12/2026 – 31/12/2026`, or the one date of a single day. */
