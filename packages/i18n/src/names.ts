@@ -1,6 +1,4 @@
-import { stateCodes, stateName, unitLabel, UNITS } from '@bahi/core/gst';
-
-import english from './locales/en.json';
+import { stateCodes, stateLabel, stateName, unitLabel, UNITS } from '@bahi/core/gst';
 
 import type { Translate } from './text';
 
@@ -13,23 +11,15 @@ interface NameOption {
   hint?: string;
 }
 
-function isKeyOf<Texts extends object>(texts: Texts, key: string): key is keyof Texts & string {
-  return Object.hasOwn(texts, key);
-}
-
 function option(value: string, label: string, inEnglish: string): NameOption {
   return { value, label, hint: label === inEnglish ? undefined : inEnglish };
 }
 
-export function stateLabel(t: Translate, code: string): string {
-  return isKeyOf(english.common.states, code) ? t(`common.states.${code}`) : code;
-}
+export { stateLabel, unitLabel };
 
 export function stateOptions(t: Translate): NameOption[] {
   return stateCodes().map((code) => option(code, stateLabel(t, code), stateName(code)));
 }
-
-export { unitLabel };
 
 export function unitOptions(t: Translate, chosen: string): NameOption[] {
   const units = chosen === '' || UNITS.includes(chosen) ? UNITS : [chosen, ...UNITS];

@@ -1,5 +1,7 @@
+import type { Labels } from '../text';
+
 /** GST state codes in use, with their names. */
-export const STATE_NAMES: Readonly<Record<string, string>> = {
+export const STATE_NAMES = {
   '01': 'Jammu & Kashmir',
   '02': 'Himachal Pradesh',
   '03': 'Punjab',
@@ -39,14 +41,26 @@ export const STATE_NAMES: Readonly<Record<string, string>> = {
   '97': 'Other Territory',
 };
 
+type StateCode = keyof typeof STATE_NAMES;
+export type StateKey = `common.states.${StateCode}`;
+
 const UNION_TERRITORY_TAX_CODES = ['04', '26', '31', '35', '38', '97'];
 
-export function isStateCode(code: string): boolean {
+function isKnown(code: string): code is StateCode {
   return Object.hasOwn(STATE_NAMES, code);
 }
 
+/** Not a type guard, so that a schema's state code stays a string. */
+export function isStateCode(code: string): boolean {
+  return isKnown(code);
+}
+
 export function stateName(code: string): string {
-  return STATE_NAMES[code] ?? code;
+  return isKnown(code) ? STATE_NAMES[code] : code;
+}
+
+export function stateLabel(t: Labels<StateKey>, code: string): string {
+  return isKnown(code) ? t(`common.states.${code}`) : code;
 }
 
 /** Every state code, in the order of the names. */

@@ -1,5 +1,5 @@
 import { type PageSize, SHEETS } from '../printing';
-import { html, type Html } from '../text';
+import { html, type Html, PAGE_FONTS } from '../text';
 import {
   cellText,
   isNumeric,
@@ -19,11 +19,7 @@ const STYLE = html`<style>
   body {
     margin: 0 10mm;
     color: #0c1220;
-    font:
-      9.5pt/1.4 system-ui,
-      Roboto,
-      'Noto Sans',
-      sans-serif;
+    font: 9.5pt/1.4 ${PAGE_FONTS};
     -webkit-print-color-adjust: exact;
     print-color-adjust: exact;
   }

@@ -1,5 +1,5 @@
 import type { ReportName } from './names';
-import type { UnitKey } from '../gst';
+import type { StateKey, UnitKey } from '../gst';
 import type { EntryKey } from '../parties';
 import type { Account } from '../records';
 import type { Labels } from '../text';
@@ -80,6 +80,7 @@ type LineTitle =
 
 export type ReportKey =
   | EntryKey
+  | StateKey
   | UnitKey
   | `common.${CommonWord}`
   | `reports.${'asOn' | 'bills' | 'items' | 'parties'}`

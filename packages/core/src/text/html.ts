@@ -3,6 +3,9 @@ export interface Html {
   readonly markup: string;
 }
 
+/** Tamil's font is named because Linux would otherwise pick Grantha, which has few of its letters. */
+export const PAGE_FONTS = 'Roboto, Noto Sans, Noto Sans Tamil, Helvetica Neue, Arial, sans-serif';
+
 type Content = Html | string | number | false | null | undefined | Content[];
 
 function markupOf(content: Content): string {

@@ -6,7 +6,7 @@ import { suppliesIn } from './supplies';
 import { type ByHead, byHead, setOff } from '../../banking';
 import { accountTotals, type Books } from '../../books';
 import { type Period, plusDays } from '../../dates';
-import { stateName, type Treatment } from '../../gst';
+import { stateLabel, type Treatment } from '../../gst';
 import { type Paise, sumOf } from '../../money';
 import { type Account, taxOf } from '../../records';
 import { headingRow } from '../accounts/statement';
@@ -58,7 +58,7 @@ async function interStateRows({ books, period, t }: ReportRequest): Promise<Repo
   if (rows.length === 0) return [];
   return [
     headingRow(`3.2 ${t('reports.lines.interState')}`),
-    ...rows.map((state) => ({ cells: [stateName(state.placeOfSupply), ...taxCells(state)] })),
+    ...rows.map((state) => ({ cells: [stateLabel(t, state.placeOfSupply), ...taxCells(state)] })),
   ];
 }
 

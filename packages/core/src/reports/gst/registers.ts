@@ -2,7 +2,7 @@ import { type RawBuilder, sql } from 'kysely';
 
 import { sumFigures, taxCells, taxColumns, type TaxFigures, taxSums, UNDER_GST } from './figures';
 import { claimedExpenses } from './purchases';
-import { stateName } from '../../gst';
+import { stateLabel } from '../../gst';
 import { type Paise, sumOf } from '../../money';
 import { type DocumentKind, taxOf } from '../../records';
 import { recordsIn } from '../records-in';
@@ -102,7 +102,7 @@ export async function salesRegister({
     const { rows } = await sql<Entry>`
       ${documentEntries(sql`source in ${sources}`)} order by date, source`.execute(books.db);
     return rows.map((sale) =>
-      entryRow(t, sale, [stateName(sale.placeOfSupply), ...taxCells(sale), sale.total]),
+      entryRow(t, sale, [stateLabel(t, sale.placeOfSupply), ...taxCells(sale), sale.total]),
     );
   }
 
