@@ -47,7 +47,7 @@ test('a medicine is added by the strip, with its first batch', async () => {
   await tap('strip');
   await tap('Track batches and expiry');
   await type('Batch number', 'P77');
-  await type('Expiry', '08/27');
+  await type('Expiry', '0827');
   await tap('Save');
   await tap(/Paracetamol/);
 

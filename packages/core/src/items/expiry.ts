@@ -22,6 +22,13 @@ export function parseExpiry(text: string): Day | null {
   return date ? day : monthPeriod(month).to;
 }
 
+/** A number pad has no slash, so `0827`, `082027` and `150827` get theirs as they are typed. */
+export function withExpirySlashes(typed: string): string {
+  const withFirst = typed.replace(/^(\d\d)(?=\d)/, '$1/');
+  // No month is 20, so that starts a year.
+  return withFirst.replace(/^(\d\d\/(?!20)\d\d)(?=\d)/, '$1/');
+}
+
 /** `08/2027` for the last day of a month, and otherwise the whole date. */
 export function expiryText(expiry: Day | null): string {
   if (expiry === null) return '';

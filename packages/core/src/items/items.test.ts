@@ -11,6 +11,7 @@ import {
   parseExpiry,
   saveItem,
   updateItem,
+  withExpirySlashes,
 } from '.';
 import { openTestShop, rupees, TEST_BUSINESS, units } from '../../test/shop';
 import { balanceOf, saveRecord } from '../books';
@@ -246,6 +247,17 @@ test.each([
   ['2027', null],
 ])('the expiry "%s" is read as %s', (text, day) => {
   expect(parseExpiry(text)).toBe(day);
+});
+
+test.each([
+  ['0827', '08/27'],
+  ['082027', '08/2027'],
+  ['150827', '15/08/27'],
+  ['20082027', '20/08/2027'],
+  ['8/27', '8/27'],
+  ['15-08-27', '15-08-27'],
+])('the keys %s type the expiry %s', (keys, shown) => {
+  expect([...keys].reduce((text, key) => withExpirySlashes(text + key), '')).toBe(shown);
 });
 
 test('an expiry at the end of a month is shown as that month', () => {
