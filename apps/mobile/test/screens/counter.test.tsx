@@ -95,6 +95,18 @@ test('a note button works out the change, which stays in sight after the sale', 
   expect(await shop.cash()).toBe(rupees(150));
 });
 
+test('a shop with a UPI ID shows its QR code in one tap', async () => {
+  const { phone, shop } = await kirana({ upiId: 'shree@examplebank' });
+  await phone.launch('/cash-sale');
+
+  await tapAll('Tea', 'UPI & more');
+  await see('₹150 · shree@examplebank');
+  await tap('Save sale');
+
+  await see('Sale of ₹150 saved');
+  expect(await shop.bank()).toBe(rupees(150));
+});
+
 test('a split shows a QR for the UPI part and puts the rest on udhaar', async () => {
   const { phone, shop } = await kirana({ upiId: 'shree@examplebank' });
   const customer = await shop.addParty();
@@ -103,7 +115,9 @@ test('a split shows a QR for the UPI part and puts the rest on udhaar', async ()
 
   await type('Cash given', '20');
   await type('UPI', '100');
+  await tap('UPI QR code · ₹100');
   await see('₹100 · shree@examplebank');
+  await tap('Done');
   await choose('Customer', 'Ganesh Stores');
   await tap('Save sale');
 
@@ -153,6 +167,18 @@ test('a discount on the bill lessens that sale, and not the next', async () => {
   expect(await shop.cash()).toBe(rupees(171));
 });
 
+test('a line keeps its own price beside a discount on the bill', async () => {
+  const { phone } = await kirana();
+  await phone.launch('/cash-sale');
+  await tapAll('Tea', 'Soap', 'One more Soap', 'Discount on the bill');
+
+  await type('Discount', '30');
+  await tap('Done');
+
+  await seeFigure('Total', '₹200');
+  await see('₹80');
+});
+
 test('the cart and a held bill are still there after the app is killed', async () => {
   const { phone } = await kirana();
   await phone.launch('/cash-sale');
@@ -161,7 +187,7 @@ test('the cart and a held bill are still there after the app is killed', async (
   await phone.restart('/cash-sale');
 
   await seeFigure('Total', '₹40');
-  await tapAll('On hold: 1', /₹150 · 1 item/);
+  await tapAll('On hold: 1', '1 item');
   await seeFigure('Total', '₹150');
 });
 

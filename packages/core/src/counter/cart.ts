@@ -1,12 +1,25 @@
-import { type Bill, lineAmount, lineForItem, withItem, withLine, withStep } from '../documents';
+import {
+  type Bill,
+  type BillLine,
+  gstRateOf,
+  lineAmount,
+  lineForItem,
+  taxOn,
+  withItem,
+  withLine,
+  withStep,
+} from '../documents';
 import { type Paise, sumOf } from '../money';
-import { type DocumentLine, type Item, taxOf } from '../records';
+import { type Item, taxOf } from '../records';
 
 import type { Saved } from '../books';
+import type { TaxSplit } from '../gst';
 
-/** What the customer pays for a line. */
-export function lineTotal(line: Pick<DocumentLine, 'taxable' | 'cgst' | 'sgst' | 'igst'>): Paise {
-  return line.taxable + taxOf(line);
+/** What a line comes to with its GST, before any discount on the whole bill. */
+export function lineTotal(line: BillLine, tax: TaxSplit): Paise {
+  const amount = lineAmount(line);
+  const figures = taxOn(amount, gstRateOf(line, amount), tax, !!line.taxIncluded);
+  return figures.taxable + taxOf(figures);
 }
 
 /** A line's only discount is the one that evens out "₹20 worth", and a recount ends it. */

@@ -6,9 +6,10 @@ import { ShortStock } from '@/features/documents/components/ShortStock';
 import { useText } from '@/providers/text';
 import { layout, space, TOUCH_SIZE } from '@/theme';
 import { countText, lineTotal, stepInCart, type Till } from '@bahi/core/counter';
+import { type BillLine, taxSplitOf } from '@bahi/core/documents';
 import { formatRupees } from '@bahi/core/money';
+import { dotted } from '@bahi/core/text';
 
-import type { BillLine } from '@bahi/core/documents';
 import type { ReactNode } from 'react';
 
 interface CartLineProps {
@@ -22,10 +23,7 @@ export function CartLine({ till, lineKey, onOpen }: CartLineProps): ReactNode {
   const t = useText();
   const cartId = useStore(till.state, ({ cart }) => cart.id);
   const line = useStore(till.state, ({ cart }) => cart.lines.find(({ key }) => key === lineKey));
-  const total = useStore(till.state, ({ priced }) => {
-    const figures = priced.lines.find(({ key }) => key === lineKey);
-    return figures ? lineTotal(figures) : 0;
-  });
+  const tax = useStore(till.state, ({ cart }) => taxSplitOf(cart));
   if (!line) return null;
 
   // Not awaited, or the button would ignore a quick second tap.
@@ -36,11 +34,11 @@ export function CartLine({ till, lineKey, onOpen }: CartLineProps): ReactNode {
   return (
     <Row gap="sm" style={styles.line}>
       <Tappable onPress={() => onOpen(line)} style={[layout.fill, styles.name]}>
-        <Text variant="smallStrong" numberOfLines={1}>
+        <Text variant="smallStrong" numberOfLines={2}>
           {line.name}
         </Text>
         <Text variant="small" tone="secondary" numberOfLines={1}>
-          {line.batch ? `${formatRupees(total)} · ${line.batch.code}` : formatRupees(total)}
+          {dotted(formatRupees(lineTotal(line, tax)), line.batch?.code)}
         </Text>
         <ShortStock key={line.itemId} billId={cartId} line={line} />
       </Tappable>

@@ -38,7 +38,7 @@ function Tile({ till, item, onPick }: TileProps): ReactNode {
   const chosen = { backgroundColor: colors.tint.brand, borderColor: colors.brand };
 
   return (
-    <Card onPress={() => onPick(item)} style={[styles.tile, inCart && chosen]}>
+    <Card selected={inCart} onPress={() => onPick(item)} style={[styles.tile, inCart && chosen]}>
       <Text variant="small" numberOfLines={3}>
         {withSizeUnbroken(item.name)}
       </Text>

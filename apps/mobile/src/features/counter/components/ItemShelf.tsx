@@ -2,13 +2,13 @@ import { router } from 'expo-router';
 import { type ReactNode, useState } from 'react';
 import { Keyboard } from 'react-native';
 
-import { Column, EmptyState, Loaded, SearchBox, showError } from '@/components';
+import { Button, Column, EmptyState, Loaded, SearchBox, showError, Text } from '@/components';
 import { NewItemSheet } from '@/features/item-picker/components/NewItemSheet';
 import { useItemSearch } from '@/features/item-picker/hooks/useItemSearch';
 import { useServices } from '@/providers/services';
 import { useBooks, useIsOwner } from '@/providers/session';
 import { useText } from '@/providers/text';
-import { layout } from '@/theme';
+import { layout, space } from '@/theme';
 import { nameOrBarcode, type Till } from '@bahi/core/counter';
 import { findItemByBarcode } from '@bahi/core/items';
 
@@ -34,6 +34,19 @@ function NoItems(): ReactNode {
       message={t('counter.noItemsHint')}
       action={isOwner ? catalogue : undefined}
     />
+  );
+}
+
+/** Kept short, so that its button stays clear of the keyboard and the pay bar on a small phone. */
+function NoMatch({ onAdd }: { onAdd: () => void }): ReactNode {
+  const t = useText();
+  return (
+    <Column style={{ paddingHorizontal: space.xs, paddingTop: space.md }}>
+      <Text tone="secondary" align="center">
+        {t('common.noMatch')}
+      </Text>
+      <Button variant="tinted" icon="add" label={t('items.add')} onPress={onAdd} />
+    </Column>
   );
 }
 
@@ -65,15 +78,6 @@ export function ItemShelf({ till, onItem, onUnlisted }: ItemShelfProps): ReactNo
     Keyboard.dismiss();
   }
 
-  const noMatch = (
-    <EmptyState
-      icon="search-outline"
-      title={t('common.noMatch')}
-      message={t('common.noMatchHint')}
-      action={{ label: t('items.add'), icon: 'add', onPress: () => addNew(search) }}
-    />
-  );
-
   return (
     <Column gap="xs" fill>
       <Column style={layout.gutter}>
@@ -91,7 +95,7 @@ export function ItemShelf({ till, onItem, onUnlisted }: ItemShelfProps): ReactNo
             till={till}
             items={rows}
             search={search}
-            empty={search === '' ? <NoItems /> : noMatch}
+            empty={search === '' ? <NoItems /> : <NoMatch onAdd={() => addNew(search)} />}
             onPick={pick}
             onEndReached={items.loadMore}
           />

@@ -3,7 +3,7 @@ import { type ReactNode, useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { useStore } from 'zustand';
 
-import { Button, Chip, Pair, Row, Sheet, TextField, usePress } from '@/components';
+import { Button, Pair, Row, Sheet, TextField, usePress } from '@/components';
 import { useText } from '@/providers/text';
 import {
   commonMeasures,
@@ -60,7 +60,7 @@ export function MeasureSheet({ till, opened, onClose }: MeasureSheetProps): Reac
 
   const footer = (
     <Row>
-      <Button variant="tinted" tone="bad" label={t('common.remove')} onPress={remove} />
+      <Button fill variant="tinted" tone="bad" label={t('common.remove')} onPress={remove} />
       <Button fill label={t('common.done')} onPress={submit} />
     </Row>
   );
@@ -68,9 +68,9 @@ export function MeasureSheet({ till, opened, onClose }: MeasureSheetProps): Reac
   return (
     <Sheet title={line.name} onClose={onClose} footer={footer}>
       {measures.length > 0 && (
-        <Row gap="sm" wrap>
+        <Row gap="sm" align="stretch">
           {measures.map(({ label, qty }) => (
-            <Chip key={qty} label={label} onPress={() => take(qty)} />
+            <Button key={qty} fill variant="tinted" label={label} onPress={() => take(qty)} />
           ))}
         </Row>
       )}

@@ -1,6 +1,8 @@
+import { useWindowDimensions } from 'react-native';
 import { useStore } from 'zustand';
 
 import { Button, Column, Row, Text } from '@/components';
+import { useBusiness } from '@/providers/business';
 import { useText } from '@/providers/text';
 import { exactCash, type Till } from '@bahi/core/counter';
 import { formatRupees } from '@bahi/core/money';
@@ -13,6 +15,9 @@ import type { ReactNode } from 'react';
 /** More characters than this would squeeze the buttons at headline size. */
 const LONG_TOTAL = 6;
 
+/** With less room than this, at the usual text size, the buttons go under the total. */
+const BUTTONS_WIDTH = 176;
+
 interface PayBarProps {
   till: Till;
   paying: boolean;
@@ -22,38 +27,48 @@ interface PayBarProps {
 /** The total, one tap for exact cash, and the way to every other kind of payment. */
 export function PayBar({ till, paying, onPaying }: PayBarProps): ReactNode {
   const t = useText();
+  const { fontScale } = useWindowDimensions();
+  const firstWay = useBusiness().data?.upiId ? 'upi' : 'cash';
   const sell = useSell(till);
   const total = useStore(till.state, ({ priced }) => priced.grandTotal);
   const isEmpty = useStore(till.state, ({ cart }) => cart.lines.length === 0);
   const amount = formatRupees(total);
 
   return (
-    <Row gap="sm" align="stretch">
+    <Row gap="sm" align="stretch" wrap>
       <Column
         gap="none"
         accessible
         aria-label={`${t('common.total')} ${amount}`}
-        style={{ minWidth: 88 }}
+        style={{ minWidth: 76 }}
       >
         <Text variant="label" tone="secondary">
           {t('common.total')}
         </Text>
         <Text variant={amount.length > LONG_TOTAL ? 'title' : 'headline'}>{amount}</Text>
       </Column>
-      <Button
-        fill
-        variant="tinted"
-        label={t('counter.payOther')}
-        disabled={isEmpty}
-        onPress={() => onPaying(true)}
-      />
-      <Button
-        fill
-        label={t('counter.payCash')}
-        disabled={isEmpty}
-        onPress={() => sell(total, exactCash(total))}
-      />
-      {paying && <PaySheet till={till} total={total} onClose={() => onPaying(false)} />}
+      <Row
+        gap="sm"
+        align="stretch"
+        style={{ flexGrow: 1, flexShrink: 1, flexBasis: BUTTONS_WIDTH * fontScale }}
+      >
+        <Button
+          fill
+          variant="tinted"
+          label={t('counter.payOther')}
+          disabled={isEmpty}
+          onPress={() => onPaying(true)}
+        />
+        <Button
+          fill
+          label={t('counter.payCash')}
+          disabled={isEmpty}
+          onPress={() => sell(total, exactCash(total))}
+        />
+      </Row>
+      {paying && (
+        <PaySheet till={till} total={total} firstWay={firstWay} onClose={() => onPaying(false)} />
+      )}
     </Row>
   );
 }

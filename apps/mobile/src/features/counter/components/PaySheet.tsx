@@ -1,7 +1,7 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useForm, useWatch } from 'react-hook-form';
 
-import { Button, Chip, Pair, Row, Segments, Sheet, TextField } from '@/components';
+import { Button, Chip, Row, Segments, Sheet, TextField } from '@/components';
 import { useText } from '@/providers/text';
 import {
   likelyCash,
@@ -17,6 +17,7 @@ import { formatRupees, moneyText, type Paise } from '@bahi/core/money';
 
 import { CustomerField } from './CustomerField';
 import { Outcome } from './Outcome';
+import { SplitFields } from './SplitFields';
 import { UpiRequest } from './UpiRequest';
 import { useSell } from '../hooks/useSell';
 
@@ -33,16 +34,17 @@ const WAY_LABELS = {
 interface PaySheetProps {
   till: Till;
   total: Paise;
+  firstWay: TenderWay;
   onClose: () => void;
 }
 
-export function PaySheet({ till, total, onClose }: PaySheetProps): ReactNode {
+export function PaySheet({ till, total, firstWay, onClose }: PaySheetProps): ReactNode {
   const t = useText();
   const sell = useSell(till);
   const schema = tenderFormSchema(total);
   const { control, handleSubmit, reset, setValue } = useForm({
     resolver: zodResolver(schema),
-    defaultValues: tenderFormValues('cash'),
+    defaultValues: tenderFormValues(firstWay),
   });
   const typed = useWatch({ control });
   const tender = schema.safeParse(typed).data;
@@ -71,34 +73,29 @@ export function PaySheet({ till, total, onClose }: PaySheetProps): ReactNode {
         value={typed.way}
         onChange={(way) => reset(tenderFormValues(way))}
       />
-      {(typed.way === 'cash' || typed.way === 'split') && (
-        <TextField
-          control={control}
-          name="cash"
-          kind="money"
-          label={t('counter.pay.cashGiven')}
-          placeholder={typed.way === 'cash' ? moneyText(total) : undefined}
-        />
-      )}
       {typed.way === 'cash' && (
-        <Row gap="sm" wrap>
-          {likelyCash(total).map((amount) => (
-            <Chip
-              key={amount}
-              label={formatRupees(amount)}
-              selected={tender?.cash === amount}
-              onPress={() => setValue('cash', moneyText(amount), { shouldValidate: true })}
-            />
-          ))}
-        </Row>
+        <>
+          <TextField
+            control={control}
+            name="cash"
+            kind="money"
+            label={t('counter.pay.cashGiven')}
+            placeholder={moneyText(total)}
+          />
+          <Row gap="sm" wrap style={{ rowGap: 0 }}>
+            {likelyCash(total).map((amount) => (
+              <Chip
+                key={amount}
+                label={formatRupees(amount)}
+                selected={tender?.cash === amount}
+                onPress={() => setValue('cash', moneyText(amount), { shouldValidate: true })}
+              />
+            ))}
+          </Row>
+        </>
       )}
-      {typed.way === 'split' && (
-        <Pair>
-          <TextField control={control} name="upi" kind="money" label={t('common.modes.upi')} />
-          <TextField control={control} name="card" kind="money" label={t('common.modes.card')} />
-        </Pair>
-      )}
-      {tender && tender.upi > 0 && <UpiRequest amount={tender.upi} />}
+      {typed.way === 'upi' && total > 0 && <UpiRequest amount={total} />}
+      {typed.way === 'split' && <SplitFields control={control} upiPart={tender?.upi ?? 0} />}
       <CustomerField till={till} needed={udhaar > 0} />
     </Sheet>
   );
