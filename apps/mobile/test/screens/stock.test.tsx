@@ -276,6 +276,17 @@ describe('low stock', () => {
     expect(phone.dailyAlert).toMatchObject({ timesAsked: 1, scheduled: null });
   });
 
+  test("after a refusal, the low-stock list leads to the phone's settings", async () => {
+    const { phone } = await onItemPage();
+    phone.dailyAlert.allows = false;
+    await setReorderLevel('10');
+    await phone.restart('/items?filter=low');
+
+    await tap('Remind me of low stock every morning');
+
+    expect(phone.openSystemSettings).toHaveBeenCalled();
+  });
+
   test('one tap drafts an order to the last supplier', async () => {
     const { phone, shop } = await ownersPhone();
     const bulb = await shop.addItem({ reorderLevel: units(5) });

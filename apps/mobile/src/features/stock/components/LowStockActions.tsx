@@ -13,7 +13,7 @@ export function LowStockActions(): ReactNode {
   const t = useText();
   const draftOrders = useBooksAction(draftPurchaseOrders);
   const drafts = useBills({ search: '', kinds: ['purchaseOrder'], filter: 'draft' }).data ?? [];
-  const { canAsk, ask } = useAlertPermission();
+  const { granted, ask } = useAlertPermission();
 
   async function reorder(): Promise<void> {
     const count = (await draftOrders()).length;
@@ -22,7 +22,7 @@ export function LowStockActions(): ReactNode {
 
   return (
     <Column gap="sm">
-      {canAsk && (
+      {granted === false && (
         <Notice icon="notifications-outline" message={t('stock.alert.offer')} onPress={ask} />
       )}
       <Button icon="cart-outline" label={t('stock.reorder.action')} onPress={reorder} />

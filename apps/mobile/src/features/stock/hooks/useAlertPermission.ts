@@ -11,7 +11,7 @@ const ASKED = { key: 'alertPermissionAsked', schema: z.boolean().catch(false) };
 interface AlertPermissionState {
   /** Undefined until the system has answered. */
   granted: boolean | undefined;
-  canAsk: boolean;
+  /** Once the system will no longer ask, this opens its settings. */
   ask: () => Promise<void>;
   /** For a moment when the alert makes sense but was not asked for. It never nags. */
   askOnce: () => Promise<void>;
@@ -19,13 +19,14 @@ interface AlertPermissionState {
 
 export function useAlertPermission(): AlertPermissionState {
   const t = useText();
-  const { dailyAlert } = useServices();
+  const { dailyAlert, openSystemSettings } = useServices();
   const queryClient = useQueryClient();
   const [asked, setAsked] = useSetting(ASKED);
   const { data } = useQuery({ queryKey: QUERY_KEY, queryFn: () => dailyAlert.permission() });
   const canAsk = data !== undefined && !data.granted && data.canAskAgain;
 
   async function ask(): Promise<void> {
+    if (!canAsk) return openSystemSettings();
     setAsked(true);
     queryClient.setQueryData(QUERY_KEY, await dailyAlert.askPermission(t('items.filters.low')));
   }
@@ -33,5 +34,5 @@ export function useAlertPermission(): AlertPermissionState {
   async function askOnce(): Promise<void> {
     if (canAsk && !asked) await ask();
   }
-  return { granted: data?.granted, canAsk, ask, askOnce };
+  return { granted: data?.granted, ask, askOnce };
 }
