@@ -2,7 +2,7 @@ import { sql } from 'kysely';
 
 import { type Books, listOf, type Page, type Saved, savedFromRow } from '../books';
 import { monthOf, plusMonths, today } from '../dates';
-import { holdsEveryWord, nearSpellings, ON_HAND } from '../items';
+import { hasWordStarting, holdsEveryWord, nearSpellings, ON_HAND, tidySearch } from '../items';
 import { searchKey } from '../text';
 
 import type { Quantity } from '../money';
@@ -18,7 +18,6 @@ export interface ItemSearch {
 }
 
 const RANKED = 60;
-const LONGEST_SEARCH = 200;
 
 async function readItems(books: Books, sources: readonly number[]): Promise<ItemOnOffer[]> {
   const rows = await books.db
@@ -50,7 +49,7 @@ export async function findItems(
   { search, ranking }: ItemSearch,
   page: Page,
 ): Promise<ItemOnOffer[]> {
-  const typed = search.trim().slice(0, LONGEST_SEARCH);
+  const typed = tidySearch(search);
   const { rows } = await sql<{ source: number }>`
     with best as materialized (
       select items.source, ranked.key as place
@@ -58,7 +57,7 @@ export async function findItems(
     )
     select source from items left join best using (source)
     where not archived and ${typed === '' ? sql`true` : holdsEveryWord(typed)}
-    order by instr(' ' || searchKey, ${` ${searchKey(typed)}`}) = 0, place nulls last, name, source
+    order by ${hasWordStarting(searchKey(typed))} desc, place nulls last, name, source
     limit ${page.limit} offset ${page.offset}`.execute(books.db);
 
   return readItems(
@@ -75,10 +74,7 @@ export async function listBestSellers(books: Books, limit: number): Promise<Item
 
 /** Forgives spelling, and is slow: for when typing has paused and `findItems` found nothing. */
 export async function findSimilarItems(books: Books, search: string): Promise<ItemOnOffer[]> {
-  const similar = await readItems(
-    books,
-    await nearSpellings(books, search.slice(0, LONGEST_SEARCH)),
-  );
+  const similar = await readItems(books, await nearSpellings(books, tidySearch(search)));
   return similar.filter((item) => !item.archived);
 }
 

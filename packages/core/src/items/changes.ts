@@ -23,7 +23,7 @@ export async function itemChangeProblem(
 ): Promise<Problem | null> {
   // Even with nothing on hand, old bills can be returned or cancelled in the old unit.
   if (after.unit !== before.unit && (await hasMoved(books, before.id))) {
-    return new Problem('items.unitInUse', { unit: before.unit });
+    return new Problem('items.unitInUse', { field: 'unit', unit: before.unit });
   }
   if (after.stocked === before.stocked && after.batchTracked === before.batchTracked) return null;
 

@@ -30,7 +30,7 @@ async function guardBarcode(books: Books, before: Item | null, after: Item): Pro
   if (alreadyHeld || after.archived) return;
 
   const holder = await findItemByBarcode(books, after.barcode);
-  if (holder) throw new Problem('items.barcodeTaken', { name: holder.name });
+  if (holder) throw new Problem('items.barcodeTaken', { field: 'barcode', name: holder.name });
 }
 
 async function saveFirstStock(books: Books, item: Saved<Item>, stock: FirstStock): Promise<void> {

@@ -7,6 +7,16 @@ import { searchKey, searchWords } from '../text';
 /** Fewer letters than this are near to too many names. */
 const SHORTEST_MISSPELLING = 4;
 
+const LONGEST_SEARCH = 200;
+
+export function tidySearch(typed: string): string {
+  return typed.trim().slice(0, LONGEST_SEARCH);
+}
+
+export function hasWordStarting(key: string): RawBuilder<SqlBool> {
+  return sql`instr(' ' || items.searchKey, ${` ${key}`}) > 0`;
+}
+
 export function holdsEveryWord(search: string): RawBuilder<SqlBool> {
   const words = searchWords(search).map((word) => sql`instr(items.searchKey, ${word}) > 0`);
   const byName = words.length > 0 ? sql.join(words, sql` and `) : sql`instr(items.name, ${search})`;
@@ -23,7 +33,7 @@ export async function nearSpellings(books: Books, search: string): Promise<numbe
   const candidates = await books.db
     .selectFrom('items')
     .select(['source', 'searchKey'])
-    .where(sql<SqlBool>`instr(' ' || searchKey, ${` ${key.charAt(0)}`}) > 0`)
+    .where(hasWordStarting(key.charAt(0)))
     .execute();
   const { default: Fuse } = await import('fuse.js');
   const fuse = new Fuse(candidates, { keys: ['searchKey'], threshold: 0.3, ignoreLocation: true });
@@ -38,7 +48,7 @@ export async function itemSearch(
   books: Books,
   typed: string,
 ): Promise<{ condition: RawBuilder<SqlBool> }> {
-  const search = typed.trim().slice(0, 200);
+  const search = tidySearch(typed);
   if (search === '') return { condition: sql`true` };
 
   const condition = holdsEveryWord(search);

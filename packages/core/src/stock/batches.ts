@@ -6,6 +6,8 @@ import { moneyText, typedMoneyOrBlank } from '../money';
 
 import type { Batch } from '../records';
 
+export type BatchChanges = Pick<Batch, 'expiry' | 'mrp'>;
+
 export const batchFormSchema = z.object({ expiry: typedExpiry, mrp: typedMoneyOrBlank });
 
 export function batchFormValues({ expiry, mrp }: Batch): z.input<typeof batchFormSchema> {
@@ -13,11 +15,7 @@ export function batchFormValues({ expiry, mrp }: Batch): z.input<typeof batchFor
 }
 
 /** Corrects a batch. Bills already made keep what they printed. */
-export function updateBatch(
-  books: Books,
-  id: string,
-  changes: Pick<Batch, 'expiry' | 'mrp'>,
-): Promise<void> {
+export function updateBatch(books: Books, id: string, changes: BatchChanges): Promise<void> {
   return inTransaction(books, async (books) => {
     await saveRecord(books, 'batch', { ...(await getRecord(books, 'batch', id)), ...changes }, id);
   });

@@ -1,5 +1,3 @@
-import { z } from 'zod';
-
 import {
   type Books,
   deleteRecord,
@@ -11,26 +9,11 @@ import {
   type Saved,
   saveRecord,
 } from '../books';
-import {
-  type Paise,
-  type Quantity,
-  quantityText,
-  shareOf,
-  typedMoneyOrBlank,
-  typedQuantity,
-} from '../money';
 import { Problem } from '../problems';
-import {
-  field,
-  type Item,
-  type OpeningStock,
-  postingOf,
-  type StockAdjustment,
-  type Table,
-  type Version,
-} from '../records';
+import { type Item, postingOf, type StockAdjustment, type Table, type Version } from '../records';
 
 import type { Day } from '../dates';
+import type { Paise, Quantity } from '../money';
 
 const ENTRY_TABLES: Table[] = ['openingStock', 'stockAdjustment', 'stockTransfer', 'manufacture'];
 
@@ -96,30 +79,5 @@ export function undoStockEntry(books: Books, id: string): Promise<void> {
     const { table, data } = await entryVersion(books, id);
     if (table === 'openingStock') await saveRecord(books, table, { ...data, qty: 0, cost: 0 }, id);
     else await deleteRecord(books, id);
-  });
-}
-
-export const openingFormSchema = z.object({
-  date: field.day,
-  qty: typedQuantity,
-  cost: typedMoneyOrBlank,
-});
-
-export function openingFormValues(
-  opening: Pick<OpeningStock, 'date' | 'qty'>,
-): z.input<typeof openingFormSchema> {
-  return { date: opening.date, qty: quantityText(opening.qty), cost: '' };
-}
-
-/** With no new cost, each unit keeps the cost that it had. */
-export function correctOpeningStock(
-  books: Books,
-  id: string,
-  { date, qty, cost }: z.output<typeof openingFormSchema>,
-): Promise<void> {
-  return inTransaction(books, async (books) => {
-    const before = await getRecord(books, 'openingStock', id);
-    const atOldRate = before.qty > 0 ? shareOf(before.cost, qty, before.qty) : 0;
-    await saveRecord(books, 'openingStock', { ...before, date, qty, cost: cost ?? atOldRate }, id);
   });
 }

@@ -7,6 +7,8 @@ export * from './low-stock';
 export * from './make-form';
 export * from './manufacture';
 export * from './movements';
+export * from './opening';
+export * from './recipe-form';
 export * from './recipes';
 export * from './reorder';
 export * from './shelves';

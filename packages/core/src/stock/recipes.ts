@@ -1,5 +1,3 @@
-import { z } from 'zod';
-
 import {
   type Books,
   findRecords,
@@ -9,9 +7,10 @@ import {
   type Saved,
   saveRecord,
 } from '../books';
-import { type Quantity, quantityText, typedQuantity } from '../money';
 import { Problem } from '../problems';
-import { type Item, type Recipe, recipeSchema } from '../records';
+
+import type { Quantity } from '../money';
+import type { Item, Recipe } from '../records';
 
 export interface RecipePart {
   item: Saved<Item>;
@@ -66,34 +65,4 @@ export function saveRecipe(books: Books, recipe: Recipe, id?: string): Promise<s
     guardAllStocked(await getRecipe(books, savedId));
     return savedId;
   });
-}
-
-const partField = z.object({
-  itemId: z.string().min(1, 'common.required'),
-  name: z.string(),
-  unit: z.string(),
-  qty: typedQuantity,
-});
-
-export const recipeFormSchema = z
-  .object({ output: partField, lines: z.array(partField) })
-  .transform(({ output, lines }): Recipe => ({
-    outputItemId: output.itemId,
-    outputQty: output.qty,
-    lines,
-  }))
-  .pipe(recipeSchema);
-
-export type RecipeFormValues = z.input<typeof recipeFormSchema>;
-
-export function recipePartValues(item: Saved<Item>, qty?: Quantity): z.input<typeof partField> {
-  return { itemId: item.id, name: item.name, unit: item.unit, qty: qty ? quantityText(qty) : '' };
-}
-
-export function recipeFormValues(recipe: FullRecipe | null): RecipeFormValues {
-  if (!recipe) return { output: { itemId: '', name: '', unit: '', qty: '' }, lines: [] };
-  return {
-    output: recipePartValues(recipe.output.item, recipe.output.qty),
-    lines: recipe.materials.map(({ item, qty }) => recipePartValues(item, qty)),
-  };
 }

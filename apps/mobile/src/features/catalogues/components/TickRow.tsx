@@ -27,6 +27,7 @@ export function TickRow({ label, hint, heading, ticked, added, onPress }: TickRo
     <Tappable
       role="checkbox"
       aria-label={label}
+      accessibilityHint={added ? t('catalogues.alreadyAdded') : hint}
       aria-checked={ticked}
       disabled={added}
       onPress={onPress}

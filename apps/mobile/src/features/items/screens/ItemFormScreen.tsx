@@ -26,62 +26,14 @@ import {
   newItemFormValues,
   saveItem,
 } from '@bahi/core/items';
-import { unitLabel } from '@bahi/i18n';
 
 import { FindingFields } from '../components/FindingFields';
 import { GstRateField } from '../components/GstRateField';
-import { NewBatchFields } from '../components/NewBatchFields';
 import { SecondUnitFields } from '../components/SecondUnitFields';
+import { BatchFields, StockFields } from '../components/StockFields';
 import { TaxDetailFields } from '../components/TaxDetailFields';
 import { UnitField } from '../components/UnitField';
 import { useItemToEdit } from '../hooks/useItems';
-
-import type { ItemFormProps } from '../components/item-form';
-
-type StockFieldsProps = ItemFormProps & { takesOpening: boolean };
-
-function StockFields({ control, takesOpening }: StockFieldsProps): ReactNode {
-  const t = useText();
-  const [unit, altUnit, perAltUnit] = useWatch({
-    control,
-    name: ['unit', 'altUnit', 'pricedPerAltUnit'],
-  });
-  return (
-    <Pair>
-      {takesOpening && (
-        <TextField
-          control={control}
-          name="openingQty"
-          kind="quantity"
-          label={t('items.fields.opening')}
-          hint={t('items.hints.opening')}
-          suffix={unitLabel(t, (perAltUnit && altUnit) || unit)}
-        />
-      )}
-      <TextField
-        control={control}
-        name="reorderLevel"
-        kind="quantity"
-        label={t('items.fields.reorderLevel')}
-        hint={t('items.hints.reorderLevel')}
-        suffix={unitLabel(t, unit)}
-      />
-    </Pair>
-  );
-}
-
-function BatchFields({ control, takesOpening }: StockFieldsProps): ReactNode {
-  const t = useText();
-  const [tracked, openingQty] = useWatch({ control, name: ['batchTracked', 'openingQty'] });
-  return (
-    <>
-      <ToggleField control={control} name="batchTracked" label={t('items.fields.batchTracked')} />
-      {takesOpening && tracked && openingQty !== '' && (
-        <NewBatchFields control={control} codeName="openingBatch" expiryName="openingExpiry" />
-      )}
-    </>
-  );
-}
 
 function ItemForm({ item, moved, business, categories }: ItemToEdit): ReactNode {
   const t = useText();

@@ -1,11 +1,17 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useForm } from 'react-hook-form';
 
-import { Button, Sheet, showToast, TextField } from '@/components';
+import { FormSheet, showToast, TextField } from '@/components';
 import { ExpiryField } from '@/features/items/components/ExpiryField';
 import { useBooksAction } from '@/providers/queries';
 import { useText } from '@/providers/text';
-import { batchFormSchema, batchFormValues, type StockedBatch, updateBatch } from '@bahi/core/stock';
+import {
+  type BatchChanges,
+  batchFormSchema,
+  batchFormValues,
+  type StockedBatch,
+  updateBatch,
+} from '@bahi/core/stock';
 
 import type { ReactNode } from 'react';
 
@@ -17,25 +23,26 @@ interface BatchSheetProps {
 export function BatchSheet({ batch, onClose }: BatchSheetProps): ReactNode {
   const t = useText();
   const update = useBooksAction(updateBatch);
-  const { control, handleSubmit } = useForm({
+  const form = useForm({
     resolver: zodResolver(batchFormSchema),
     defaultValues: batchFormValues(batch),
   });
 
-  const save = handleSubmit(async (changes) => {
+  async function save(changes: BatchChanges): Promise<void> {
     await update(batch.id, changes);
     showToast(t('common.saved'));
-    onClose();
-  });
+  }
 
   return (
-    <Sheet
+    <FormSheet
       title={batch.code}
+      form={form}
+      doneLabel={t('common.save')}
+      onDone={save}
       onClose={onClose}
-      footer={<Button label={t('common.save')} onPress={save} />}
     >
-      <ExpiryField control={control} name="expiry" />
-      <TextField control={control} name="mrp" kind="money" label={t('items.fields.mrp')} />
-    </Sheet>
+      <ExpiryField control={form.control} name="expiry" />
+      <TextField control={form.control} name="mrp" kind="money" label={t('items.fields.mrp')} />
+    </FormSheet>
   );
 }

@@ -1,7 +1,7 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useForm } from 'react-hook-form';
 
-import { Button, Sheet, TextField } from '@/components';
+import { FormSheet, TextField } from '@/components';
 import { useBooksAction } from '@/providers/queries';
 import { useText } from '@/providers/text';
 import { godownFormSchema, type ListedGodown, saveGodown } from '@bahi/core/stock';
@@ -16,24 +16,27 @@ interface GodownNameSheetProps {
 
 export function GodownNameSheet({ godown, onClose }: GodownNameSheetProps): ReactNode {
   const t = useText();
-  const saveNamed = useBooksAction(saveGodown);
-  const { control, handleSubmit } = useForm({
+  const save = useBooksAction(saveGodown);
+  const form = useForm({
     resolver: zodResolver(godownFormSchema),
     defaultValues: { name: godown?.name ?? '' },
   });
 
-  const save = handleSubmit(async ({ name }) => {
-    await saveNamed(name, godown?.id);
-    onClose();
-  });
-
   return (
-    <Sheet
+    <FormSheet
       title={t(godown ? 'stock.godowns.rename' : 'stock.godowns.add')}
+      form={form}
+      doneLabel={t('common.save')}
+      onDone={({ name }) => save(name, godown?.id)}
       onClose={onClose}
-      footer={<Button label={t('common.save')} onPress={save} />}
     >
-      <TextField control={control} name="name" kind="name" label={t('common.name')} autoFocus />
-    </Sheet>
+      <TextField
+        control={form.control}
+        name="name"
+        kind="name"
+        label={t('common.name')}
+        autoFocus
+      />
+    </FormSheet>
   );
 }

@@ -1,11 +1,12 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useForm } from 'react-hook-form';
 
-import { Button, DateField, Sheet, showToast, TextField } from '@/components';
+import { DateField, FormSheet, showToast, TextField } from '@/components';
 import { useBooksAction } from '@/providers/queries';
 import { useText } from '@/providers/text';
 import {
   correctOpeningStock,
+  type OpeningChanges,
   openingFormSchema,
   openingFormValues,
   type StockEntry,
@@ -24,22 +25,24 @@ interface OpeningSheetProps {
 export function OpeningSheet({ entry, line, onClose }: OpeningSheetProps): ReactNode {
   const t = useText();
   const correct = useBooksAction(correctOpeningStock);
-  const { control, handleSubmit } = useForm({
+  const form = useForm({
     resolver: zodResolver(openingFormSchema),
     defaultValues: openingFormValues({ date: entry.date, qty: line.qty }),
   });
+  const { control } = form;
 
-  const save = handleSubmit(async (changes) => {
+  async function save(changes: OpeningChanges): Promise<void> {
     await correct(entry.id, changes);
     showToast(t('common.saved'));
-    onClose();
-  });
+  }
 
   return (
-    <Sheet
+    <FormSheet
       title={t('stock.entries.openingStock')}
+      form={form}
+      doneLabel={t('common.save')}
+      onDone={save}
       onClose={onClose}
-      footer={<Button label={t('common.save')} onPress={save} />}
     >
       <TextField
         control={control}
@@ -56,6 +59,6 @@ export function OpeningSheet({ entry, line, onClose }: OpeningSheetProps): React
         hint={t('stock.sameCostHint')}
       />
       <DateField control={control} name="date" label={t('common.date')} />
-    </Sheet>
+    </FormSheet>
   );
 }
