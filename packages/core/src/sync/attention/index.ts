@@ -1,6 +1,7 @@
 import { listClashes, settleClash } from './clashes';
-import { listDoubleConversions, listExcessReturns } from './doubles';
+import { listDoubleConversions } from './conversions';
 import { listRefusals, settleRefusal } from './refusals';
+import { listExcessReturns } from './returns';
 import { listExcessStaffPay } from './staff-pay';
 import { type Books, inTransaction, saveRecord } from '../../books';
 import { Problem } from '../../problems';

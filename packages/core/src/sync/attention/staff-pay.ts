@@ -1,6 +1,6 @@
 import { sql } from 'kysely';
 
-import { unlessAccepted } from './doubles';
+import { unlessAccepted } from './acceptance';
 
 import type { Concern } from './concern';
 import type { Books } from '../../books';

@@ -1,58 +1,16 @@
 import { sql } from 'kysely';
 
-import { type Books, findRecord, findRecords } from '../../books';
+import { unlessAccepted } from './acceptance';
+import { type Books, findRecords } from '../../books';
 import { quantityIn } from '../../documents';
-import { idFromCause } from '../../records';
-import { summariesOf } from '../summary';
 
 import type { Concern } from './concern';
 import type { Quantity } from '../../money';
-
-// What one device would have refused, two offline devices can both do. Both records stand until
-// the owner cancels one, or accepts them.
-
-interface Double extends Pick<Concern, 'kind' | 'excess'> {
-  subjectId: string;
-  otherIds: string[];
-}
 
 interface ExcessLine {
   billId: string;
   billKey: number;
   qty: Quantity;
-}
-
-/** Its id follows from the records involved, so a further one raises the matter afresh. */
-export async function unlessAccepted(books: Books, double: Double): Promise<Concern[]> {
-  const { subjectId, otherIds, ...details } = double;
-  const id = idFromCause(subjectId, details.kind, ...otherIds);
-  if (await findRecord(books, 'acceptance', id)) return [];
-
-  const [subject] = await summariesOf(books, [subjectId]);
-  if (!subject) return [];
-  const others = await summariesOf(books, otherIds);
-  return [{ ...details, id, subject, others, choices: ['accept'] }];
-}
-
-async function doubleConversionOf(books: Books, subjectId: string): Promise<Concern[]> {
-  const bills = await books.db
-    .selectFrom('conversions')
-    .select('toId')
-    .where('fromId', '=', subjectId)
-    .orderBy('toId')
-    .execute();
-  const otherIds = bills.map(({ toId }) => toId);
-  return unlessAccepted(books, { kind: 'doubleConversion', subjectId, otherIds });
-}
-
-export async function listDoubleConversions(books: Books): Promise<Concern[]> {
-  const sources = await books.db
-    .selectFrom('conversions')
-    .select('fromId')
-    .groupBy('fromId')
-    .having(({ fn }) => fn.countAll(), '>', 1)
-    .execute();
-  return (await Promise.all(sources.map(({ fromId }) => doubleConversionOf(books, fromId)))).flat();
 }
 
 /** A bill that was cancelled meanwhile has no lines, so all that came back against it is excess. */
