@@ -4,11 +4,10 @@ import { openBooks } from '@bahi/core/books';
 import {
   createOffice,
   createSyncEngine,
-  openReplica,
+  foundReplica,
   type Send,
   sendFor,
   type SettingsStore,
-  updateReplica,
   withHeaders,
 } from '@bahi/core/sync';
 
@@ -42,8 +41,7 @@ export async function seedDemoShop(services: Services, http: Send): Promise<void
     clock: services.clock,
     newId: () => v7(),
   });
-  await openReplica(books);
-  await updateReplica(books, { suffix: 'A', complete: 1 });
+  await foundReplica(books);
   await tradeDemoShop(books);
 
   const { token } = await beginLogin(services, DEMO_OWNER);

@@ -134,3 +134,16 @@ test("a business that the server has lost altogether is rebuilt from its owner's
   await b.session.switchTo(a.books.businessId);
   expect(await b.numberOf(bill)).toBe('INV-0001');
 });
+
+test('a phone whose suffix a forgetful server gave away takes its new one at once', async () => {
+  const { server, addPhone } = await openWorld();
+  const backup = await server.backUp();
+  const b = await addPhone();
+  await server.restore(backup, { diskLost: true });
+  await addPhone();
+
+  await b.signIn(OWNER_PHONE);
+  await b.sync();
+
+  expect(b.books.device.suffix).toBe('C');
+});

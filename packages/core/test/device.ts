@@ -7,8 +7,7 @@ import { databaseOver, type SqliteConnection, type SqlValue } from '../src/books
 import type { Databases, SessionServices } from '../src/session';
 import type { Network, SecretStore, SettingsStore } from '../src/sync';
 
-export function memorySettings(): SettingsStore {
-  const values = new Map<string, string>();
+export function memorySettings(values = new Map<string, string>()): SettingsStore {
   return {
     get: (key) => values.get(key),
     set: (key, value) => void values.set(key, value),
@@ -64,15 +63,24 @@ function memoryDatabases(files: Map<string, Sqlite.Database>): Databases {
  */
 export function testDevice(link: { url: string; network: Network }, deviceName = 'Test phone') {
   const files = new Map<string, Sqlite.Database>();
+  const storedSettings = new Map<string, string>();
   const services = {
     serverUrl: link.url,
     network: link.network,
     deviceName,
     clock: testClock(),
     newId: () => v7(),
-    settings: memorySettings(),
+    settings: memorySettings(storedSettings),
     secrets: memorySecrets(),
     databases: memoryDatabases(files),
   } satisfies SessionServices;
-  return { ...services, files };
+  return { ...services, files, storedSettings };
+}
+
+type TestDevice = ReturnType<typeof testDevice>;
+
+/** What a phone's own backup brings to another: the files and the settings, and no secret. */
+export function copyStorage(from: TestDevice, to: TestDevice) {
+  for (const [key, value] of from.storedSettings) to.settings.set(key, value);
+  for (const [name, file] of from.files) to.files.set(name, new Sqlite(file.serialize()));
 }

@@ -70,6 +70,16 @@ export async function areNumbersHeld(services: Services, businessId: string): Pr
   return awaited !== undefined;
 }
 
+export async function devicesOfOthers({ accounts }: Services, member: Member): Promise<string[]> {
+  const devices = await accounts
+    .selectFrom('devices')
+    .select('id')
+    .where('businessId', '=', member.businessId)
+    .where('phone', '!=', member.phone)
+    .execute();
+  return devices.map(({ id }) => id);
+}
+
 export async function listDevices(services: Services, asker: Member): Promise<Device[]> {
   const devices = await services.accounts
     .selectFrom('devices')

@@ -18,6 +18,11 @@ import type { Problem } from '@bahi/core/problems';
 export type Verdict =
   { outcome: 'stored' | 'repeat' | 'stale' } | { outcome: 'refused'; reason: Problem['code'] };
 
+export interface Sender extends Member {
+  /** The ids of the devices on which other people have joined the business. */
+  othersDevices: string[];
+}
+
 /** Far beyond any clock, and far enough below 2^53 that the owner's next edit can count past it. */
 const HIGHEST_BILLER_COUNT = 2 ** 50;
 
@@ -30,17 +35,20 @@ function belongsInBooks(sender: Member, sent: Version, standing: Version | undef
   return (sent.table === 'business') === (sent.id === sender.businessId);
 }
 
-/** An owner's device passes on others' work after a restore. A biller speaks only for themselves. */
-function isBillersOwnSave(biller: Member, sent: Version): boolean {
+/**
+ * An owner's device passes on others' work after a restore. A biller speaks only for themselves,
+ * though their new phone may bring what they saved on the old one.
+ */
+function isBillersOwnSave(biller: Sender, sent: Version): boolean {
   const counts = [sent.updatedAt, ...Object.values(sent.seen)];
   return (
-    sent.deviceId === biller.deviceId &&
+    !biller.othersDevices.includes(sent.deviceId) &&
     sent.author === biller.phone &&
     counts.every((count) => count <= HIGHEST_BILLER_COUNT)
   );
 }
 
-function billerMaySend(biller: Member, sent: Version, standing: Version | undefined): boolean {
+function billerMaySend(biller: Sender, sent: Version, standing: Version | undefined): boolean {
   if (!isBillersOwnSave(biller, sent)) return false;
   // Ids worked out from a cause are reserved for what the owner's devices will make.
   if (!standing) return uuidVersion(sent.id) !== 5 && billerMaySave(biller.phone, undefined, sent);
@@ -56,7 +64,7 @@ function differInSeries(sent: Version, standing: Version): boolean {
 }
 
 /** Decides what becomes of one version that was pushed. */
-export function judge(sender: Member, sent: Version, standing: Version | undefined): Verdict {
+export function judge(sender: Sender, sent: Version, standing: Version | undefined): Verdict {
   const isBiller = sender.role === 'biller';
   if (isBiller && !billerMaySend(sender, sent, standing)) return refused('common.ownerOnly');
   if (!belongsInBooks(sender, sent, standing)) return refused('common.invalid');

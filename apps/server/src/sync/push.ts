@@ -4,11 +4,11 @@ import { confirmedNumberOf, type Envelope, type Version } from '@bahi/core/recor
 import { billerView } from './biller-view';
 import { type Change, readChange } from './change';
 import { trackCredit } from './credit';
-import { judge } from './judge';
+import { judge, type Sender } from './judge';
 import { decideNumbers } from './numbering';
 import { append, type Entry, readStanding, type Shop } from './records';
 import { applicantFor, clashFor, entriesFor, type Ruling, settle, type Settled } from './rulings';
-import { areNumbersHeld } from '../members/devices';
+import { areNumbersHeld, devicesOfOthers } from '../members/devices';
 
 import type { Member } from '../auth/caller';
 import type { Services } from '../services';
@@ -20,7 +20,7 @@ export interface Pushed {
   renumbered: boolean;
 }
 
-async function ruleOn(shop: Shop, sender: Member, versions: Version[]): Promise<Ruling[]> {
+async function ruleOn(shop: Shop, sender: Sender, versions: Version[]): Promise<Ruling[]> {
   const standing = await readStanding(
     shop,
     versions.map(({ id }) => id),
@@ -45,11 +45,12 @@ async function newClashes(shop: Shop, rulings: Ruling[]): Promise<Entry[]> {
 
 async function store(services: Services, sender: Member, versions: Version[]): Promise<Settled[]> {
   const areHeld = await areNumbersHeld(services, sender.businessId);
+  const othersDevices = await devicesOfOthers(services, sender);
   const receipt = { receivedAt: services.clock.now(), sentBy: sender.phone };
 
   return services.commit(async (db) => {
     const shop = { db, businessId: sender.businessId };
-    const rulings = await ruleOn(shop, sender, versions);
+    const rulings = await ruleOn(shop, { ...sender, othersDevices }, versions);
     const applicants = rulings.flatMap((ruling) => applicantFor(sender, ruling));
     const numbers = await decideNumbers(shop, applicants, { areHeld });
     const settled = rulings.map((ruling) => settle(ruling, numbers));

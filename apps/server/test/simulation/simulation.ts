@@ -3,7 +3,7 @@ import { v7 } from 'uuid';
 import { getRecord, type Role } from '@bahi/core/books';
 import { createBusiness } from '@bahi/core/business';
 import { confirmedNumberOf } from '@bahi/core/records';
-import { hasCode, openReplica, updateReplica, withHeaders } from '@bahi/core/sync';
+import { foundReplica, hasCode, withHeaders } from '@bahi/core/sync';
 import { testClock } from '@bahi/core/test/clock';
 import { OWNER_PHONE, rupees, shopOver, STARTER_NAMES, TEST_BUSINESS } from '@bahi/core/test/shop';
 
@@ -33,8 +33,7 @@ export type Step =
   | { do: 'crashInSync'; on: DeviceName; afterStatements: number };
 
 async function foundShop({ books }: Device) {
-  await openReplica(books);
-  await updateReplica(books, { suffix: 'A', complete: 1 });
+  await foundReplica(books);
   await createBusiness(books, TEST_BUSINESS, STARTER_NAMES);
 
   const shop = shopOver(books);

@@ -11,7 +11,7 @@ import { mergeMemberships, notebookOf } from './notes';
 import { createShelf, type Shelved } from './shelf';
 import { openOtherBusinesses, showChosenBusiness, showRestore } from './show';
 import { signedInAs } from './signed-in';
-import { forgetLogin, type Login, readLogin, saveLogin } from './vault';
+import { deviceIdOf, forgetLogin, type Login, readLogin, saveLogin } from './vault';
 
 import type { Session, SessionServices, SessionState } from './types';
 
@@ -39,10 +39,11 @@ export function createSession(services: SessionServices): Session {
   }
 
   function openAccount(login: Login): Account {
-    const { phone } = login;
+    const { phone, deviceId } = login;
     const line = signedInAs(login, services, http);
     const notebook = notebookOf(settings, phone);
-    const shelf = createShelf(services, { phone, send: line.send, notebook, onOpened: watch });
+    const owner = { phone, deviceId, send: line.send, notebook, onOpened: watch };
+    const shelf = createShelf(services, owner);
     const opened = { line, notebook, shelf, state };
 
     settings.set(LAST_PHONE_KEY, phone);
@@ -154,7 +155,7 @@ export function createSession(services: SessionServices): Session {
     const tokens = await ask(http, tokensReply, call);
     await inTurn(async () => {
       if (account) await closeAccount({ stage: 'starting' });
-      await saveLogin(services, { phone, ...tokens });
+      await saveLogin(services, { ...tokens, phone, deviceId: await deviceIdOf(services, phone) });
     });
     await start();
   }

@@ -2,19 +2,16 @@ import { type Books, openBooks, type Role } from '../books';
 import { forgetUnfinished } from '../documents';
 import {
   createSyncEngine,
+  FIRST_SUFFIX,
+  foundReplica,
   openReplica,
   removeBookmark,
   type Send,
   type SyncEngine,
-  updateReplica,
 } from '../sync';
-import { deviceIdOf } from './vault';
 
 import type { Notebook } from './notes';
 import type { Membership, SessionServices } from './types';
-
-/** The device that makes a business is its first, so it knows its suffix with no signal. */
-const FIRST_SUFFIX = 'A';
 
 export interface Shelved {
   books: Books;
@@ -34,6 +31,7 @@ export interface Shelf {
 
 interface ShelfOwner {
   phone: string;
+  deviceId: string;
   send: Send;
   notebook: Notebook;
   onOpened(shelved: Shelved): void;
@@ -41,7 +39,7 @@ interface ShelfOwner {
 
 export function createShelf(services: SessionServices, owner: ShelfOwner): Shelf {
   const { databases, settings, clock, newId, deviceName } = services;
-  const { phone, send, notebook } = owner;
+  const { phone, deviceId, send, notebook } = owner;
   const shelf = new Map<string | null, Shelved>();
 
   function fileName(businessId: string): string {
@@ -51,7 +49,7 @@ export function createShelf(services: SessionServices, owner: ShelfOwner): Shelf
   /** The role counts only for a new file. An older one holds the view it was pulled under. */
   async function openFile(businessId: string, role: Role): Promise<Books> {
     const db = await databases.open(fileName(businessId));
-    const device = { id: deviceIdOf(services, phone), suffix: FIRST_SUFFIX };
+    const device = { id: deviceId, suffix: FIRST_SUFFIX };
     try {
       const user = { phone, role };
       const books = await openBooks({ db, businessId, user, device, clock, newId });
@@ -75,7 +73,7 @@ export function createShelf(services: SessionServices, owner: ShelfOwner): Shelf
   async function create(setUp: (books: Books) => Promise<void>): Promise<Shelved> {
     const books = await openFile(newId(), 'owner');
     try {
-      await updateReplica(books, { suffix: FIRST_SUFFIX, complete: 1 });
+      await foundReplica(books);
       await setUp(books);
     } catch (error) {
       await books.db.destroy();

@@ -15,9 +15,9 @@ export function showRestore({ state }: Account, { sync }: Shelved): void {
 
 async function showShelved(account: Account, shelved: Shelved): Promise<void> {
   const { sync } = shelved;
-  if (account.state.getState().business?.sync === sync) return;
-
   const { complete, suffix } = await readReplica(shelved.books);
+  const shown = account.state.getState().business;
+  if (shown?.sync === sync && shown.books.device.suffix === suffix) return;
   if (!complete || suffix === null) return showRestore(account, shelved);
 
   const books = { ...shelved.books, device: { ...shelved.books.device, suffix } };

@@ -1,6 +1,6 @@
 import { Problem } from '../problems';
 import { ask, type Call, hasCode, HEADERS, type Send, tokensReply, withHeaders } from '../sync';
-import { deviceIdOf, type Login, saveLogin } from './vault';
+import { type Login, saveLogin } from './vault';
 
 import type { SessionServices } from './types';
 
@@ -15,12 +15,11 @@ export interface SignedIn {
 }
 
 export function signedInAs(first: Login, services: SessionServices, http: Send): SignedIn {
-  const deviceId = deviceIdOf(services, first.phone);
   let login = first;
   let refreshing: Promise<void> | null = null;
   let hasEnded = false;
 
-  function sendAs({ token }: Login): Send {
+  function sendAs({ token, deviceId }: Login): Send {
     return withHeaders(http, { authorization: `Bearer ${token}`, [HEADERS.device]: deviceId });
   }
 

@@ -10,7 +10,7 @@ export interface Bookmark {
 }
 
 function keyOf(books: Books): string {
-  return `sync.${books.device.id}.${books.businessId}`;
+  return `sync.${books.user.phone}.${books.businessId}`;
 }
 
 /** A bookmark that was saved for another file, role or generation counts for nothing. */

@@ -2,11 +2,11 @@ import { createStore } from 'zustand/vanilla';
 
 import { type Books, countPending } from '../books';
 import { readBookmark } from './bookmark';
-import { asProblem, type Send } from './http';
+import { asProblem, type Send, sendFor } from './http';
 import { unsentMediaKeys } from './media';
 import { delayAfter, portionAfterTimeout } from './pace';
 import { openReplica } from './replica';
-import { runRound, sendFor } from './round';
+import { runRound } from './round';
 import { createAborter, runAfter } from './runtime';
 
 import type { SettingsStore } from './ports';

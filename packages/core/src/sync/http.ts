@@ -1,8 +1,10 @@
 import axios, { type AxiosRequestConfig, type AxiosResponse, isAxiosError } from 'axios';
 
 import { Problem } from '../problems';
-import { problemReply } from './protocol';
+import { RECORD_FORMAT } from '../records';
+import { HEADERS, problemReply } from './protocol';
 
+import type { Books } from '../books';
 import type { z } from 'zod';
 
 const TIMEOUT = 15_000;
@@ -60,4 +62,17 @@ export async function ask<Reply>(send: Send, reply: z.ZodType<Reply>, call: Call
 
 export function withHeaders(send: Send, headers: Record<string, string>): Send {
   return (call) => send({ ...call, headers: { ...headers, ...call.headers } });
+}
+
+/** Makes every call name the business, the device and the record format. */
+export function sendFor(books: Pick<Books, 'businessId' | 'device'>, send: Send): Send {
+  return withHeaders(send, {
+    [HEADERS.business]: books.businessId,
+    [HEADERS.device]: books.device.id,
+    [HEADERS.format]: String(RECORD_FORMAT),
+  });
+}
+
+export function inGeneration(send: Send, generation: string | null): Send {
+  return generation === null ? send : withHeaders(send, { [HEADERS.generation]: generation });
 }

@@ -10,6 +10,6 @@ export * from './pending';
 export * from './ports';
 export * from './protocol';
 export * from './replica';
-export { sendFor } from './round';
+export { keepOnlyUnsent } from './start-over';
 export * from './status';
 export type { RecordSummary } from './summary';

@@ -5,7 +5,10 @@ export interface SettingsStore {
   remove(key: string): void;
 }
 
-/** Keys hold only letters, digits, `.`, `-` and `_`, and values stay under 2 KB. */
+/**
+ * What is kept here never reaches another device, not even through a backup. Keys hold only letters,
+ * digits, `.`, `-` and `_`, and values stay under 2 KB.
+ */
 export interface SecretStore {
   get(key: string): Promise<string | null>;
   set(key: string, value: string): Promise<void>;

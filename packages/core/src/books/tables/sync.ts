@@ -8,6 +8,8 @@ export interface SyncTables {
   replica: {
     /** Changes whenever the file must be pulled from the start, which voids the saved cursor. */
     id: string;
+    /** The device that the suffix was given to. A backup can bring the file to another. */
+    deviceId: string;
     /** The role whose view of the business the file holds. */
     role: Role;
     suffix: string | null;

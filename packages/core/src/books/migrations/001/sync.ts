@@ -1,6 +1,7 @@
 export const SYNC_TABLES = [
   `create table replica (
-    id text not null, role text not null, suffix text, generation text, complete integer not null
+    id text not null, deviceId text not null, role text not null,
+    suffix text, generation text, complete integer not null
   )`,
 
   `create table refusals (
