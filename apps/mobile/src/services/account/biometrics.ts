@@ -10,6 +10,7 @@ export const biometrics: Biometrics = {
       promptMessage: prompt,
       cancelLabel: cancel,
       disableDeviceFallback: true,
+      fallbackLabel: '',
     });
     return result.success;
   },

@@ -1,11 +1,14 @@
 import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
 import { launchImageLibraryAsync } from 'expo-image-picker';
+import { Platform } from 'react-native';
 
 import { PICTURE_LONGEST_SIDE } from '@bahi/core/business';
 
 /** The system's photo picker needs no permission. */
 export async function pickPicture(): Promise<string | null> {
-  const photo = (await launchImageLibraryAsync({ mediaTypes: 'images', allowsEditing: true }))
+  // iOS crops only to a square, which would cut the ends off a signature.
+  const allowsEditing = Platform.OS === 'android';
+  const photo = (await launchImageLibraryAsync({ mediaTypes: 'images', allowsEditing }))
     .assets?.[0];
   if (!photo) return null;
 

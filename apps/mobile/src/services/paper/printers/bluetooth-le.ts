@@ -6,7 +6,7 @@ import { inChunks, type Link, type OnReply } from './link';
 import { pause } from '../../pause';
 
 import type { PrinterDevice } from '@bahi/core/printing';
-import type { BleManager, Characteristic, Device } from 'react-native-ble-plx';
+import type { BleError, BleManager, Characteristic, Device } from 'react-native-ble-plx';
 
 const SCAN_MS = 4000;
 const CONNECT_TIMEOUT_MS = 8000;
@@ -22,13 +22,20 @@ const DRAIN_MS = 500;
 /** How the ids of the characteristics that receipt printers listen on begin. */
 const PRINTER_INPUTS = ['00002af1-', '49535343-8841-', 'bef8d6c9-', '0000ff02-', '0000ffe1-'];
 
+/** The library's code for a scan that Android 11 or older refuses while Location is off. */
+const LOCATION_IS_OFF = 601;
+
+function scanFailure(error: BleError): Error {
+  return error.errorCode === LOCATION_IS_OFF ? new Problem('printing.locationNeeded') : error;
+}
+
 /** Many printers advertise no service, so every device with a name is listed. */
 export async function findBleDevices(manager: BleManager): Promise<PrinterDevice[]> {
   const found = new Map<string, PrinterDevice>();
   const failed = new Promise<never>((_resolve, reject) => {
     manager
       .startDeviceScan(null, null, (error, device) => {
-        if (error) reject(error);
+        if (error) reject(scanFailure(error));
         const name = device?.name ?? device?.localName;
         if (device && name) found.set(device.id, { link: 'bluetoothLe', address: device.id, name });
       })

@@ -3,7 +3,7 @@ import { toByteArray } from 'base64-js';
 import { sendToPrinter } from '@bahi/core/printing';
 
 import { openClassicLink } from './bluetooth-classic';
-import { openBleLink } from './bluetooth-le';
+import { findBleDevices, openBleLink } from './bluetooth-le';
 import { portOver } from './link';
 
 const JOB = Uint8Array.from({ length: 250 }, (_, index) => index);
@@ -42,6 +42,15 @@ describe('Bluetooth LE', () => {
     const manager = { connectToDevice: async () => device };
     return portOver((onReply) => openBleLink(manager, 'printer', onReply));
   }
+
+  test('a search that needs Location switched on says so', async () => {
+    const manager = {
+      startDeviceScan: async (_services, _options, listener) => listener({ errorCode: 601 }, null),
+      stopDeviceScan: async () => undefined,
+    };
+
+    await expect(findBleDevices(manager)).rejects.toThrow('printing.locationNeeded');
+  });
 
   test.each([
     [{ mtu: 23 }, 20],

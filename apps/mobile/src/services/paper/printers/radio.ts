@@ -10,13 +10,14 @@ import type BluetoothClassic from 'react-native-bluetooth-classic';
 type Purpose = 'scan' | 'connect';
 
 const ANDROID_12 = 31;
+const LOCATION = 'android.permission.ACCESS_FINE_LOCATION';
 
 function permissionsFor(purpose: Purpose): Permission[] {
   if (Platform.OS !== 'android') return [];
   if (Platform.Version >= ANDROID_12) {
     return ['android.permission.BLUETOOTH_SCAN', 'android.permission.BLUETOOTH_CONNECT'];
   }
-  return purpose === 'scan' ? ['android.permission.ACCESS_FINE_LOCATION'] : [];
+  return purpose === 'scan' ? [LOCATION] : [];
 }
 
 let lastRequest: Promise<unknown> = Promise.resolve();
@@ -29,8 +30,9 @@ async function askPermission(purpose: Purpose): Promise<void> {
   const request = lastRequest.then(() => PermissionsAndroid.requestMultiple(permissions));
   lastRequest = Promise.allSettled([request]);
   const answers = Object.values(await request);
-  if (answers.some((answer) => answer !== 'granted'))
-    throw new Problem('printing.bluetoothRefused');
+  if (answers.every((answer) => answer === 'granted')) return;
+  if (permissions.includes(LOCATION)) throw new Problem('printing.locationNeeded');
+  throw new Problem('printing.bluetoothRefused');
 }
 
 /** On iOS the state stays unknown until the person has answered the permission prompt. */
