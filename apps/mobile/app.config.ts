@@ -1,8 +1,47 @@
+import { readdirSync, readFileSync } from 'node:fs';
+import path from 'node:path';
+
+import privacyManifests from './privacy-manifest';
+
 import type { ExpoConfig } from 'expo/config';
 
 const BRAND_BLUE = '#1563C7';
-const CAMERA_REASON = 'Pakki Bahi uses the camera to scan barcodes.';
-const LANGUAGES = ['en', 'as', 'bn', 'gu', 'hi', 'kn', 'ml', 'mr', 'or', 'pa', 'ta', 'te'];
+
+/** Both stores want a higher one with every upload. */
+const BUILD_NUMBER = 1;
+
+const LOCALE_FOLDER = path.join(__dirname, '../../packages/i18n/src/locales');
+const LANGUAGES = readdirSync(LOCALE_FOLDER)
+  .filter((file) => file.endsWith('.json'))
+  .map((file) => path.basename(file, '.json'));
+
+type Translate = (key: string) => string;
+
+function textsIn(language: string): Translate {
+  const texts = JSON.parse(readFileSync(path.join(LOCALE_FOLDER, `${language}.json`), 'utf8'));
+  return (key) => key.split('.').reduce((group, name) => group[name], texts);
+}
+
+/** What an iPhone says when it asks for a permission. */
+function permissionReasons(t: Translate): Record<string, string> {
+  return {
+    NSBluetoothAlwaysUsageDescription: t('permissions.bluetooth'),
+    NSCameraUsageDescription: t('permissions.camera'),
+    NSContactsUsageDescription: t('permissions.contacts'),
+    NSFaceIDUsageDescription: t('permissions.face'),
+    NSLocalNetworkUsageDescription: t('permissions.localNetwork'),
+    // The share sheet's "Save Image" needs this.
+    NSPhotoLibraryAddUsageDescription: t('permissions.savePhoto'),
+    NSPhotoLibraryUsageDescription: t('permissions.choosePhoto'),
+  };
+}
+
+function systemTexts(t: Translate): Record<'android' | 'ios', Record<string, string>> {
+  return {
+    android: { app_name: t('common.appName') },
+    ios: { CFBundleDisplayName: t('common.appName'), ...permissionReasons(t) },
+  };
+}
 
 const config: ExpoConfig = {
   name: 'Pakki Bahi',
@@ -14,33 +53,41 @@ const config: ExpoConfig = {
   orientation: 'portrait',
   userInterfaceStyle: 'automatic',
   icon: './assets/icon.png',
+  locales: Object.fromEntries(LANGUAGES.map((code) => [code, systemTexts(textsIn(code))])),
   ios: {
     bundleIdentifier: 'app.pakkibahi',
+    buildNumber: String(BUILD_NUMBER),
     supportsTablet: true,
+    // The only encryption is the system's own: HTTPS and the keychain.
+    config: { usesNonExemptEncryption: false },
+    privacyManifests,
     infoPlist: {
+      ...permissionReasons(textsIn('en')),
+      CFBundleAllowMixedLocalizations: true,
       LSApplicationQueriesSchemes: ['whatsapp'],
-      NSLocalNetworkUsageDescription: 'Pakki Bahi prints receipts on printers in your network.',
-      // The share sheet's "Save Image" needs this.
-      NSPhotoLibraryAddUsageDescription: 'Pakki Bahi saves the picture of a bill when you ask.',
     },
   },
   android: {
     package: 'app.pakkibahi',
+    versionCode: BUILD_NUMBER,
     adaptiveIcon: {
       foregroundImage: './assets/adaptive-icon.png',
       monochromeImage: './assets/monochrome-icon.png',
       backgroundColor: BRAND_BLUE,
     },
-    // A copy restored by Android would share this phone's device id. The server is the backup.
+    // The server is the backup. The rules of expo-secure-store keep the books out of transfers too.
     allowBackup: false,
     // Libraries ask for these, and the app uses none of them.
     blockedPermissions: [
+      'android.permission.CHANGE_NETWORK_STATE',
       'android.permission.READ_EXTERNAL_STORAGE',
       'android.permission.READ_MEDIA_IMAGES',
       'android.permission.RECORD_AUDIO',
       'android.permission.SYSTEM_ALERT_WINDOW',
       'android.permission.WRITE_CONTACTS',
       'android.permission.WRITE_EXTERNAL_STORAGE',
+      'com.google.android.c2dm.permission.RECEIVE',
+      'com.google.android.finsky.permission.BIND_GET_INSTALL_REFERRER_SERVICE',
     ],
   },
   plugins: [
@@ -51,34 +98,12 @@ const config: ExpoConfig = {
       'expo-splash-screen',
       { image: './assets/splash.png', imageWidth: 240, backgroundColor: BRAND_BLUE },
     ],
-    [
-      'expo-camera',
-      { cameraPermission: CAMERA_REASON, microphonePermission: false, recordAudioAndroid: false },
-    ],
-    [
-      'expo-image-picker',
-      {
-        photosPermission: 'Pakki Bahi puts the logo and signature you choose on your bills.',
-        cameraPermission: CAMERA_REASON,
-        microphonePermission: false,
-      },
-    ],
-    [
-      'expo-contacts',
-      { contactsPermission: 'Pakki Bahi fills in the name and number of the contact you choose.' },
-    ],
-    [
-      'expo-local-authentication',
-      { faceIDPermission: 'Pakki Bahi unlocks your books with Face ID.' },
-    ],
-    ['expo-notifications', { icon: './assets/monochrome-icon.png', color: BRAND_BLUE }],
-    [
-      'react-native-ble-plx',
-      {
-        neverForLocation: true,
-        bluetoothAlwaysPermission: 'Pakki Bahi uses Bluetooth to print receipts.',
-      },
-    ],
+    ['expo-camera', { microphonePermission: false, recordAudioAndroid: false }],
+    ['expo-image-picker', { microphonePermission: false }],
+    'expo-contacts',
+    'expo-local-authentication',
+    ['expo-notifications', { icon: './assets/notification-icon.png', color: BRAND_BLUE }],
+    ['react-native-ble-plx', { neverForLocation: true }],
     'expo-background-task',
     // No language of ours runs right to left, so a phone set to Urdu must not mirror the screens.
     ['expo-localization', { supportedLocales: LANGUAGES, supportsRTL: false }],
