@@ -93,6 +93,21 @@ describe('other layouts', () => {
     expect(datesOf(readStatement(workbookFile(sheets)))).toEqual(['2026-12-02', '2026-12-03']);
   });
 
+  test.each([
+    ['an empty row', '2/12/26,UPI,5,', '', ',RAVI,,'],
+    ['a column filled all the way down', '2/12/26,UPI,5,seen', ',RAVI,,seen'],
+  ])('a narration runs on past %s', (_obstacle, ...rows) => {
+    const { lines } = read('Date,Details,Amount,Mine', ...rows, '14/12/26,B,1,');
+
+    expect(lines[0].description).toBe('UPI RAVI');
+  });
+
+  test('a footnote is no part of the last narration', () => {
+    const { lines } = read('Date,Details,Amount', '14/12/26,UPI,5', '', ',End of statement,');
+
+    expect(lines[0].description).toBe('UPI');
+  });
+
   test('brought-forward and total rows are not transactions', () => {
     const statement = read(
       'Date,Details,Debit,Credit,Balance',

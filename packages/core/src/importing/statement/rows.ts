@@ -43,8 +43,13 @@ function holdsMoney(row: TableRow, { moneyIn, moneyOut, amount }: Columns): bool
   return [moneyIn, moneyOut, amount].some((column) => readAmount(cellAt(row, column))?.amount);
 }
 
-function holdsOnly(row: TableRow, column: number | undefined): boolean {
-  return row.cells.every((cell, position) => position === column || isBlank(cell));
+/** A column that someone has filled all the way down repeats on such a row too. */
+function addsOnlyNarration(row: TableRow, first: TableRow, columns: Columns): boolean {
+  const addsNothingElse = row.cells.every(
+    (cell, column) =>
+      column === columns.description || isBlank(cell) || cell === first.cells[column],
+  );
+  return addsNothingElse && !holdsMoney(row, columns);
 }
 
 function startsLikeADate(cell: string): boolean {
@@ -72,8 +77,8 @@ export function readTransactions(table: Table, mapping: StatementMapping): Trans
   const usualWidth = commonestWidth(table.rows);
   const { dateOf, doubtAbout } = readDateColumn(table, mapping);
   const found: Transactions = { transactions: [], unreadable: [], openingBalance: null };
-  /** The row on which the latest narration may run on. */
-  let runOnRow = 0;
+  /** The last row so far of the latest narration. */
+  let narrationEnd = 0;
   /** Other tables, such as one of fixed deposits, may stand below the transactions. */
   let underOtherHeadings = false;
 
@@ -94,17 +99,27 @@ export function readTransactions(table: Table, mapping: StatementMapping): Trans
       return;
     }
     found.transactions.push(read);
-    runOnRow = row.number + 1;
+    narrationEnd = row.number;
     underOtherHeadings = false;
   }
 
-  function readUndated(row: TableRow, above: TableRow | undefined): void {
+  /** After an empty row, text with no transaction below it is one of the bank's footnotes. */
+  function followsNarration(row: TableRow, above?: TableRow, below?: TableRow): boolean {
+    if (above?.number !== narrationEnd) return false;
+    return row.number === narrationEnd + 1 || (below !== undefined && dateOf(below) !== null);
+  }
+
+  function readUndated(row: TableRow, above?: TableRow, below?: TableRow): void {
     const latest = found.transactions.at(-1);
     const value = cellAt(row, columns.date);
-    if (latest && row.number === runOnRow && holdsOnly(row, columns.description)) {
+    if (
+      latest &&
+      followsNarration(row, above, below) &&
+      addsOnlyNarration(row, latest.row, columns)
+    ) {
       const more = cellAt(row, columns.description);
       latest.description = tidyDescription(`${latest.description} ${more}`);
-      runOnRow += 1;
+      narrationEnd = row.number;
       return;
     }
     if (latest && headsATable(row)) underOtherHeadings = true;
@@ -129,7 +144,7 @@ export function readTransactions(table: Table, mapping: StatementMapping): Trans
       found.openingBalance ??= balanceIn(row, columns);
     } else if (!SUMMARY.test(label)) {
       if (date) readDated(row, date);
-      else readUndated(row, table.rows[index - 1]);
+      else readUndated(row, table.rows[index - 1], table.rows[index + 1]);
     }
   });
   return found;
