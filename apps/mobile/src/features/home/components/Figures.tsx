@@ -1,4 +1,5 @@
 import { router } from 'expo-router';
+import { useWindowDimensions } from 'react-native';
 
 import { FigureCard, HeroCard, Loaded, Pair } from '@/components';
 import { SalesTrend } from '@/features/reports/components/SalesTrend';
@@ -9,11 +10,16 @@ import { useOverview } from '../hooks/useHome';
 
 import type { ReactNode } from 'react';
 
+/** On a shorter screen the week's chart would push the quick buttons out of sight. */
+const HEIGHT_FOR_CHART = 740;
+
 const openParties = (): void => router.navigate('/parties');
 const openAccounts = (): void => router.navigate('/books?tab=cashAndBank');
 
 export function Figures(): ReactNode {
   const t = useText();
+  const { height } = useWindowDimensions();
+
   return (
     <Loaded query={useOverview()}>
       {({ salesToday, billsToday, toGet, toGive, cash, bank }) => (
@@ -24,7 +30,7 @@ export function Figures(): ReactNode {
             caption={t('home.bills', { count: billsToday })}
             onPress={() => router.push('/day-close')}
           >
-            <SalesTrend />
+            {height >= HEIGHT_FOR_CHART && <SalesTrend />}
           </HeroCard>
           <Pair>
             <FigureCard

@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import { type ReactNode, useState } from 'react';
 
-import { Avatar, Icon, IconButton, Row, Tappable, Text } from '@/components';
+import { Avatar, Icon, IconButton, Row, Tappable, Text, useIsNarrow } from '@/components';
 import { BusinessSwitcher } from '@/features/account/components/BusinessSwitcher';
 import { useBusiness } from '@/providers/business';
 import { useText } from '@/providers/text';
@@ -10,6 +10,7 @@ import { layout, space, TOUCH_SIZE } from '@/theme';
 export function HomeHeader(): ReactNode {
   const t = useText();
   const name = useBusiness().data?.name ?? '';
+  const isNarrow = useIsNarrow();
   const [switching, setSwitching] = useState(false);
 
   return (
@@ -21,7 +22,7 @@ export function HomeHeader(): ReactNode {
         style={layout.fill}
       >
         <Row gap="sm" style={{ minHeight: TOUCH_SIZE }}>
-          <Avatar name={name} size={40} />
+          {!isNarrow && <Avatar name={name} size={40} />}
           <Text variant="strong" numberOfLines={2} style={layout.shrink}>
             {name}
           </Text>

@@ -9,8 +9,12 @@ import type { ReactNode } from 'react';
 
 export function LowStockNotice(): ReactNode {
   const t = useText();
-  const count = useLowStockCount().data ?? 0;
-  if (count === 0) return null;
+  const count = useLowStockCount().data;
+  if (count === undefined) return null;
+  if (count === 0) {
+    return <Notice tone="neutral" icon="cube-outline" message={t('home.noLowStock')} />;
+  }
+
   return (
     <Notice
       tone="warning"

@@ -25,26 +25,34 @@ const FOR_OWNERS = [
   },
 ] as const;
 
+/** Makes a button only as wide as its longest word, so that five fit and no word is broken. */
+function wordToALine(label: string): string {
+  return label.replaceAll(' ', '\n');
+}
+
 export function QuickButtons(): ReactNode {
   const t = useText();
-  const buttons = useIsOwner() ? FOR_OWNERS : FOR_EVERYONE;
+  const isOwner = useIsOwner();
+  const buttons = isOwner ? FOR_OWNERS : FOR_EVERYONE;
 
   return (
     <Card style={styles.card}>
-      {buttons.map(({ name, icon, tone, href }) => (
-        <Tappable
-          key={name}
-          aria-label={t(`home.quick.${name}`)}
-          onPress={() => router.push(href)}
-          style={styles.button}
-        >
-          <IconTile icon={icon} tone={tone} size={44} />
-          {/* A word to a line makes each button as wide as its longest word, so none is broken. */}
-          <Text variant="label" align="center">
-            {t(`home.quick.${name}`).replaceAll(' ', '\n')}
-          </Text>
-        </Tappable>
-      ))}
+      {buttons.map(({ name, icon, tone, href }) => {
+        const label = t(`home.quick.${name}`);
+        return (
+          <Tappable
+            key={name}
+            aria-label={label}
+            onPress={() => router.push(href)}
+            style={styles.button}
+          >
+            <IconTile icon={icon} tone={tone} size={44} />
+            <Text variant="label" align="center">
+              {isOwner ? wordToALine(label) : label}
+            </Text>
+          </Tappable>
+        );
+      })}
     </Card>
   );
 }

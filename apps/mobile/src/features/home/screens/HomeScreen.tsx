@@ -8,6 +8,7 @@ import { PendingBanner } from '@/features/sync/components/PendingBanner';
 import { useIsOwner } from '@/providers/session';
 
 import { Figures } from '../components/Figures';
+import { FirstInvoice } from '../components/FirstInvoice';
 import { HomeHeader } from '../components/HomeHeader';
 import { LowStockNotice } from '../components/LowStockNotice';
 import { QuickButtons } from '../components/QuickButtons';
@@ -23,6 +24,7 @@ export function HomeScreen(): ReactNode {
 
   return (
     <Screen top={<HomeHeader />}>
+      <FirstInvoice />
       {isOwner && <Figures />}
       <QuickButtons />
       <PendingBanner />
