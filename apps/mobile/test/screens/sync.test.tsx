@@ -63,6 +63,31 @@ test('a GSTIN buyer who got a provisional number is sent the confirmed copy in o
   expect(phone.sharing.sharedFiles[0].html).toMatch(/first issued as/i);
 });
 
+test('Settings says what is waiting', async () => {
+  const { phone, shop } = await ownersPhone();
+  await phone.syncNow();
+  phone.link.goOffline();
+  await shop.addParty();
+
+  await phone.launch('/settings');
+
+  await see('1 change waiting to be backed up');
+});
+
+test('a refused change keeps the sync screen from saying that everything is backed up', async () => {
+  const { phone, shop } = await ownersPhone();
+  const { id } = await shop.sell(await shop.addItem(), 1);
+  await phone.syncNow();
+  const bill = await getRecord(shop.books, 'document', id);
+  const inAnotherYear = { ...bill, date: '2026-01-07' };
+  await saveRecord(shop.books, 'document', inAnotherYear, id);
+
+  await phone.launch('/sync');
+
+  await see('This was not backed up');
+  await seeNo('Everything is backed up');
+});
+
 test('the Bills tab shows what is waiting too', async () => {
   const { phone, shop } = await ownersPhone();
   await phone.syncNow();

@@ -18,6 +18,7 @@ export function BooksScreen(): ReactNode {
   const isOwner = useIsOwner();
   const tab = tabParam.parse(useLocalSearchParams().tab);
 
+  // A link to one of the owner's tabs sends a biller to Home, as the owner's routes do.
   useFocusEffect(
     useCallback(() => {
       if (isOwner || tab === 'bills') return;

@@ -3,6 +3,7 @@ import { router } from 'expo-router';
 
 import { Menu, MenuRow, Screen, Text } from '@/components';
 import { useSignOut } from '@/features/account/hooks/useSignOut';
+import { useBackupState } from '@/features/sync/hooks/useBackupState';
 import { useBooks, useIsOwner } from '@/providers/session';
 import { useText } from '@/providers/text';
 import { formatPhone } from '@bahi/core/text';
@@ -24,6 +25,7 @@ export function SettingsScreen(): ReactNode {
   const { user } = useBooks();
   const isOwner = useIsOwner();
   const signOut = useSignOut();
+  const backup = useBackupState();
 
   return (
     <Screen title={t('settings.title')}>
@@ -37,9 +39,10 @@ export function SettingsScreen(): ReactNode {
       <PhoneSettings />
       <Menu title={t('settings.account')}>
         <MenuRow
-          icon="cloud-done"
-          tone="good"
+          icon={backup.icon}
+          tone={backup.tone}
           label={t('backup.title')}
+          hint={backup.text}
           onPress={() => router.push('/sync')}
         />
         <MenuRow

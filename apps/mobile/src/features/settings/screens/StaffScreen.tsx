@@ -1,4 +1,4 @@
-import { ListCard, Loaded, Notice, Pill, Screen, IconTile } from '@/components';
+import { IconTile, ListCard, Loaded, Notice, Pill, Screen } from '@/components';
 import { useBooksQuery } from '@/providers/queries';
 import { useOpenBusiness } from '@/providers/session';
 import { useText } from '@/providers/text';
@@ -20,8 +20,8 @@ export function StaffScreen(): ReactNode {
             <ListCard
               key={phone}
               leading={<IconTile icon="person" />}
-              title={formatPhone(phone)}
-              subtitle={name}
+              title={name || formatPhone(phone)}
+              subtitle={name && formatPhone(phone)}
               trailing={
                 <Pill
                   tone={role === 'owner' ? 'brand' : 'neutral'}

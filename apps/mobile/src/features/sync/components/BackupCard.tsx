@@ -4,25 +4,22 @@ import { i18n, useText } from '@/providers/text';
 import { formatInstant } from '@bahi/core/dates';
 import { describeError } from '@bahi/i18n';
 
+import { useBackupState } from '../hooks/useBackupState';
+
 import type { ReactNode } from 'react';
 
 export function BackupCard(): ReactNode {
   const t = useText();
   const sync = useSync();
-  const { pending, problem, lastSyncedAt, numbersHeld } = useSyncStatus();
+  const { problem, lastSyncedAt, numbersHeld } = useSyncStatus();
+  const backup = useBackupState();
 
   return (
     <Card>
       <Row>
-        {pending > 0 ? (
-          <IconTile icon="cloud-upload" tone="warning" size={48} />
-        ) : (
-          <IconTile icon="cloud-done" tone="good" size={48} />
-        )}
+        <IconTile icon={backup.icon} tone={backup.tone} size={48} />
         <Column gap="none" fill>
-          <Text variant="strong">
-            {pending > 0 ? t('backup.pending', { count: pending }) : t('backup.allSent')}
-          </Text>
+          <Text variant="strong">{backup.text}</Text>
           <Text variant="small" tone="secondary">
             {lastSyncedAt === null
               ? t('backup.never')

@@ -33,14 +33,14 @@ export function ConcernCard({ concern }: { concern: Concern }): ReactNode {
           message={t('backup.excess', { name, qty: stockLabel(t, { unit }, qty) })}
         />
       ))}
-      <RecordCard record={subject} opens={!wasReplaced} />
+      <RecordCard record={subject} opens={!wasReplaced} showsAuthor />
       {others.length > 0 && (
         <Text variant="label" tone="secondary">
           {t('backup.inTheBooks')}
         </Text>
       )}
       {others.map((other) => (
-        <RecordCard key={other.id} record={other} />
+        <RecordCard key={other.id} record={other} showsAuthor />
       ))}
       {concern.choices.map((choice) => (
         <Button

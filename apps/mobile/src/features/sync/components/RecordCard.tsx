@@ -1,6 +1,6 @@
 import { router } from 'expo-router';
 
-import { ListCard, Pill } from '@/components';
+import { FigureRow, ListCard, Pill } from '@/components';
 import { recordLink } from '@/navigation/record-link';
 import { useText } from '@/providers/text';
 import { formatDay } from '@bahi/core/dates';
@@ -22,30 +22,27 @@ function Standing({ state, moneyTaken }: RecordSummary): ReactNode {
   );
 }
 
-/** `opens` is false for a version that is not the one in the books. */
-export function RecordCard({
-  record,
-  opens = true,
-}: {
+interface RecordCardProps {
   record: RecordSummary;
+  /** False for a version that is not the one in the books. */
   opens?: boolean;
-}): ReactNode {
+  showsAuthor?: boolean;
+}
+
+export function RecordCard({ record, opens = true, showsAuthor }: RecordCardProps): ReactNode {
   const t = useText();
   const link = opens && record.state !== 'deleted' ? recordLink(record) : null;
-  const facts = [
-    record.kind && record.name,
-    record.date && formatDay(record.date),
-    formatPhone(record.author),
-  ];
 
   return (
     <ListCard
       leading={null}
       title={recordTitle(t, record)}
-      subtitle={dotted(...facts)}
+      subtitle={dotted(record.date && formatDay(record.date), record.kind && record.name)}
       value={record.amount === null ? undefined : formatRupees(record.amount)}
       trailing={<Standing {...record} />}
       onPress={link ? () => router.push(link) : undefined}
-    />
+    >
+      {showsAuthor && <FigureRow label={t('entry.savedBy')} value={formatPhone(record.author)} />}
+    </ListCard>
   );
 }

@@ -5,7 +5,8 @@ import { useOpenBusiness } from '@/providers/session';
 import { useText } from '@/providers/text';
 import { formatInstant } from '@bahi/core/dates';
 import { formatRupees } from '@bahi/core/money';
-import { formatPhone } from '@bahi/core/text';
+import { numberText } from '@bahi/core/records';
+import { dotted, formatPhone } from '@bahi/core/text';
 
 import type { HistoryEntry } from '@bahi/core/sync';
 import type { ReactNode } from 'react';
@@ -43,9 +44,11 @@ export function HistoryScreen(): ReactNode {
   const id = useRouteId();
   const { office } = useOpenBusiness();
   const history = useBooksQuery(['history', id], () => office.historyOf(id));
+  const bill = history.data?.findLast((entry) => entry.outcome === 'stored')?.document;
+  const subtitle = bill && dotted(numberText(bill.number), bill.party?.name);
 
   return (
-    <Screen title={t('backup.history')} scroll={false}>
+    <Screen title={t('backup.history')} subtitle={subtitle} scroll={false}>
       <List
         query={history}
         keyOf={(_entry, index) => String(index)}
