@@ -1,7 +1,1 @@
-import { Redirect } from 'expo-router';
-
-import type { ReactNode } from 'react';
-
-export default function NotFound(): ReactNode {
-  return <Redirect href="/" />;
-}
+export { NotFoundScreen as default } from '@/features/account/screens/NotFoundScreen';

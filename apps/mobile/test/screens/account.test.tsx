@@ -1,4 +1,5 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
+import { DeviceEventEmitter } from 'react-native';
 
 import { businessFormValues } from '@bahi/core/business';
 import { GSTINS, rupees } from '@bahi/core/test/shop';
@@ -38,6 +39,7 @@ test('check 1: a fresh install signs in, sets up a business and shows an empty H
   for (const label of ["Today's sales", 'You will get', 'You will give', 'Cash', 'Bank']) {
     await seeFigure(label, '₹0');
   }
+  await see('No items are running low');
   await see('Create your first invoice');
 });
 
@@ -69,6 +71,51 @@ test('a wrong code shows how many tries are left', async () => {
   await tap('Sign in');
 
   await see('Wrong code. Tries left: 4');
+});
+
+test('changing the number starts from the one that was typed', async () => {
+  const phone = await newPhone();
+  await askForCode(phone);
+
+  await tap('Change number');
+
+  expect(screen.getByDisplayValue(phone.number.replace('+91', ''))).toBeOnTheScreen();
+});
+
+test("Android's back button goes from the number back to the languages", async () => {
+  const phone = await newPhone();
+  await phone.launch();
+  await tap('Continue');
+
+  act(() => DeviceEventEmitter.emit('hardwareBackPress'));
+
+  await see('Choose your language');
+});
+
+test('a link to no page leaves a half-filled form on the screen', async () => {
+  const { phone } = await ownersPhone();
+  await phone.launch('/edit-business');
+  await type('Business name', 'Shree Lights');
+
+  await phone.open('/no-such-page');
+
+  expect(await screen.findByDisplayValue('Shree Lights')).toBeOnTheScreen();
+});
+
+test('a link to no page that starts the app leads to Home', async () => {
+  const { phone } = await ownersPhone();
+
+  await phone.launch('/no-such-page');
+
+  await see("Today's sales");
+});
+
+test('a link to no page leads a new phone to its first screen', async () => {
+  const phone = await newPhone();
+
+  await phone.launch('/no-such-page');
+
+  await see('Choose your language');
 });
 
 test('signing in with no signal can be tried again once it is back', async () => {

@@ -108,6 +108,29 @@ test('with the lock on, the app is hidden in the task switcher', async () => {
   expect(phone.handset.hiddenInTaskSwitcher).toBe(true);
 });
 
+test('a lock whose PIN stayed on the old phone is gone after signing in', async () => {
+  const { phone } = await phoneWithPin();
+  await phone.session.signOut();
+  await phone.secrets.remove(`pin.${phone.number.replace('+', '')}`);
+  await signInAs(phone.number);
+  await see("Today's sales");
+
+  await phone.restart();
+
+  await see("Today's sales");
+});
+
+test('signing out and in again keeps the lock', async () => {
+  const { phone } = await phoneWithPin();
+  await phone.session.signOut();
+  await signInAs(phone.number);
+  await see("Today's sales");
+
+  await phone.restart();
+
+  await see('Enter your PIN');
+});
+
 async function lockedOutWithUnsentSale() {
   const { phone, shop } = await phoneWithPin();
   phone.link.goOffline();

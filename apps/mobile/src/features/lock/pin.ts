@@ -1,6 +1,10 @@
 import { compareSync, hashSync, setRandomFallback } from 'bcryptjs';
 import { z } from 'zod';
 
+import { writeSetting } from '@/stores/settings';
+
+import { lockSetting } from './setting';
+
 import type { Services } from '@/services/types';
 
 export const PIN_LENGTH = 4;
@@ -27,8 +31,17 @@ export async function savePin(services: Services, phone: string, pin: string): P
   await store(services, phone, { hash: hashSync(pin, BCRYPT_COST), triesLeft: TRIES });
 }
 
-export function forgetPin({ secrets }: Services, phone: string): Promise<void> {
+export function removeLock({ secrets, settings }: Services, phone: string): Promise<void> {
+  writeSetting(settings, lockSetting(phone), 'off');
   return secrets.remove(secretKey(phone));
+}
+
+/**
+ * A phone set up from another's backup gets its settings but not its secrets, and so a lock that
+ * no PIN opens. Call this only while signed out.
+ */
+export async function removeLockWithoutPin(services: Services, phone: string): Promise<void> {
+  if ((await services.secrets.get(secretKey(phone))) === null) await removeLock(services, phone);
 }
 
 export async function tryPin(

@@ -19,11 +19,12 @@ import type { ReactNode } from 'react';
 
 const PICTURES = ['logo', 'signature'] as const;
 
-export function BusinessFields({
-  form,
-}: {
+interface BusinessFieldsProps {
   form: UseFormReturn<BusinessFormValues, unknown, BusinessForm>;
-}): ReactNode {
+  underShopType?: ReactNode;
+}
+
+export function BusinessFields({ form, underShopType }: BusinessFieldsProps): ReactNode {
   const t = useText();
   const { control } = form;
   const isRegistered = !!useWatch({ control, name: 'gstin' });
@@ -58,6 +59,7 @@ export function BusinessFields({
         label={t('account.business.shopType')}
         options={shopTypes}
       />
+      {underShopType}
       <GstinField
         control={control}
         name="gstin"

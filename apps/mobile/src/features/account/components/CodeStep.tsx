@@ -1,10 +1,11 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useForm } from 'react-hook-form';
 
-import { Button, Screen, showToast, TextField, useBackButton } from '@/components';
+import { Button, Column, Screen, showToast, Text, TextField } from '@/components';
+import { removeLockWithoutPin } from '@/features/lock/pin';
 import { useServices } from '@/providers/services';
 import { useText } from '@/providers/text';
-import { space, typography } from '@/theme';
+import { space, TOUCH_SIZE, typography } from '@/theme';
 import { CODE_LENGTH, codeFormSchema } from '@bahi/core/business';
 import { RESEND_CODE_SECONDS } from '@bahi/core/sync';
 import { formatPhone } from '@bahi/core/text';
@@ -24,13 +25,18 @@ export function CodeStep({
   onChangeNumber: () => void;
 }): ReactNode {
   const t = useText();
-  const { session } = useServices();
+  const services = useServices();
+  const { session } = services;
   const form = useForm({ resolver: zodResolver(codeFormSchema), defaultValues: { code: '' } });
   const { secondsLeft, restart } = useCountdown(RESEND_CODE_SECONDS);
   const { attempt, failure } = useAttempt();
-  useBackButton(onChangeNumber);
 
-  const signIn = form.handleSubmit(({ code }) => attempt(() => session.signIn(phone, code)));
+  const signIn = form.handleSubmit(({ code }) =>
+    attempt(async () => {
+      await removeLockWithoutPin(services, phone);
+      await session.signIn(phone, code);
+    }),
+  );
 
   async function resend(): Promise<void> {
     await session.requestCode(phone);
@@ -56,16 +62,19 @@ export function CodeStep({
         style={{ fontSize: typography.title.fontSize, letterSpacing: space.sm }}
       />
       <Failure error={failure} />
-      <Button
-        variant="tinted"
-        disabled={secondsLeft > 0}
-        label={
-          secondsLeft > 0
-            ? t('account.signIn.resendIn', { seconds: secondsLeft })
-            : t('account.signIn.resend')
-        }
-        onPress={() => attempt(resend)}
-      />
+      {secondsLeft > 0 ? (
+        <Column justify="center" style={{ minHeight: TOUCH_SIZE }}>
+          <Text tone="secondary" align="center">
+            {t('account.signIn.resendIn', { seconds: secondsLeft })}
+          </Text>
+        </Column>
+      ) : (
+        <Button
+          variant="tinted"
+          label={t('account.signIn.resend')}
+          onPress={() => attempt(resend)}
+        />
+      )}
       <Button variant="plain" label={t('account.signIn.changeNumber')} onPress={onChangeNumber} />
     </Screen>
   );

@@ -1,4 +1,4 @@
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import { Row, Tappable, Text } from '@/components';
 import { layout, radius, space, useTheme } from '@/theme';
@@ -12,12 +12,15 @@ import type { ReactNode } from 'react';
 export function LanguageGrid(): ReactNode {
   const { colors } = useTheme();
   const [language, setLanguage] = useLanguage();
+  // Three to a row keeps all twelve in sight on a small phone. Enlarged text gets fewer.
+  const flexBasis = `${30 * useWindowDimensions().fontScale}%` as const;
 
   return (
     <Row role="radiogroup" wrap gap="sm" align="stretch">
       {LANGUAGE_CODES.map((code) => {
         const chosen = code === language;
         const look = {
+          flexBasis,
           backgroundColor: chosen ? colors.tint.brand : colors.card,
           borderColor: chosen ? colors.brand : colors.border,
         };
@@ -42,10 +45,9 @@ export function LanguageGrid(): ReactNode {
 
 const styles = StyleSheet.create({
   tile: {
-    flexBasis: '40%',
     flexGrow: 1,
     minHeight: 56,
-    padding: space.sm,
+    padding: space.xs,
     borderRadius: radius.control,
     borderWidth: 1,
   },

@@ -14,19 +14,24 @@ import { Intro } from './Intro';
 import { useAttempt } from '../hooks/useAttempt';
 
 interface MobileStepProps {
+  /** The number to start from. Blank on a new phone. */
+  knownPhone: string;
   onCodeSent: (phone: string) => void;
   onChangeLanguage: () => void;
 }
 
-export function MobileStep({ onCodeSent, onChangeLanguage }: MobileStepProps): ReactNode {
+export function MobileStep({
+  knownPhone,
+  onCodeSent,
+  onChangeLanguage,
+}: MobileStepProps): ReactNode {
   const t = useText();
   const { session } = useServices();
-  const lastPhone = useSessionState((state) => state.phone) ?? '';
   const whySignedOut = useSessionState((state) => state.problem);
   const [country, setCountry] = useState(COUNTRY_CODE);
   const form = useForm({
     resolver: zodResolver(mobileFormSchema),
-    defaultValues: { phone: lastPhone.replace(COUNTRY_CODE, '') },
+    defaultValues: { phone: knownPhone.replace(COUNTRY_CODE, '') },
   });
   const { attempt, failure } = useAttempt();
 

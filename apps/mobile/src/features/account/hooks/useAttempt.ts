@@ -1,4 +1,5 @@
 import { useState } from 'react';
+import { Keyboard } from 'react-native';
 
 interface Attempts {
   attempt: (call: () => Promise<void>) => Promise<void>;
@@ -10,9 +11,15 @@ interface Attempts {
 export function useAttempt(): Attempts {
   const [failure, setFailure] = useState<unknown>(null);
 
+  function fail(error: unknown): void {
+    // On a small phone the keyboard would cover the reason.
+    Keyboard.dismiss();
+    setFailure(error);
+  }
+
   function attempt(call: () => Promise<void>): Promise<void> {
     setFailure(null);
-    return call().catch(setFailure);
+    return call().catch(fail);
   }
   return { attempt, failure };
 }

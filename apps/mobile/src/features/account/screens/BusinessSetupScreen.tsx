@@ -14,6 +14,7 @@ import {
   newBusinessFormValues,
   setUpBusiness,
 } from '@bahi/core/business';
+import { formatPhone } from '@bahi/core/text';
 
 import { BusinessFields } from '../components/BusinessFields';
 import { Failure } from '../components/Failure';
@@ -31,7 +32,7 @@ export function BusinessSetupScreen(): ReactNode {
   const [wantsCatalogue, setWantsCatalogue] = useState(false);
   const form = useForm<BusinessFormValues, unknown, BusinessForm>({
     resolver: zodResolver(businessFormSchema),
-    defaultValues: newBusinessFormValues(phone),
+    defaultValues: newBusinessFormValues(formatPhone(phone)),
   });
 
   function create(values: BusinessForm): Promise<void> {
@@ -64,11 +65,15 @@ export function BusinessSetupScreen(): ReactNode {
       onSaved={() => showToast(t('common.saved'))}
     >
       <Failure error={whyNoBusiness} />
-      <BusinessFields form={form} />
-      <Toggle
-        label={t('account.business.catalogue')}
-        value={wantsCatalogue}
-        onChange={setWantsCatalogue}
+      <BusinessFields
+        form={form}
+        underShopType={
+          <Toggle
+            label={t('account.business.catalogue')}
+            value={wantsCatalogue}
+            onChange={setWantsCatalogue}
+          />
+        }
       />
     </FormScreen>
   );

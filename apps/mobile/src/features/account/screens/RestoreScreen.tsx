@@ -1,7 +1,8 @@
-import { Button, ProgressBar, Screen, Spinner, Text } from '@/components';
+import { Button, Column, ProgressBar, Screen, Spinner, Text } from '@/components';
 import { useServices } from '@/providers/services';
 import { useSessionState } from '@/providers/session';
 import { useText } from '@/providers/text';
+import { shareOf } from '@bahi/core/money';
 
 import { BusinessList } from '../components/BusinessList';
 import { Failure } from '../components/Failure';
@@ -22,7 +23,9 @@ export function RestoreScreen(): ReactNode {
   if (!restore && !problem)
     return (
       <Screen>
-        <Spinner />
+        <Column fill justify="center">
+          <Spinner />
+        </Column>
       </Screen>
     );
 
@@ -42,7 +45,7 @@ export function RestoreScreen(): ReactNode {
         <>
           <ProgressBar label={t('account.restore.title')} {...restore} />
           <Text variant="small" tone="secondary">
-            {t('account.restore.progress', restore)}
+            {shareOf(100, restore.done, restore.total)}%
           </Text>
         </>
       )}

@@ -1,37 +1,39 @@
 import { type ReactNode, useState } from 'react';
+import { BackHandler } from 'react-native';
 
-import { Button, Screen, Section } from '@/components';
+import { useBackButton } from '@/components';
 import { useSessionState } from '@/providers/session';
-import { useText } from '@/providers/text';
 
 import { CodeStep } from '../components/CodeStep';
-import { Intro } from '../components/Intro';
-import { LanguageGrid } from '../components/LanguageGrid';
+import { LanguageStep } from '../components/LanguageStep';
 import { MobileStep } from '../components/MobileStep';
+
+type Step = 'language' | 'mobile' | 'code';
 
 /** Language, then mobile number, then code. Someone who has signed in here before skips the first. */
 export function SignInScreen(): ReactNode {
-  const t = useText();
-  const isNewHere = useSessionState((state) => state.phone === null);
-  const [choosingLanguage, setChoosingLanguage] = useState(isNewHere);
-  const [codeSentTo, setCodeSentTo] = useState<string | null>(null);
+  const lastPhone = useSessionState((state) => state.phone);
+  const firstStep = lastPhone === null ? 'language' : 'mobile';
+  const [step, setStep] = useState<Step>(firstStep);
+  const [phone, setPhone] = useState(lastPhone ?? '');
 
-  if (codeSentTo) return <CodeStep phone={codeSentTo} onChangeNumber={() => setCodeSentTo(null)} />;
-  if (!choosingLanguage)
-    return (
-      <MobileStep onCodeSent={setCodeSentTo} onChangeLanguage={() => setChoosingLanguage(true)} />
-    );
+  useBackButton(() => {
+    if (step === firstStep) BackHandler.exitApp();
+    else setStep(step === 'code' ? 'mobile' : firstStep);
+  });
 
+  function askForCode(sentTo: string): void {
+    setPhone(sentTo);
+    setStep('code');
+  }
+
+  if (step === 'language') return <LanguageStep onContinue={() => setStep('mobile')} />;
+  if (step === 'code') return <CodeStep phone={phone} onChangeNumber={() => setStep('mobile')} />;
   return (
-    <Screen
-      footer={
-        <Button label={t('account.welcome.continue')} onPress={() => setChoosingLanguage(false)} />
-      }
-    >
-      <Intro title={t('common.appName')} message={t('account.welcome.tagline')} />
-      <Section title={t('account.welcome.chooseLanguage')}>
-        <LanguageGrid />
-      </Section>
-    </Screen>
+    <MobileStep
+      knownPhone={phone}
+      onCodeSent={askForCode}
+      onChangeLanguage={() => setStep('language')}
+    />
   );
 }

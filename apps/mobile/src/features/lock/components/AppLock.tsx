@@ -1,7 +1,7 @@
 import { type PropsWithChildren, type ReactNode, useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Dialogs, showError } from '@/components';
+import { Dialogs, showError, useIsDialogOpen } from '@/components';
 import { useServices } from '@/providers/services';
 import { useSessionState } from '@/providers/session';
 import { layout } from '@/theme';
@@ -18,6 +18,7 @@ export function AppLock({ children }: PropsWithChildren): ReactNode {
   const services = useServices();
   const isOn = useLockMode().mode !== 'off';
   const isSignedOut = useSessionState((state) => state.stage === 'signedOut');
+  const isAsking = useIsDialogOpen();
   const [locked, setLocked] = useState(isOn);
 
   // Whoever gets in from here has shown a code, which outranks the PIN.
@@ -33,13 +34,13 @@ export function AppLock({ children }: PropsWithChildren): ReactNode {
       {/* If it were flattened away, locking would move every native screen to a new parent. */}
       <View
         collapsable={false}
-        aria-hidden={locked}
+        aria-hidden={locked || isAsking}
         style={[layout.fill, locked && styles.covered]}
       >
         {children}
       </View>
       {locked && (
-        <View style={StyleSheet.absoluteFill}>
+        <View collapsable={false} aria-hidden={isAsking} style={StyleSheet.absoluteFill}>
           <UnlockScreen onUnlock={() => setLocked(false)} />
         </View>
       )}

@@ -1,7 +1,7 @@
 import { type ReactNode, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Column, Icon, Row, Tappable, Text } from '@/components';
+import { Column, Icon, Row, Tappable, Text, useAnnouncement } from '@/components';
 import { useText } from '@/providers/text';
 import { layout, radius, space, useTheme } from '@/theme';
 
@@ -21,6 +21,8 @@ export function PinPad({ title, error, onComplete, corner }: PinPadProps): React
   const t = useText();
   const { colors } = useTheme();
   const [pin, setPin] = useState('');
+  const progress = t('lock.digitsEntered', { done: pin.length });
+  useAnnouncement(pin === '' ? (error ?? title) : progress);
 
   async function enter(digit: string): Promise<void> {
     if (pin.length === PIN_LENGTH) return;
@@ -51,7 +53,7 @@ export function PinPad({ title, error, onComplete, corner }: PinPadProps): React
       <Text role="heading" variant="title" align="center">
         {title}
       </Text>
-      <Row gap="lg" accessible aria-label={t('lock.digitsEntered', { done: pin.length })}>
+      <Row gap="lg" accessible aria-label={progress}>
         {Array.from({ length: PIN_LENGTH }, (_, place) => (
           <View
             key={place}
@@ -62,11 +64,9 @@ export function PinPad({ title, error, onComplete, corner }: PinPadProps): React
           />
         ))}
       </Row>
-      <View aria-live="assertive" collapsable={false}>
-        <Text variant="small" tone="bad" align="center" style={styles.error}>
-          {error}
-        </Text>
-      </View>
+      <Text variant="small" tone="bad" align="center" style={styles.error}>
+        {error}
+      </Text>
       {DIGIT_ROWS.map((digits) => (
         <Row key={digits}>{[...digits].map(digitKey)}</Row>
       ))}

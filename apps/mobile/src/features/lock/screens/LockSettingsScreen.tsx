@@ -1,13 +1,13 @@
 import { type ReactNode, useState } from 'react';
 
-import { Button, Card, Screen, showToast, Toggle } from '@/components';
+import { Button, Card, Divider, Screen, showToast, Toggle } from '@/components';
 import { useBooksQuery } from '@/providers/queries';
 import { useServices } from '@/providers/services';
 import { useText } from '@/providers/text';
 
 import { NewPinSheet } from '../components/NewPinSheet';
 import { useLockMode } from '../hooks/useLockMode';
-import { forgetPin, savePin } from '../pin';
+import { removeLock, savePin } from '../pin';
 
 export function LockSettingsScreen(): ReactNode {
   const t = useText();
@@ -25,9 +25,8 @@ export function LockSettingsScreen(): ReactNode {
   }
 
   async function turnLock(on: boolean): Promise<void> {
-    if (on) return setChoosingPin(true);
-    setMode('off');
-    await forgetPin(services, phone);
+    if (on) setChoosingPin(true);
+    else await removeLock(services, phone);
   }
 
   return (
@@ -40,11 +39,14 @@ export function LockSettingsScreen(): ReactNode {
           onChange={turnLock}
         />
         {isOn && hasBiometrics && (
-          <Toggle
-            label={t('lock.useBiometric')}
-            value={mode === 'biometric'}
-            onChange={(on) => setMode(on ? 'biometric' : 'pin')}
-          />
+          <>
+            <Divider />
+            <Toggle
+              label={t('lock.useBiometric')}
+              value={mode === 'biometric'}
+              onChange={(on) => setMode(on ? 'biometric' : 'pin')}
+            />
+          </>
         )}
       </Card>
       {isOn && (

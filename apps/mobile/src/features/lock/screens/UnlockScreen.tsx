@@ -17,20 +17,15 @@ import { Problem } from '@bahi/core/problems';
 
 import { PinPad } from '../components/PinPad';
 import { useLockMode } from '../hooks/useLockMode';
-import { forgetPin, tryPin } from '../pin';
+import { removeLock, tryPin } from '../pin';
 
+/** Without the PIN, the lock goes only after a sign-out, so the next person in has to show a code. */
 export function UnlockScreen({ onUnlock }: { onUnlock: () => void }): ReactNode {
   const t = useText();
   const services = useServices();
   const askToSignOut = useSignOut();
-  const { phone, mode, setMode } = useLockMode();
+  const { phone, mode } = useLockMode();
   const [error, setError] = useState<string>();
-
-  /** Only after signing out: the next person in has to show a code, and may set a new PIN. */
-  async function removeLock(): Promise<void> {
-    setMode('off');
-    await forgetPin(services, phone);
-  }
 
   async function checkPin(pin: string): Promise<void> {
     const { isRight, triesLeft } = await tryPin(services, phone, pin);
@@ -39,11 +34,11 @@ export function UnlockScreen({ onUnlock }: { onUnlock: () => void }): ReactNode 
 
     showError(new Problem('lock.tooManyTries'));
     await services.session.signOut();
-    await removeLock();
+    await removeLock(services, phone);
   }
 
   async function forgotPin(): Promise<void> {
-    if (await askToSignOut()) await removeLock();
+    if (await askToSignOut()) await removeLock(services, phone);
   }
 
   async function checkBiometric(): Promise<void> {
