@@ -34,8 +34,13 @@ export function Button({
   fill,
 }: ButtonProps): ReactNode {
   const { colors } = useTheme();
-  const grounds = { filled: colors[tone], tinted: colors.tint[tone], plain: 'transparent' };
-  const ink = variant === 'filled' ? 'onFill' : tone;
+  const looks = {
+    filled: { ground: colors[tone], ink: 'onFill' },
+    tinted: { ground: colors.tint[tone], ink: tone },
+    plain: { ground: 'transparent', ink: tone },
+    disabled: { ground: colors.divider, ink: 'placeholder' },
+  } as const;
+  const { ground, ink } = looks[disabled ? 'disabled' : variant];
   const isCramped = useIsNarrow() && fill;
 
   return (
@@ -43,12 +48,7 @@ export function Button({
       aria-label={label}
       onPress={onPress}
       disabled={disabled}
-      style={[
-        styles.button,
-        layout.centre,
-        fill && styles.sharing,
-        { backgroundColor: grounds[variant] },
-      ]}
+      style={[styles.button, layout.centre, fill && styles.sharing, { backgroundColor: ground }]}
     >
       {(working) => (
         <>

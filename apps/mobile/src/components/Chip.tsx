@@ -5,7 +5,6 @@ import { layout, space, TOUCH_SIZE, useTheme } from '@/theme';
 import { Icon } from './Icon';
 import { Tappable } from './Tappable';
 import { Text } from './Text';
-import { useIsNarrow } from './useIsNarrow';
 
 import type { Action } from './Button';
 import type { ReactNode } from 'react';
@@ -14,13 +13,10 @@ const HEIGHT = 38;
 
 interface ChipProps extends Action {
   selected?: boolean;
-  /** Drawn in place of the label on a narrow screen. */
-  shortLabel?: string;
 }
 
-export function Chip({ label, shortLabel = label, icon, onPress, selected }: ChipProps): ReactNode {
+export function Chip({ label, icon, onPress, selected }: ChipProps): ReactNode {
   const { colors } = useTheme();
-  const isNarrow = useIsNarrow();
   const ink = selected ? 'brand' : 'secondary';
   const look = selected
     ? { backgroundColor: colors.tint.brand, borderColor: colors.brand }
@@ -31,7 +27,7 @@ export function Chip({ label, shortLabel = label, icon, onPress, selected }: Chi
       <View style={[styles.chip, layout.centre, look]}>
         {icon && <Icon name={icon} tone={ink} size={16} />}
         <Text variant="smallStrong" tone={ink} style={layout.shrink}>
-          {isNarrow ? shortLabel : label}
+          {label}
         </Text>
       </View>
     </Tappable>

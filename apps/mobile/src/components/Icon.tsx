@@ -11,10 +11,20 @@ interface IconProps {
   name: IconName;
   tone?: Ink;
   size?: number;
+  /** For a control that is disabled. */
+  faded?: boolean;
 }
 
 /** Decoration only: whatever holds it carries the label for screen readers. */
-export function Icon({ name, tone = 'secondary', size = 20 }: IconProps): ReactNode {
+export function Icon({ name, tone = 'secondary', size = 20, faded }: IconProps): ReactNode {
   const { colors } = useTheme();
-  return <Ionicons name={name} size={size} color={colors[tone]} aria-hidden />;
+  return (
+    <Ionicons
+      name={name}
+      size={size}
+      color={colors[tone]}
+      style={faded && { opacity: 0.4 }}
+      aria-hidden
+    />
+  );
 }

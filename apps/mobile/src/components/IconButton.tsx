@@ -26,7 +26,7 @@ export function IconButton({ icon, label, onPress, tone, disabled }: IconButtonP
       disabled={disabled}
       style={[styles.button, layout.centre, tone && { backgroundColor: colors.tint[tone] }]}
     >
-      <Icon name={icon} tone={tone ?? 'text'} size={24} />
+      <Icon name={icon} tone={tone ?? 'text'} size={24} faded={disabled} />
     </Tappable>
   );
 }

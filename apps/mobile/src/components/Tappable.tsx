@@ -18,21 +18,14 @@ interface TappableProps extends Omit<PressableProps, 'onPress' | 'style' | 'chil
 }
 
 /** The base of everything that can be tapped. */
-export function Tappable({
-  onPress,
-  style,
-  disabled,
-  children,
-  ...props
-}: TappableProps): ReactNode {
+export function Tappable({ onPress, style, children, ...props }: TappableProps): ReactNode {
   const { press, working } = usePress(onPress);
   return (
     <Pressable
       role="button"
       aria-busy={working}
-      disabled={disabled}
       onPress={() => void press()}
-      style={({ pressed }) => [style, pressed && styles.pressed, disabled && styles.disabled]}
+      style={({ pressed }) => [style, pressed && styles.pressed]}
       {...props}
     >
       {typeof children === 'function' ? children(working) : children}
@@ -40,4 +33,4 @@ export function Tappable({
   );
 }
 
-const styles = StyleSheet.create({ pressed: { opacity: 0.65 }, disabled: { opacity: 0.4 } });
+const styles = StyleSheet.create({ pressed: { opacity: 0.65 } });

@@ -9,6 +9,9 @@ export type Ink = Tone | 'text' | 'secondary' | 'placeholder' | 'onFill' | 'onHe
 /** Android enlarges text this far. An iPhone goes past three times, where no total fits its row. */
 export const LARGEST_TEXT_SCALE = 2;
 
+/** Titles and tab labels stay on the screen, so they grow less, as in the system's own bars. */
+export const BAR_TEXT_SCALE = 1.3;
+
 const TAMIL_OR_MALAYALAM = /[\u0b80-\u0bff]|[\u0d00-\u0d7f]/;
 
 export interface TextProps extends NativeTextProps {

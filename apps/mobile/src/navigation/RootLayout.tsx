@@ -1,16 +1,17 @@
-import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
 import { SplashScreen, Stack } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
 import { type ReactNode, useEffect } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 
-import { Toasts } from '@/components';
+import { SheetHost, Toasts } from '@/components';
 import { useLanguageLoaded } from '@/features/account/hooks/useLanguage';
 import { RestoreScreen } from '@/features/account/screens/RestoreScreen';
 import { AppLock } from '@/features/lock/components/AppLock';
 import { useSessionState } from '@/providers/session';
 import { layout, ThemeProvider, useTheme } from '@/theme';
+
+import { NavigatorTheme } from './NavigatorTheme';
 
 function Routes(): ReactNode {
   const stage = useSessionState((state) => state.stage);
@@ -47,9 +48,11 @@ function Shell(): ReactNode {
     <GestureHandlerRootView style={[layout.fill, { backgroundColor: colors.page }]}>
       <StatusBar style={isDark ? 'light' : 'dark'} />
       <AppLock>
-        <BottomSheetModalProvider>
-          <Routes />
-        </BottomSheetModalProvider>
+        <SheetHost>
+          <NavigatorTheme>
+            <Routes />
+          </NavigatorTheme>
+        </SheetHost>
       </AppLock>
       <Toasts />
     </GestureHandlerRootView>

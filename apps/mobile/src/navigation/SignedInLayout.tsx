@@ -1,12 +1,11 @@
-import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
 import { type NativeStackNavigationOptions, router, Stack } from 'expo-router';
 import { type PropsWithChildren, type ReactNode, useEffect, useRef } from 'react';
 
+import { CrashGuard, SheetHost } from '@/components';
 import { BusinessProvider } from '@/providers/BusinessProvider';
 import { useIsOwner, useSessionState } from '@/providers/session';
 
 import { BackToHome } from './BackToHome';
-import { CrashGuard } from './CrashGuard';
 
 // A route's folder says how it opens and who may see it: `(modals)` and `(owner)`.
 
@@ -40,7 +39,7 @@ export function SignedInLayout(): ReactNode {
   if (!business) return null;
   return (
     <BusinessProvider key={opening} business={business}>
-      <BottomSheetModalProvider>
+      <SheetHost>
         <Stack
           screenOptions={({ route }) => optionsFor(route.name)}
           screenLayout={({ route, children }) => (
@@ -51,7 +50,7 @@ export function SignedInLayout(): ReactNode {
         >
           <Stack.Screen name="(tabs)" />
         </Stack>
-      </BottomSheetModalProvider>
+      </SheetHost>
     </BusinessProvider>
   );
 }

@@ -1,13 +1,12 @@
 import { router } from 'expo-router';
+import { BottomTabBarHeightCallbackContext, type BottomTabBarProps } from 'expo-router/js-tabs';
+import { type ReactNode, use } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Icon, type IconName, Tappable, Text } from '@/components';
+import { BAR_TEXT_SCALE, Icon, type IconName, Tappable, Text } from '@/components';
 import { useIsOwner } from '@/providers/session';
 import { useText } from '@/providers/text';
 import { layout, radius, space, useTheme } from '@/theme';
-
-import type { BottomTabBarProps } from 'expo-router/js-tabs';
-import type { ReactNode } from 'react';
 
 /** Four tabs around a raised "+". On a wide screen they stand in a column at the side. */
 export function TabBar({
@@ -19,6 +18,7 @@ export function TabBar({
   const t = useText();
   const { colors } = useTheme();
   const isOwner = useIsOwner();
+  const reportHeight = use(BottomTabBarHeightCallbackContext);
 
   function tab(route: string, label: string, icon: IconName, activeIcon: IconName): ReactNode {
     const active = state.routes[state.index]?.name === route;
@@ -33,7 +33,13 @@ export function TabBar({
         style={[styles.tab, layout.centre, !sidebar && layout.fill]}
       >
         <Icon name={active ? activeIcon : icon} tone={tone} size={24} />
-        <Text variant="label" tone={tone} numberOfLines={1} adjustsFontSizeToFit>
+        <Text
+          variant="label"
+          tone={tone}
+          numberOfLines={1}
+          adjustsFontSizeToFit
+          maxFontSizeMultiplier={BAR_TEXT_SCALE}
+        >
           {label}
         </Text>
       </Tappable>
@@ -55,6 +61,7 @@ export function TabBar({
   return (
     <View
       role="tablist"
+      onLayout={(event) => reportHeight?.(event.nativeEvent.layout.height)}
       style={[shape, { backgroundColor: colors.card, borderColor: colors.divider }]}
     >
       {firstTabs}

@@ -1,10 +1,10 @@
 import { Tabs } from 'expo-router/js-tabs';
 import { useWindowDimensions } from 'react-native';
 
+import { CrashGuard } from '@/components';
 import { useRecurringDrafts } from '@/features/recurring/hooks/useRecurringDrafts';
 import { useLowStockAlert } from '@/features/stock/hooks/useLowStockAlert';
 
-import { CrashGuard } from './CrashGuard';
 import { TabBar } from './TabBar';
 
 import type { ReactNode } from 'react';

@@ -9,6 +9,7 @@ import { Button } from '../Button';
 import { Card } from '../layout/Card';
 import { Column } from '../layout/Stacks';
 import { Text } from '../Text';
+import { useAnnouncement } from '../useAnnouncement';
 import { useBackButton } from '../useBackButton';
 
 import type { Question } from '@bahi/core/text';
@@ -33,18 +34,18 @@ function Dialog({ title, message, confirmLabel, cancelLabel, danger }: Question)
   const t = useText();
   const { colors } = useTheme();
   useBackButton(() => answer(false));
+  useAnnouncement(`${title}\n${message}`);
 
   return (
     <View
       role="alertdialog"
-      aria-modal
       style={[StyleSheet.absoluteFill, layout.centre, { backgroundColor: colors.scrim }]}
     >
       <Card style={styles.dialog}>
-        <Text role="heading" variant="title">
-          {title}
-        </Text>
-        <ScrollView>
+        <ScrollView contentContainerStyle={styles.words}>
+          <Text role="heading" variant="title">
+            {title}
+          </Text>
           <Text tone="secondary">{message}</Text>
         </ScrollView>
         <Column gap="xs">
@@ -64,7 +65,11 @@ function Dialog({ title, message, confirmLabel, cancelLabel, danger }: Question)
   );
 }
 
-/** Where `confirm` draws its dialog. */
+export function useIsDialogOpen(): boolean {
+  return useDialog((state) => state.question !== null);
+}
+
+/** Where `confirm` draws its dialog. What lies under it must be hidden from screen readers. */
 export function Dialogs(): ReactNode {
   const question = useDialog((state) => state.question);
   useEffect(() => () => answer(false), []);
@@ -72,6 +77,7 @@ export function Dialogs(): ReactNode {
 }
 
 const styles = StyleSheet.create({
+  words: { gap: space.md },
   dialog: {
     width: '88%',
     maxWidth: 400,

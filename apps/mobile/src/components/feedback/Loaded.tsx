@@ -1,4 +1,4 @@
-import { ActivityIndicator } from 'react-native';
+import { ActivityIndicator, View } from 'react-native';
 
 import { i18n, useText } from '@/providers/text';
 import { space, useTheme } from '@/theme';
@@ -19,12 +19,9 @@ export function Spinner(): ReactNode {
   const t = useText();
   const { colors } = useTheme();
   return (
-    <ActivityIndicator
-      aria-label={t('common.loading')}
-      size="large"
-      color={colors.accent}
-      style={{ padding: space.xxl }}
-    />
+    <View accessible aria-label={t('common.loading')} style={{ padding: space.xxl }}>
+      <ActivityIndicator size="large" color={colors.accent} />
+    </View>
   );
 }
 

@@ -2,12 +2,12 @@ import { type FieldValues, type UseFormReturn, useFormState } from 'react-hook-f
 
 import { goBack } from '@/navigation/go-back';
 import { useText } from '@/providers/text';
-import { Problem } from '@bahi/core/problems';
 
 import { Button } from '../Button';
 import { useLeaveGuard } from './useLeaveGuard';
-import { showError, showToast } from '../feedback/toast';
+import { showToast } from '../feedback/toast';
 import { Screen, type ScreenProps } from '../layout/Screen';
+import { Text } from '../Text';
 
 import type { ReactNode } from 'react';
 
@@ -37,7 +37,7 @@ export function FormScreen<Values extends FieldValues, Output, Result>({
   ...screen
 }: FormScreenProps<Values, Output, Result>): ReactNode {
   const t = useText();
-  const { isDirty } = useFormState({ control: form.control });
+  const { isDirty, isSubmitted, errors } = useFormState({ control: form.control });
   const markSaved = useLeaveGuard(isDirty);
 
   function close(): void {
@@ -53,12 +53,17 @@ export function FormScreen<Values extends FieldValues, Output, Result>({
   }
 
   // The field at fault may be scrolled out of sight.
-  const submit = form.handleSubmit(save, () => showError(new Problem('common.checkForm')));
+  const reminder = isSubmitted && Object.keys(errors).length > 0 && (
+    <Text variant="smallStrong" tone="bad" align="center">
+      {t('common.problems.checkForm')}
+    </Text>
+  );
 
   const footer = (
     <>
       {summary}
-      <Button label={saveLabel ?? t('common.save')} onPress={submit} />
+      {reminder}
+      <Button label={saveLabel ?? t('common.save')} onPress={form.handleSubmit(save)} />
     </>
   );
   return <Screen exit="close" footer={footer} {...screen} />;

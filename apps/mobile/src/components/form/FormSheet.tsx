@@ -1,29 +1,39 @@
+import { type FieldValues, type UseFormReturn, useFormState } from 'react-hook-form';
+
 import { useText } from '@/providers/text';
+import { leaveQuestion } from '@bahi/i18n';
 
 import { Button } from '../Button';
-import { Sheet, type SheetProps } from '../layout/Sheet';
+import { confirm } from '../feedback/Dialog';
 import { Row } from '../layout/Stacks';
+import { Sheet, type SheetProps } from '../sheet/Sheet';
 
 import type { ReactNode } from 'react';
-import type { FieldValues, UseFormReturn } from 'react-hook-form';
 
-interface FormSheetProps<Values extends FieldValues, Output> extends Omit<SheetProps, 'footer'> {
+interface FormSheetProps<Values extends FieldValues, Output> extends Omit<
+  SheetProps,
+  'footer' | 'beforeClose'
+> {
   form: UseFormReturn<Values, unknown, Output>;
   onDone: (output: Output) => unknown;
+  doneLabel?: string;
   /** Stays above the buttons, such as a total. */
   summary?: ReactNode;
   onRemove?: () => void;
 }
 
-/** A small form in a sheet, which closes itself once it is done. */
+/** A small form in a sheet. It closes itself once done, and asks before changes are thrown away. */
 export function FormSheet<Values extends FieldValues, Output>({
   form,
   onDone,
+  doneLabel,
   summary,
   onRemove,
   ...sheet
 }: FormSheetProps<Values, Output>): ReactNode {
   const t = useText();
+  const { isDirty } = useFormState({ control: form.control });
+  const askToLeave = isDirty ? () => confirm(leaveQuestion(t)) : undefined;
 
   async function done(output: Output): Promise<void> {
     await onDone(output);
@@ -42,9 +52,9 @@ export function FormSheet<Values extends FieldValues, Output>({
         {onRemove && (
           <Button fill variant="tinted" tone="bad" label={t('common.remove')} onPress={remove} />
         )}
-        <Button fill label={t('common.done')} onPress={form.handleSubmit(done)} />
+        <Button fill label={doneLabel ?? t('common.done')} onPress={form.handleSubmit(done)} />
       </Row>
     </>
   );
-  return <Sheet {...sheet} footer={footer} />;
+  return <Sheet {...sheet} footer={footer} beforeClose={askToLeave} />;
 }

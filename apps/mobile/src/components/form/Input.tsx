@@ -37,7 +37,14 @@ export function Input({
   const ending = suffix ? { after: <Text tone="secondary">{suffix}</Text> } : {};
   return (
     <Labelled label={label} hint={hint} error={error}>
-      <TextBox aria-label={label} invalid={!!error} {...KINDS[kind]} {...ending} {...box} />
+      <TextBox
+        aria-label={label}
+        accessibilityHint={error ?? hint}
+        invalid={!!error}
+        {...KINDS[kind]}
+        {...ending}
+        {...box}
+      />
     </Labelled>
   );
 }

@@ -1,5 +1,6 @@
 import { Column } from '../layout/Stacks';
 import { Text } from '../Text';
+import { useAnnouncement } from '../useAnnouncement';
 
 import type { ReactNode } from 'react';
 
@@ -16,6 +17,7 @@ export function Labelled({
   error,
   children,
 }: LabelProps & { children: ReactNode }): ReactNode {
+  useAnnouncement(error && `${label}: ${error}`);
   return (
     <Column gap="xs">
       <Text variant="label" tone="secondary">

@@ -4,8 +4,8 @@ import { nameSpellings, searchWords } from '@bahi/core/text';
 
 import { PickerList, PickerRow } from './PickerList';
 import { type Action, Button } from '../Button';
-import { Sheet } from '../layout/Sheet';
 import { Column } from '../layout/Stacks';
+import { Sheet } from '../sheet/Sheet';
 
 import type { ChoiceProps, Option } from './option';
 

@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 
 import { useText } from '@/providers/text';
-import { layout, TOUCH_SIZE, useTheme } from '@/theme';
+import { layout, space, TOUCH_SIZE, useTheme } from '@/theme';
 
 import { Icon, type IconName } from '../Icon';
 import { Tappable } from '../Tappable';
@@ -40,6 +40,7 @@ export function PickerButton({
         <Tappable
           aria-label={labels.label}
           aria-valuetext={text}
+          accessibilityHint={labels.error ?? labels.hint}
           onPress={onPress}
           style={[controlStyle(colors, { invalid: !!labels.error }), clear && styles.clearable]}
         >
@@ -64,6 +65,6 @@ export function PickerButton({
 }
 
 const styles = StyleSheet.create({
-  clearable: { paddingRight: TOUCH_SIZE },
+  clearable: { paddingRight: TOUCH_SIZE - space.md },
   clear: { position: 'absolute', top: 0, right: 0, bottom: 0, width: TOUCH_SIZE },
 });

@@ -22,6 +22,7 @@ export function Toggle({ label, hint, value, onChange }: ToggleProps): ReactNode
     <Tappable
       role="switch"
       aria-label={label}
+      accessibilityHint={hint}
       aria-checked={value}
       onPress={() => onChange(!value)}
     >

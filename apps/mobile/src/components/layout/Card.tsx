@@ -10,11 +10,13 @@ interface CardProps {
   /** Has screen readers read the card as this one phrase. */
   label?: string;
   onPress?: () => unknown;
+  /** Tells screen readers that a card which can be tapped is chosen. */
+  selected?: boolean;
   style?: StyleProp<ViewStyle>;
   children: ReactNode;
 }
 
-export function Card({ label, onPress, style, children }: CardProps): ReactNode {
+export function Card({ label, onPress, selected, style, children }: CardProps): ReactNode {
   const { colors } = useTheme();
   const look = [styles.card, { backgroundColor: colors.card, borderColor: colors.divider }, style];
   if (!onPress)
@@ -24,7 +26,7 @@ export function Card({ label, onPress, style, children }: CardProps): ReactNode 
       </View>
     );
   return (
-    <Tappable aria-label={label} onPress={onPress} style={look}>
+    <Tappable aria-label={label} aria-selected={selected} onPress={onPress} style={look}>
       {children}
     </Tappable>
   );

@@ -5,8 +5,7 @@ import { useText } from '@/providers/text';
 import { space } from '@/theme';
 
 import { IconButton } from '../IconButton';
-import { Text } from '../Text';
-import { useIsNarrow } from '../useIsNarrow';
+import { BAR_TEXT_SCALE, Text } from '../Text';
 import { Column, Row } from './Stacks';
 
 import type { ReactNode } from 'react';
@@ -22,7 +21,7 @@ export interface HeaderProps {
 
 export function Header({ title, subtitle, exit = 'back', actions }: HeaderProps): ReactNode {
   const t = useText();
-  const isCrowded = useIsNarrow() && !!subtitle && !!actions;
+  const isCrowded = !!subtitle && !!actions;
   return (
     <Row gap="xs" style={[styles.header, { paddingLeft: exit === 'none' ? space.lg : space.xs }]}>
       {exit === 'back' && (
@@ -30,11 +29,21 @@ export function Header({ title, subtitle, exit = 'back', actions }: HeaderProps)
       )}
       {exit === 'close' && <IconButton icon="close" label={t('common.close')} onPress={goBack} />}
       <Column gap="none" fill>
-        <Text role="heading" variant={isCrowded ? 'strong' : 'title'} numberOfLines={2}>
+        <Text
+          role="heading"
+          variant={isCrowded ? 'strong' : 'title'}
+          numberOfLines={2}
+          maxFontSizeMultiplier={BAR_TEXT_SCALE}
+        >
           {title}
         </Text>
         {!!subtitle && (
-          <Text variant="small" tone="secondary" numberOfLines={1}>
+          <Text
+            variant="small"
+            tone="secondary"
+            numberOfLines={1}
+            maxFontSizeMultiplier={BAR_TEXT_SCALE}
+          >
             {subtitle}
           </Text>
         )}

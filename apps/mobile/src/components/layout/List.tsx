@@ -22,6 +22,7 @@ interface ListProps<Row> {
   filtered?: boolean;
   /** Scrolls away with the rows. */
   header?: ReactElement;
+  onScroll?: () => void;
 }
 
 function Gap(): ReactNode {
@@ -36,6 +37,7 @@ export function List<Row>({
   empty,
   filtered,
   header,
+  onScroll,
 }: ListProps<Row>): ReactNode {
   const t = useText();
   const sync = useSync();
@@ -61,6 +63,7 @@ export function List<Row>({
           ListEmptyComponent={filtered ? noMatch : empty}
           contentContainerStyle={styles.content}
           keyboardDismissMode="on-drag"
+          onScroll={onScroll}
           onEndReached={query.loadMore}
           refreshing={pull.working}
           onRefresh={pull.press}

@@ -4,7 +4,7 @@ import { space, type Tone } from '@/theme';
 
 import { Avatar } from '../Avatar';
 import { Text } from '../Text';
-import { useIsNarrow } from '../useIsNarrow';
+import { useIsNarrow, useIsOneColumn } from '../useIsNarrow';
 import { Card } from './Card';
 import { Column, Row } from './Stacks';
 
@@ -35,6 +35,13 @@ export function ListCard({
   children,
 }: ListCardProps): ReactNode {
   const isNarrow = useIsNarrow();
+  const isOneColumn = useIsOneColumn();
+  const figure = !!value && (
+    <Text variant="strong" tone={valueTone} align="right">
+      {value}
+    </Text>
+  );
+
   return (
     <Card onPress={onPress} style={styles.card}>
       <Row>
@@ -49,15 +56,19 @@ export function ListCard({
             </Text>
           )}
         </Column>
-        <Column gap="xs" align="flex-end" style={styles.end}>
-          {!!value && (
-            <Text variant="strong" tone={valueTone} align="right">
-              {value}
-            </Text>
-          )}
-          {trailing}
-        </Column>
+        {!isOneColumn && (
+          <Column gap="xs" align="flex-end" style={styles.end}>
+            {figure}
+            {trailing}
+          </Column>
+        )}
       </Row>
+      {isOneColumn && (figure || trailing) && (
+        <Row wrap gap="xs" justify="space-between">
+          {figure}
+          {trailing}
+        </Row>
+      )}
       {children}
     </Card>
   );

@@ -1,3 +1,4 @@
+import { useIsFocused } from 'expo-router';
 import { BottomTabBarHeightContext } from 'expo-router/js-tabs';
 import { type ReactNode, use, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -7,6 +8,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { layout, space, useTheme } from '@/theme';
 
 import { Header, type HeaderProps } from './Header';
+import { useBottomBar } from '../feedback/bottom-bars';
 
 export interface ScreenProps extends Partial<HeaderProps> {
   /** Stays put under the header, such as a search box and filters. */
@@ -29,10 +31,15 @@ export function Screen({
 }: ScreenProps): ReactNode {
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
-  const [footerHeight, setFooterHeight] = useState(0);
+  const isFocused = useIsFocused();
+  const tabBarHeight = use(BottomTabBarHeightContext) ?? 0;
+  const [lastFooterHeight, setFooterHeight] = useState(0);
 
   // The tab bar already keeps its screens clear of the home bar.
-  const bottomInset = use(BottomTabBarHeightContext) ? 0 : insets.bottom;
+  const bottomInset = tabBarHeight > 0 ? 0 : insets.bottom;
+  const footerHeight = footer ? lastFooterHeight : 0;
+  useBottomBar(isFocused ? tabBarHeight + Math.max(footerHeight, bottomInset) : 0);
+
   const safeArea = {
     paddingTop: insets.top,
     paddingLeft: insets.left,

@@ -2,8 +2,8 @@ import { View } from 'react-native';
 
 import { space } from '@/theme';
 
-import { MenuRow, type MenuRowProps } from './Menu';
 import { Sheet } from './Sheet';
+import { MenuRow, type MenuRowProps } from '../layout/Menu';
 
 import type { ReactNode } from 'react';
 

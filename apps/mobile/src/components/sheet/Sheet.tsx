@@ -1,25 +1,28 @@
-import {
-  BottomSheetBackdrop,
-  type BottomSheetBackdropProps,
-  BottomSheetModal,
-} from '@gorhom/bottom-sheet';
-import { type PropsWithChildren, type ReactNode, useEffect, useRef, useState } from 'react';
+import { BottomSheetModal } from '@gorhom/bottom-sheet';
+import { type ReactNode, useEffect, useRef, useState } from 'react';
 import { Keyboard, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useText } from '@/providers/text';
-import { layout, space, useTheme } from '@/theme';
+import { layout, space } from '@/theme';
 
-import { IconButton } from '../IconButton';
-import { Text } from '../Text';
-import { useBackButton } from '../useBackButton';
+import { Backdrop, Background, Handle, HANDLE_HEIGHT } from './frame';
+import { useIsTopSheet } from './SheetHost';
 import { SheetScroll } from './SheetScroll';
-import { Row } from './Stacks';
-import { useKeyboardHeight } from './useKeyboardHeight';
+import { useBottomBar } from '../feedback/bottom-bars';
+import { CrashGuard } from '../feedback/CrashGuard';
+import { IconButton } from '../IconButton';
+import { Row } from '../layout/Stacks';
+import { useKeyboardHeight } from '../layout/useKeyboardHeight';
+import { BAR_TEXT_SCALE, Text } from '../Text';
+import { useAnnouncement } from '../useAnnouncement';
+import { useBackButton } from '../useBackButton';
 
 export interface SheetProps {
   title: string;
   onClose: () => void;
+  /** A last question when the person closes it. False keeps it open. */
+  beforeClose?: () => Promise<boolean>;
   /** Stays at the bottom, and above the keyboard. */
   footer?: ReactNode;
   /** False when the content is a list that scrolls by itself. The sheet is then as tall as it can be. */
@@ -27,41 +30,35 @@ export interface SheetProps {
   children: ReactNode;
 }
 
-const HANDLE_HEIGHT = 24;
+const TOAST_ROOM = 88;
 
 /** The library's spring on iOS is slow to come to rest, and its backdrop takes every tap till then. */
 const SLIDE = { duration: 200 };
-
-/** VoiceOver skips only the siblings of a modal view, so this must be the sheet's outermost one. */
-function Layer({ children }: PropsWithChildren): ReactNode {
-  return (
-    <View aria-modal style={[StyleSheet.absoluteFill, styles.layer]}>
-      {children}
-    </View>
-  );
-}
-
-function Backdrop(props: BottomSheetBackdropProps): ReactNode {
-  return (
-    <BottomSheetBackdrop {...props} appearsOnIndex={0} disappearsOnIndex={-1} accessible={false} />
-  );
-}
 
 /**
  * A bottom sheet, open for as long as it is rendered. Its content is drawn through a portal, one
  * render late, so the state of a text input must live inside the content or in a form.
  */
-export function Sheet({ title, onClose, footer, scroll = true, children }: SheetProps): ReactNode {
+export function Sheet({
+  title,
+  onClose,
+  beforeClose,
+  footer,
+  scroll = true,
+  children,
+}: SheetProps): ReactNode {
   const t = useText();
-  const { colors } = useTheme();
   const insets = useSafeAreaInsets();
   const window = useWindowDimensions();
   const keyboardHeight = useKeyboardHeight();
   const [heights, setHeights] = useState({ header: 0, content: 0, footer: 0 });
+  const [firstTitle] = useState(title);
   const modal = useRef<BottomSheetModal>(null);
   const presented = useRef<BottomSheetModal>(null);
+  const isOnTop = useIsTopSheet();
 
-  useBackButton(onClose);
+  useBackButton(close);
+  useAnnouncement(firstTitle);
   useEffect(() => {
     Keyboard.dismiss();
     presented.current = modal.current;
@@ -78,8 +75,15 @@ export function Sheet({ title, onClose, footer, scroll = true, children }: Sheet
     return modal.current === null;
   }
 
-  function dismissed(): void {
-    if (!wasTakenAway()) onClose();
+  async function close(): Promise<boolean> {
+    const agreed = !beforeClose || (await beforeClose());
+    if (agreed) onClose();
+    return agreed;
+  }
+
+  /** A swipe, or a tap outside, has already slid it away. */
+  async function dismissed(): Promise<void> {
+    if (!wasTakenAway() && !(await close())) modal.current?.present();
   }
 
   function cameToRest(): void {
@@ -90,54 +94,69 @@ export function Sheet({ title, onClose, footer, scroll = true, children }: Sheet
   const bottom = Math.max(insets.bottom, keyboardHeight);
   const tallest = window.height - insets.top - space.xl;
   const wanted = HANDLE_HEIGHT + heights.header + heights.content + heights.footer + bottom;
+  const height = scroll ? Math.min(wanted, tallest) : tallest;
+
+  const toastFitsAbove = height + TOAST_ROOM <= tallest;
+  useBottomBar((toastFitsAbove ? height : heights.footer + bottom) - keyboardHeight);
 
   return (
     <BottomSheetModal
       ref={modal}
-      snapPoints={[scroll ? Math.min(wanted, tallest) : tallest]}
+      snapPoints={[height]}
       enableDynamicSizing={false}
       enableContentPanningGesture={false}
       enableOverDrag={false}
       stackBehavior="push"
       accessible={false}
+      accessibilityRole={null}
+      accessibilityLabel={null}
       animationConfigs={SLIDE}
       onChange={cameToRest}
       onDismiss={dismissed}
-      containerComponent={Layer}
       backdropComponent={Backdrop}
-      backgroundStyle={{ backgroundColor: colors.card }}
-      handleIndicatorStyle={{ backgroundColor: colors.border }}
+      backgroundComponent={Background}
+      handleComponent={Handle}
     >
       <View
+        collapsable={false}
+        aria-hidden={!isOnTop}
         style={[layout.fill, { paddingBottom: bottom }]}
         onStartShouldSetResponderCapture={wasTakenAway}
-        onAccessibilityEscape={onClose}
+        onAccessibilityEscape={close}
       >
         <Row
           style={styles.header}
           onLayout={(event) => measured('header', event.nativeEvent.layout.height)}
         >
-          <Text role="heading" variant="title" numberOfLines={2} style={layout.fill}>
+          <Text
+            role="heading"
+            variant="title"
+            numberOfLines={2}
+            maxFontSizeMultiplier={BAR_TEXT_SCALE}
+            style={layout.fill}
+          >
             {title}
           </Text>
-          <IconButton icon="close" label={t('common.close')} onPress={onClose} />
+          <IconButton icon="close" label={t('common.close')} onPress={close} />
         </Row>
-        {scroll ? (
-          <SheetScroll
-            style={styles.content}
-            onLayout={(event) => measured('content', event.nativeEvent.layout.height)}
+        <CrashGuard inSheet>
+          {scroll ? (
+            <SheetScroll
+              style={styles.content}
+              onLayout={(event) => measured('content', event.nativeEvent.layout.height)}
+            >
+              {children}
+            </SheetScroll>
+          ) : (
+            <View style={layout.fill}>{children}</View>
+          )}
+          <View
+            style={!!footer && styles.content}
+            onLayout={(event) => measured('footer', event.nativeEvent.layout.height)}
           >
-            {children}
-          </SheetScroll>
-        ) : (
-          <View style={layout.fill}>{children}</View>
-        )}
-        <View
-          style={!!footer && styles.content}
-          onLayout={(event) => measured('footer', event.nativeEvent.layout.height)}
-        >
-          {footer}
-        </View>
+            {footer}
+          </View>
+        </CrashGuard>
       </View>
     </BottomSheetModal>
   );
