@@ -10,6 +10,7 @@ export * from './form/FormDialog';
 export * from './form/leaving';
 export * from './form/Lookup';
 export * from './form/MonthStepper';
+export * from './form/refusal';
 export * from './form/SearchBox';
 export * from './form/Select';
 export * from './layout/Card';

@@ -22,7 +22,7 @@ import { useBackupSummary } from '@/features/sync/hooks/useBackupSummary';
 import { useIsOwner } from '@/providers/session';
 import { useText } from '@/providers/text';
 
-import { EntryDialogs } from './EntryDialogs';
+import { RecordDialogs } from './RecordDialogs';
 import { NEW_SALE } from './links';
 import classes from './Shell.module.css';
 
@@ -124,9 +124,9 @@ export function Shell(): ReactNode {
         <AreaLink to="/settings" label={t('settings.title')} icon={IoSettingsOutline} />
       </nav>
       {/* Each address starts afresh, so one record's page never shows what another's had read. */}
-      <EntryDialogs key={pathname}>
+      <RecordDialogs key={pathname}>
         <Outlet />
-      </EntryDialogs>
+      </RecordDialogs>
     </div>
   );
 }

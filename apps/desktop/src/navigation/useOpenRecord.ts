@@ -10,17 +10,22 @@ export interface RecordKey {
   id: string;
 }
 
+export interface RecordDialogProps {
+  id: string;
+  onClose: () => void;
+}
+
 interface RecordOpener {
   opens: (record: RecordKey) => boolean;
   onOpen: (record: RecordKey) => unknown;
 }
 
-export const EntryDialogContext = createContext<RecordOpener | null>(null);
+export const RecordDialogContext = createContext<RecordOpener | null>(null);
 
 /** Opens a row of a khata or a report: on its own page, or if it is a small entry, in a dialog. */
 export function useOpenRecord(): RecordOpener {
   const navigate = useNavigate();
-  const dialogs = use(EntryDialogContext);
+  const dialogs = use(RecordDialogContext);
   if (!dialogs) throw new Error('Records open only on the signed-in pages');
 
   return {

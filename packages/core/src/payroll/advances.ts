@@ -101,7 +101,7 @@ export function advanceFormValues(
 export function addAdvance(books: Books, advance: InputOf<'salaryAdvance'>): Promise<string> {
   return inTransaction(books, async (books) => {
     if (advance.direction === 'returned' && !(await isOutstanding(books, advance))) {
-      throw new Problem('payroll.moreThanOwed');
+      throw new Problem('payroll.moreThanOwed', { field: 'amount' });
     }
     return saveRecord(books, 'salaryAdvance', advance);
   });

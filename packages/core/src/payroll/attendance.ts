@@ -84,7 +84,7 @@ export function markAttendance(
 ): Promise<void> {
   return inTransaction(books, async (books) => {
     if (daysBetween(period.from, period.to) >= MOST_DAYS_AT_ONCE)
-      throw new Problem('payroll.tooManyDays');
+      throw new Problem('payroll.tooManyDays', { field: 'to' });
 
     const employees = await findRecords(books, 'employee', employeeIds);
     const days = [...employees.values()].flatMap((employee) =>

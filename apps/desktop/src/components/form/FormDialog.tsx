@@ -10,11 +10,11 @@ import { type FieldValues, type UseFormReturn, useFormState } from 'react-hook-f
 import { NavigationType, useBlocker } from 'react-router';
 
 import { useText } from '@/providers/text';
-import { Problem } from '@bahi/core/problems';
 
 import { Button } from '../Button';
 import { confirmLeaving, useCloseGuard } from './leaving';
-import { showError, showToast } from '../feedback/toast';
+import { FormFailure, showRefusal } from './refusal';
+import { showToast } from '../feedback/toast';
 import { Dialog } from '../layout/Dialog';
 import { usePress } from '../usePress';
 
@@ -82,29 +82,30 @@ export function FormDialog<Values extends FieldValues, Output, Result>({
   const { isDirty } = useFormState({ control: form.control });
   useCloseGuard(isDirty);
 
-  async function save(values: Output): Promise<void> {
-    if (beforeSave && !(await beforeSave(values))) return;
-    const result = await onSave(values);
+  async function finish(result: Result): Promise<void> {
     onClose();
     if (onSaved) await onSaved(result);
     else showToast(t('common.saved'));
+  }
+
+  async function save(values: Output): Promise<void> {
+    if (beforeSave && !(await beforeSave(values))) return;
+    await onSave(values).then(finish, (error) => showRefusal(form, error));
   }
 
   async function leave(): Promise<void> {
     if (!isDirty || (await confirmLeaving(t))) onClose();
   }
 
-  const { press, busy } = usePress(
-    form.handleSubmit(save, () => showError(new Problem('common.checkForm'))),
-  );
+  const { press, busy } = usePress(form.handleSubmit(save));
 
   return (
     <Dialog title={title} size={size} closeOnClickOutside={false} onClose={leave}>
       {isDirty && <BackGuard onBack={leave} />}
       <Form onSubmit={press}>
         {children}
-        <Group
-          gap="xs"
+        <Stack
+          gap="sm"
           pos="sticky"
           bottom={0}
           py="md"
@@ -112,10 +113,13 @@ export function FormDialog<Values extends FieldValues, Output, Result>({
           bg="var(--card)"
           style={{ zIndex: 3 }}
         >
-          <Box flex={1}>{footer}</Box>
-          <Button variant="default" label={t('common.cancel')} onClick={() => void leave()} />
-          <Button type="submit" miw={96} label={saveLabel ?? t('common.save')} loading={busy} />
-        </Group>
+          <FormFailure control={form.control} />
+          <Group gap="xs">
+            <Box flex={1}>{footer}</Box>
+            <Button variant="default" label={t('common.cancel')} onClick={() => void leave()} />
+            <Button type="submit" miw={96} label={saveLabel ?? t('common.save')} loading={busy} />
+          </Group>
+        </Stack>
       </Form>
     </Dialog>
   );

@@ -17,11 +17,12 @@ import {
   useController,
 } from 'react-hook-form';
 
-import { i18n, useText } from '@/providers/text';
+import { useText } from '@/providers/text';
 import { isGstin, stateOfGstin, tidyGstin } from '@bahi/core/gst';
-import { describeCode, stateOptions } from '@bahi/i18n';
+import { stateOptions } from '@bahi/i18n';
 
 import { DateInput, type DateInputProps } from './DateInput';
+import { errorText } from './refusal';
 import { type Option, Segments, Select, type SelectProps } from './Select';
 
 // Controls that are each bound to a field of a react-hook-form form.
@@ -33,7 +34,7 @@ export interface Bound<Values extends FieldValues, Output> {
 
 type Unbound<Props> = Omit<Props, 'name' | 'value' | 'onChange' | 'error'>;
 
-/** What a control needs of its field. A schema's message is a problem code, put into words here. */
+/** What a control needs of its field, with its error in words. */
 export function useField<Values extends FieldValues, Output>(
   bound: Bound<Values, Output>,
 ): ControllerRenderProps<Values> & { error?: string } {
@@ -41,7 +42,7 @@ export function useField<Values extends FieldValues, Output>(
     field,
     fieldState: { error },
   } = useController(bound);
-  return { ...field, error: error && describeCode(i18n, error.message ?? '') };
+  return { ...field, error: error && errorText(error) };
 }
 
 /** Fields side by side, each as wide as the next. */

@@ -10,7 +10,7 @@ import {
   SegmentsField,
   TextField,
 } from '@/components';
-import { AccountField } from '@/features/payments/components/AccountField';
+import { AccountField } from '@/features/banking/components/AccountField';
 import { useBooksAction } from '@/providers/queries';
 import { useBooks } from '@/providers/session';
 import { useText } from '@/providers/text';

@@ -12,7 +12,7 @@ import {
   ToggleField,
 } from '@/components';
 import { useBusiness } from '@/features/account/hooks/useBusiness';
-import { AccountField } from '@/features/payments/components/AccountField';
+import { AccountField } from '@/features/banking/components/AccountField';
 import { DeleteButton } from '@/features/payments/components/DeleteButton';
 import { useBooksAction, useBooksQuery } from '@/providers/queries';
 import { useText } from '@/providers/text';

@@ -34,6 +34,7 @@ import { unitLabel } from '@bahi/i18n';
 
 import { QuantityField } from './QuantityField';
 
+import type { RecordDialogProps } from '@/navigation/useOpenRecord';
 import type { ReactNode } from 'react';
 
 interface EntryProps {
@@ -118,7 +119,7 @@ function Entry({ entry, onClose }: EntryProps): ReactNode {
             key={index}
             strong
             label={dotted(item.name, godown, batch)}
-            value={`${changeText(qty)} ${unitLabel(t, item.unit)}`}
+            value={`${changeText(qty)} ${unitLabel(t, item.unit, qty)}`}
           />
         ))}
         <Group justify="flex-end">
@@ -129,7 +130,7 @@ function Entry({ entry, onClose }: EntryProps): ReactNode {
   );
 }
 
-export function StockEntryDialog({ id, onClose }: { id: string; onClose: () => void }): ReactNode {
+export function StockEntryDialog({ id, onClose }: RecordDialogProps): ReactNode {
   const query = useBooksQuery(['stockEntry', id], (books) => getStockEntry(books, id));
   return (
     <LoadedDialog query={query} onClose={onClose}>

@@ -47,7 +47,7 @@ function Summary({ stock }: { stock: ItemStock }): ReactNode {
         <HeroCard
           label={t('items.inStock')}
           value={stockLabel(t, item, qty)}
-          hint={packsText(item, qty) ?? undefined}
+          hint={packsText(t, item, qty) ?? undefined}
         />
       )}
       {level === 'low' && <Notice tone="warning" message={t('items.filters.low')} />}

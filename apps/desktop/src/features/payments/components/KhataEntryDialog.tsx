@@ -7,9 +7,10 @@ import { useText } from '@/providers/text';
 import { getRecord, type Saved, saveRecord } from '@bahi/core/books';
 import { khataEntryFormSchema, khataEntryFormValues } from '@bahi/core/payments';
 
-import { AccountField } from './AccountField';
+import { AccountField } from '@/features/banking/components/AccountField';
 import { DeleteButton } from './DeleteButton';
 
+import type { RecordDialogProps } from '@/navigation/useOpenRecord';
 import type { KhataEntry } from '@bahi/core/records';
 import type { ReactNode } from 'react';
 
@@ -55,7 +56,7 @@ function KhataEntryForm({
   );
 }
 
-export function KhataEntryDialog({ id, onClose }: { id: string; onClose: () => void }): ReactNode {
+export function KhataEntryDialog({ id, onClose }: RecordDialogProps): ReactNode {
   const query = useBooksQuery(['khataEntry', id], (books) => getRecord(books, 'khataEntry', id));
   return (
     <LoadedDialog query={query} onClose={onClose}>

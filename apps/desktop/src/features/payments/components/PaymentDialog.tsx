@@ -31,7 +31,7 @@ import {
   usualParty,
 } from '@bahi/core/payments';
 
-import { AccountField } from './AccountField';
+import { AccountField } from '@/features/banking/components/AccountField';
 import { PaymentPlanView } from './PaymentPlanView';
 
 import type { PaymentMode } from '@bahi/core/records';

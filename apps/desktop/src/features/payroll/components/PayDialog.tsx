@@ -3,7 +3,7 @@ import { useForm } from 'react-hook-form';
 
 import { DateField, FieldRow, FormDialog, LoadedDialog, MoneyField, TextField } from '@/components';
 import { useCashAccountId } from '@/features/employees/hooks/useCashAccountId';
-import { AccountField } from '@/features/payments/components/AccountField';
+import { AccountField } from '@/features/banking/components/AccountField';
 import { useBooksAction } from '@/providers/queries';
 import { useBooks } from '@/providers/session';
 import { useText } from '@/providers/text';

@@ -71,7 +71,7 @@ export function CheckCard({
   }
 
   function row(finding: Finding): ReactNode {
-    const [name, ...details] = findingTexts(finding);
+    const [name, ...details] = findingTexts(t, finding);
     return (
       <NavLink
         key={finding.id + finding.name}

@@ -3,7 +3,7 @@ import { Group } from '@mantine/core';
 import { Button, Card, confirm, Notice } from '@/components';
 import { useBooksAction } from '@/providers/queries';
 import { i18n, useText } from '@/providers/text';
-import { formatQuantity } from '@bahi/core/money';
+import { stockLabel } from '@bahi/core/items';
 import { type Choice, type Concern, settleConcern } from '@bahi/core/sync';
 import { describeCode, discardChangeQuestion } from '@bahi/i18n';
 
@@ -24,11 +24,11 @@ export function ConcernCard({ concern }: { concern: Concern }): ReactNode {
   return (
     <Card title={t(`sync.concerns.${kind}`)}>
       {reason && <Notice tone="warning" message={describeCode(i18n, reason)} />}
-      {excess?.map(({ name, qty }, index) => (
+      {excess?.map(({ name, qty, unit }, index) => (
         <Notice
           key={index}
           tone="warning"
-          message={t('backup.excess', { name, qty: formatQuantity(qty) })}
+          message={t('backup.excess', { name, qty: stockLabel(t, { unit }, qty) })}
         />
       ))}
       <RecordTable

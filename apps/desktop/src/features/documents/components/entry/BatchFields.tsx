@@ -6,7 +6,7 @@ import { Button, FieldRow, SelectField, TextField } from '@/components';
 import { useIsOwner } from '@/providers/session';
 import { useText } from '@/providers/text';
 import { type Bill, expiryWords, inBatch } from '@bahi/core/documents';
-import { expiryText, stockText } from '@bahi/core/items';
+import { expiryText, stockLabel } from '@bahi/core/items';
 import { dotted } from '@bahi/core/text';
 
 import { useBatchChoices } from '../../hooks/useEntryQueries';
@@ -63,7 +63,7 @@ export function BatchFields({
 
   const options = batches.map((batch) => ({
     value: batch.code,
-    label: dotted(batch.code, stockText(item, batch.qty), expiryWords(t, batch, bill.date)),
+    label: dotted(batch.code, stockLabel(t, item, batch.qty), expiryWords(t, batch, bill.date)),
   }));
   return (
     <Group gap="xs" align="flex-end">

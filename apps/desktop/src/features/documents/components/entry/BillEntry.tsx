@@ -28,7 +28,7 @@ export function BillEntry({ entry }: { entry: Entry }): ReactNode {
   const { typedBill, ...editing } = useEditing(entry);
   const { bill } = editing;
   const figures = useMemo(() => liveFigures(bill), [bill]);
-  const save = useSaving(entry, typedBill);
+  const saving = useSaving(entry, bill, typedBill);
   const { opened, open, close } = useOpenLine();
 
   async function startAgain(): Promise<void> {
@@ -68,7 +68,7 @@ export function BillEntry({ entry }: { entry: Entry }): ReactNode {
       <div className={classes.entry} onKeyDownCapture={moveFocus}>
         <BillHead {...editing} />
         <Lines {...editing} priced={figures.totals?.lines} onOpen={open} />
-        <SavePanel {...editing} figures={figures} isIssued={entry.number !== ''} onSave={save} />
+        <SavePanel {...editing} {...saving} figures={figures} isIssued={entry.number !== ''} />
         <KeyBar {...editing} typedBill={typedBill} onOpen={open} />
       </div>
       {opened && <LineDialog {...editing} {...opened} onClose={close} />}

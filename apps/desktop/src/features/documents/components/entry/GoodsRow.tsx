@@ -15,7 +15,7 @@ import {
   withChangedLine,
   withoutLine,
 } from '@bahi/core/documents';
-import { stockText, unitsOf } from '@bahi/core/items';
+import { stockLabel, unitsOf } from '@bahi/core/items';
 import { formatMoney, type Percent } from '@bahi/core/money';
 import { dotted } from '@bahi/core/text';
 import { unitLabel } from '@bahi/i18n';
@@ -33,7 +33,9 @@ function ShortStock({ billId, line }: { billId: string; line: BillLine }): React
   const stock = useStockBehind(billId, line);
   if (stock === null || line.qty <= stock) return null;
   return (
-    <Remark tone="warning">{t('counter.picker.inStock', { stock: stockText(line, stock) })}</Remark>
+    <Remark tone="warning">
+      {t('counter.picker.inStock', { stock: stockLabel(t, line, stock) })}
+    </Remark>
   );
 }
 
@@ -113,7 +115,7 @@ export const GoodsRow = memo(function GoodsRow({
             ))}
           </select>
         ) : (
-          unitLabel(t, line.unit)
+          unitLabel(t, line.unit, line.qty)
         )}
       </td>
       <td>

@@ -10,8 +10,8 @@ import {
   withReturnLine,
   withReturnStep,
 } from '@bahi/core/documents';
-import { findItemByBarcode } from '@bahi/core/items';
-import { formatMoney, formatPercent, formatQuantity } from '@bahi/core/money';
+import { findItemByBarcode, stockLabel } from '@bahi/core/items';
+import { formatMoney, formatPercent } from '@bahi/core/money';
 import { Problem } from '@bahi/core/problems';
 import { baseQuantity } from '@bahi/core/records';
 import { dotted } from '@bahi/core/text';
@@ -45,7 +45,7 @@ export function ReturnRows({ bill, change, onOpen }: Editing & { onOpen: OpenLin
 
   return linesLeft.map((left, index) => {
     const line = comingBack(left);
-    const quantity = `${formatQuantity(left.qty)} ${unitLabel(t, left.unit)}`;
+    const quantity = stockLabel(t, left, left.qty);
     return (
       <tr key={left.key} data-line={left.key}>
         <NameCell name={left.name}>

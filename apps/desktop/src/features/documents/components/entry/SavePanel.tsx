@@ -24,7 +24,7 @@ import { PayChoices } from './PayChoices';
 import { PrintedTotalDialog } from './TotalDialogs';
 import { finishTyping } from '../../focus';
 
-import type { SaveWay } from '../../hooks/useSaving';
+import type { Saving } from '../../hooks/useSaving';
 
 function Figures({ rows }: { rows: TotalRow[] }): ReactNode {
   return rows.map(([label, amount]) => (
@@ -84,10 +84,9 @@ function PrintedTotal(editing: Editing): ReactNode {
   );
 }
 
-interface SavePanelProps extends Editing {
+interface SavePanelProps extends Editing, Saving {
   figures: LiveFigures;
   isIssued: boolean;
-  onSave: (way: SaveWay) => Promise<void>;
 }
 
 export function SavePanel({
@@ -95,6 +94,7 @@ export function SavePanel({
   change,
   figures: { totals, problem },
   isIssued,
+  refusal,
   onSave,
 }: SavePanelProps): ReactNode {
   const t = useText();
@@ -109,11 +109,11 @@ export function SavePanel({
         {dotted(place, bill.deliveryAddress, bill.vehicleNumber, bill.ewayBillNumber, bill.notes)}
       </Text>
       {bill.kind === 'purchaseBill' && <PrintedTotal bill={bill} change={change} />}
-      <Failure error={problem} />
       <Space flex={1} />
       {DOCUMENT_RULES[bill.kind].posts && totals && (
         <PayChoices bill={bill} change={change} total={totals.grandTotal} />
       )}
+      <Failure error={problem ?? refusal} />
       <ShortcutButton
         data-stop
         keys="Ctrl+S"

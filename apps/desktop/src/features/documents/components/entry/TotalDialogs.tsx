@@ -2,7 +2,7 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { useForm, useWatch } from 'react-hook-form';
 
 import { MoneyField, SegmentsField, SelectField, showError, TextField } from '@/components';
-import { AccountField } from '@/features/payments/components/AccountField';
+import { AccountField } from '@/features/banking/components/AccountField';
 import { useBooks } from '@/providers/session';
 import { useText } from '@/providers/text';
 import { accountForMode, accountKindOf } from '@bahi/core/banking';
