@@ -11,6 +11,9 @@ export async function walk({ t, open, tap, scroll, idOf, shot }: Tour) {
   await shot('switcher');
   await tap(t('account.business.add'));
   await shot('set-up');
+  await tap(t('account.business.shopType'));
+  await shot('shop-types');
+  await tap(t('common.close'));
   await tap(t('common.state'));
   await shot('states');
   await tap(t('common.close'));
@@ -36,4 +39,7 @@ export async function walk({ t, open, tap, scroll, idOf, shot }: Tour) {
   await shot('backed-up');
   await open(`/history/${await idOf('document', '"kind":"invoice","state":"issued"')}`);
   await shot('history');
+  await open('/no-such-page');
+  await scroll(-10_000);
+  await shot('not-found');
 }

@@ -2,20 +2,31 @@ import type { Tour } from '../tour.mts';
 
 export { DEMO_OWNER as ownLogin } from '@bahi/server/dev/logins';
 
-/** Leaves a record as sync does when the server will not take it. */
-function refuse({ page }: Tour, recordId: string) {
-  return page.evaluate(async (id) => {
+/** Leaves a record as sync does when the server will not take it, and may send its own instead. */
+function refuse({ page }: Tour, refused: { id: string; replaced: 0 | 1 }) {
+  return page.evaluate(async ({ id, replaced }) => {
     const { db } = preview.session.state.getState().business.books;
     const [record] = await db.selectFrom('records').selectAll().where('id', '=', id).execute();
     const version = JSON.stringify({ ...record, data: JSON.parse(record.data) });
-    const refusal = { id, recordId: id, reason: 'sync.yearChanged', replaced: 0, version };
+    const refusal = { id, recordId: id, reason: 'sync.yearChanged', replaced, version };
     await db.insertInto('refusals').values(refusal).execute();
-  }, recordId);
+  }, refused);
+}
+
+/** Leaves a bill as if it had been shared before its number was confirmed. */
+function shareEarly({ page }: Tour, billId: string) {
+  return page.evaluate(async (id) => {
+    const { db } = preview.session.state.getState().business.books;
+    await db.insertInto('provisionalCopies').values({ id, settled: 0 }).execute();
+  }, billId);
 }
 
 async function needsAttention(tour: Tour) {
   const { t, open, tap, type, scroll, idOf, shot } = tour;
-  await refuse(tour, await idOf('document', '"kind":"invoice","state":"issued"'));
+  const invoice = await idOf('document', '"kind":"invoice","state":"issued"');
+  await refuse(tour, { id: invoice, replaced: 0 });
+  await refuse(tour, { id: await idOf('document', '"kind":"cashSale"'), replaced: 1 });
+  await shareEarly(tour, invoice);
   await open('/edit-party');
   await shot('new-party');
   await type(t('common.name'), 'Asha Tailors');
@@ -25,8 +36,29 @@ async function needsAttention(tour: Tour) {
   await shot('home');
   await open('/sync');
   await shot('sync');
+  await scroll(400);
+  await shot('sync-middle');
   await scroll();
   await shot('sync-end');
+  await tap(t('sync.choices.discard'));
+  await shot('discard');
+  await tap(t('common.cancel'));
+
+  await open('/staff');
+  await shot('staff');
+  await open('/settings');
+  await tap(t('account.signOut.action'));
+  await shot('sign-out');
+  await tap(t('common.cancel'));
+}
+
+/** A last backup that is no time at all makes the sync screen throw. */
+async function crash({ page, open, shot }: Tour) {
+  await open('/sync');
+  await page.evaluate(() =>
+    preview.session.state.getState().business.sync.status.setState({ lastSyncedAt: NaN }),
+  );
+  await shot('crashed');
 }
 
 async function newShop({ page, t, open, tap, type, scroll, shot }: Tour) {
@@ -57,5 +89,6 @@ async function newShop({ page, t, open, tap, type, scroll, shot }: Tour) {
 export async function walk(tour: Tour) {
   await tour.goOffline();
   await needsAttention(tour);
+  await crash(tour);
   await newShop(tour);
 }
