@@ -19,6 +19,12 @@ const printer: PrinterPort = {
   disconnect: async () => {},
 };
 
+/** A browser has no sockets, so a network printer shows what happens when one does not answer. */
+const silentPrinter: PrinterPort = {
+  ...printer,
+  connect: () => Promise.reject(new Error('No answer')),
+};
+
 export const paperStandIns: PaperServices = {
   // A "PDF" here is its HTML, which the browser can print.
   pdfs: {
@@ -36,7 +42,7 @@ export const paperStandIns: PaperServices = {
       return [{ link, address: link, name: link === 'bluetoothLe' ? 'MPT-II' : 'BT Printer 58' }];
     },
     openPairing: async () => showHandedOver('Opened Bluetooth settings', 'about:blank'),
-    port: () => printer,
+    port: ({ link }) => (link === 'network' ? silentPrinter : printer),
   },
   painter: blankPainter,
   snapshot,

@@ -59,14 +59,15 @@ describe('setting up', () => {
     expect(readSetting(phone.settings, PRINTER_SETTING).device.address).toBe('192.0.2.7');
   });
 
-  test('a search with Bluetooth refused says what to do', async () => {
+  test("a search with Bluetooth refused leads to the phone's settings", async () => {
     const { phone } = await ownersPhone();
     phone.printers.refusal = new Problem('printing.bluetoothRefused');
     await phone.launch('/printer');
 
     await tap('Bluetooth');
+    await tap(/Allow it in the phone's settings, or send bills as PDF/);
 
-    await see(/Allow it in the phone's settings, or send bills as PDF/);
+    expect(phone.openSystemSettings).toHaveBeenCalled();
   });
 });
 

@@ -2,10 +2,10 @@ import { i18n } from '@/providers/text';
 import {
   billMessage,
   type ChatMessage,
+  getPrintSetup,
   type PrintModel,
   printModel,
   readPrintSource,
-  type Stationery,
 } from '@bahi/core/printing';
 import { textIn, type Translate } from '@bahi/i18n';
 
@@ -18,14 +18,14 @@ export interface PrintedBill {
   message: ChatMessage;
 }
 
-export function paperText({ language }: Pick<Stationery, 'language'>): Promise<Translate> {
-  return textIn(i18n, language);
+/** Words in the language of printed bills. */
+export async function readPaperText(books: Books): Promise<Translate> {
+  return textIn(i18n, (await getPrintSetup(books)).language);
 }
 
-/** A document in the language of printed bills. */
 export async function readPrintedBill(books: Books, id: string): Promise<PrintedBill> {
   const source = await readPrintSource(books, id);
-  const t = await paperText(source.stationery);
+  const t = await textIn(i18n, source.stationery.language);
   return {
     document: source.document,
     model: printModel(source, t),

@@ -1,3 +1,5 @@
+import { Problem } from '@bahi/core/problems';
+
 import type { IconName } from '@/components';
 import type { PrinterDevice } from '@bahi/core/printing';
 
@@ -16,3 +18,7 @@ export const PRINTER_ICONS: Record<PrinterWay, IconName> = {
   usb: 'hardware-chip-outline',
   network: 'wifi',
 };
+
+export function isBluetoothRefused(error: unknown): boolean {
+  return error instanceof Problem && error.code === 'printing.bluetoothRefused';
+}

@@ -1,4 +1,4 @@
-import { type Html, html } from '../../text';
+import { type Html, html, PAGE_FONTS } from '../../text';
 import { type Modules, modulesAcross, modulesPath } from '../codes';
 import { PAPER } from '../templates';
 import { LINE_HEIGHT } from './measure';
@@ -33,7 +33,7 @@ export function printable({ title, language = 'en', page, style, body }: PagePar
           body {
             width: ${page.width}pt;
             color: ${PAPER.ink};
-            font-family: Roboto, 'Noto Sans', 'Helvetica Neue', Arial, sans-serif;
+            font-family: ${PAGE_FONTS};
             font-variant-numeric: tabular-nums;
             line-height: ${LINE_HEIGHT};
             overflow-wrap: anywhere;

@@ -3,12 +3,12 @@ import { z } from 'zod';
 import { type Books, getRecord } from '../../books';
 import { getBusiness } from '../../business';
 import { priceDocument } from '../../documents';
-import { taxSplit } from '../../gst';
+import { taxSplit, type UnitKey, unitLabel } from '../../gst';
 import { priceUnit } from '../../items';
 import { formatRupees, ONE_UNIT, sumOf } from '../../money';
 import { Problem } from '../../problems';
 import { type Business, type Item, taxOf } from '../../records';
-import { latinDigits } from '../../text';
+import { type Labels, latinDigits } from '../../text';
 import { isAscii } from '../ascii';
 import { barcodeModules, type Modules, modulesAcross } from '../codes';
 
@@ -49,9 +49,9 @@ export type LabelsFormValues = z.input<typeof labelsFormSchema>;
 export type LabelOrder = z.output<typeof labelsFormSchema>;
 
 /** What a customer pays for one at the counter, tax and all, and the MRP when that is more. */
-function priceText(item: Item, business: Business): string {
+function priceText(item: Item, business: Business, t: Labels<UnitKey>): string {
   const { unit } = priceUnit(item);
-  const per = unit === 'pcs' ? '' : `/${unit}`;
+  const per = unit === 'pcs' ? '' : `/${unitLabel(t, unit)}`;
   if (item.salePrice === null) return item.mrp ? `MRP ${formatRupees(item.mrp)}${per}` : '';
 
   const one = priceDocument({
@@ -64,24 +64,28 @@ function priceText(item: Item, business: Business): string {
   return formatRupees(price) + per + mrp;
 }
 
-export async function readLabel(books: Books, itemId: string): Promise<Label> {
+export async function readLabel(books: Books, itemId: string, t: Labels<UnitKey>): Promise<Label> {
   const item = await getRecord(books, 'item', itemId);
   const { name, barcode } = item;
   return {
     name,
     barcode,
-    price: priceText(item, await getBusiness(books)),
+    price: priceText(item, await getBusiness(books), t),
     modules: barcode !== '' && isAscii(barcode) ? await barcodeModules(barcode) : null,
   };
 }
 
-export async function readLabelRuns(books: Books, items: LabelOrder['items']): Promise<LabelRun[]> {
+export async function readLabelRuns(
+  books: Books,
+  items: LabelOrder['items'],
+  t: Labels<UnitKey>,
+): Promise<LabelRun[]> {
   if (sumOf(items, ({ copies }) => copies) > MOST_LABELS) {
     throw new Problem('printing.tooManyLabels', { limit: MOST_LABELS });
   }
   const runs: LabelRun[] = [];
   for (const { itemId, copies } of items) {
-    const { modules, ...label } = await readLabel(books, itemId);
+    const { modules, ...label } = await readLabel(books, itemId, t);
     if (label.barcode === '') throw new Problem('printing.noBarcode', { name: label.name });
     if (!modules) throw new Problem('printing.barcodeNotPrintable', { name: label.name });
     runs.push({ ...label, modules, copies });

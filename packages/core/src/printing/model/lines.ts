@@ -1,6 +1,7 @@
 import { showsTax } from './heading';
 import { formatDay } from '../../dates';
 import { lineAmount } from '../../documents';
+import { unitLabel } from '../../gst';
 import { formatAmount, formatPercent, formatQuantity } from '../../money';
 import { type Document, type DocumentLine, taxOf } from '../../records';
 
@@ -37,8 +38,9 @@ export function linesOf(document: Document, t: PaperLabels): PrintLine[] {
   return document.lines.map((line, index) => {
     const hsn = isRegistered ? line.hsn : '';
     const gstRate = isTaxed ? formatPercent(line.gstRate) : '';
-    const quantity = `${formatQuantity(line.qty)} ${line.unit}`;
-    const rate = joined([formatAmount(line.rate), line.ratePer?.unit], '/');
+    const quantity = `${formatQuantity(line.qty)} ${unitLabel(t, line.unit, line.qty)}`;
+    const per = line.ratePer && unitLabel(t, line.ratePer.unit);
+    const rate = joined([formatAmount(line.rate), per], '/');
     const discount = discountOf(line, document);
     const addsTax = !line.taxIncluded && taxOf(line) > 0;
     return {

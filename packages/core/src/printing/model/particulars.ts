@@ -1,7 +1,7 @@
 import { isSaleBill, showsTax } from './heading';
 import { type Day, formatDay } from '../../dates';
 import { isPurchase } from '../../documents';
-import { stateName } from '../../gst';
+import { stateLabel } from '../../gst';
 import { type Document, DOCUMENT_RULES, numberText, type Trader } from '../../records';
 import { formatPhone } from '../../text';
 
@@ -12,8 +12,9 @@ function filledIn(facts: [label: string, value: string | null | undefined][]): F
   return facts.flatMap(([label, value]) => (value ? { label, value } : []));
 }
 
-function stateWithCode(code: string): string {
-  return `${stateName(code)} (${code})`;
+/** The space does not break, so the code is never left on a line of its own. */
+function stateWithCode(code: string, t: PaperLabels): string {
+  return `${stateLabel(t, code)}\u00a0(${code})`;
 }
 
 function numberWithDate(bill: { number: string; date: Day } | undefined): string {
@@ -22,7 +23,7 @@ function numberWithDate(bill: { number: string; date: Day } | undefined): string
 
 /** The address, and then the phone number and GSTIN of a trader who has them. */
 export function traderLines(trader: Trader, t: PaperLabels): string[] {
-  const places = [...trader.address.split(/[\s,]*\n\s*/), stateWithCode(trader.stateCode)];
+  const places = [...trader.address.split(/[\s,]*\n\s*/), stateWithCode(trader.stateCode, t)];
   const lines = [
     places.filter(Boolean).join(', '),
     trader.phone && `${t('common.phone')}: ${formatPhone(trader.phone)}`,
@@ -53,7 +54,7 @@ export function factsOf({ document, firstIssuedAs }: PrintSource, t: PaperLabels
     [t('printing.paper.dueDate'), document.dueDate && formatDay(document.dueDate)],
     [t('printing.paper.originalBill'), numberWithDate(document.original)],
     [t('printing.paper.supplierBill'), numberWithDate(document.supplierBill)],
-    [t('printing.paper.placeOfSupply'), isTaxed ? stateWithCode(document.placeOfSupply) : ''],
+    [t('printing.paper.placeOfSupply'), isTaxed ? stateWithCode(document.placeOfSupply, t) : ''],
     // Rule 46 wants a tax invoice to say so either way.
     ['Reverse charge', isTaxed && isSaleBill(document) ? 'No' : ''],
     [t('printing.paper.vehicle'), document.vehicleNumber],

@@ -1,5 +1,7 @@
 import { describe, expect, test } from 'vitest';
 
+import { createI18n, textIn } from '@bahi/i18n';
+
 import { printModel } from './print-model';
 import { english, modelOf } from '../../../test/paper';
 import { GSTINS, openTestShop, rupees, units } from '../../../test/shop';
@@ -130,6 +132,16 @@ describe('the heading', () => {
     expect(model.inWords.value).toBe('Rupees Two Hundred Thirty Six Only');
     expect(model.facts).toContainEqual({ label: 'बिल', value: '07/01/2027' });
   });
+
+  test('a Hindi bill has its units and its state in Hindi', async () => {
+    const { shop, invoice } = await creditSale();
+    const hindi = await textIn(createI18n(), 'hi');
+
+    const model = printModel(await readPrintSource(shop.books, invoice.id), hindi);
+
+    expect(model.lines[0].quantity).toBe('2 पीस');
+    expect(asObject(model.facts)['सप्लाई का स्थान']).toBe('महाराष्ट्र\u00a0(27)');
+  });
 });
 
 describe('tax', () => {
@@ -144,8 +156,8 @@ describe('tax', () => {
     ]);
 
     expect((await modelOf(shop, sale)).taxTable.rows).toEqual([
-      ['3401', '100.00', '2.5%', '2.50', '2.5%', '2.50'],
-      ['8539', '300.00', '9%', '27.00', '9%', '27.00'],
+      ['3401', '100.00', '5%', '2.50', '2.50'],
+      ['8539', '300.00', '18%', '27.00', '27.00'],
     ]);
   });
 
@@ -153,7 +165,7 @@ describe('tax', () => {
     const { model } = await creditSale({ buyer: { stateCode: '29' } });
 
     expect(asObject(model.sums)).toEqual({ 'Taxable value': '200.00', 'IGST 18%': '36.00' });
-    expect(asObject(model.facts)['Place of supply']).toBe('Karnataka (29)');
+    expect(asObject(model.facts)['Place of supply']).toBe('Karnataka\u00a0(29)');
   });
 
   test("a union territory's half is called UTGST", async () => {
@@ -186,7 +198,7 @@ describe('tax', () => {
     const model = await modelOf(shop, invoice);
 
     expect(model.addresses[0].lines).toEqual([
-      'Pune, Maharashtra (27)',
+      'Pune, Maharashtra\u00a0(27)',
       `GSTIN: ${GSTINS.maharashtra}`,
     ]);
     expect(asObject(model.sums)).toMatchObject({ 'CGST 9%': '90.00', 'SGST 9%': '90.00' });

@@ -46,18 +46,12 @@ export function taxTableOf(document: Document, t: PaperLabels): TaxTable | null 
   const heads = taxHeads(document);
   const groups = summedBy(document.lines, (line) => `${line.hsn} ${line.gstRate}`);
   return {
-    headings: [
-      'HSN/SAC',
-      t('printing.paper.taxable'),
-      ...heads.flatMap(({ name }) => [t('printing.paper.rate'), name]),
-    ],
+    headings: ['HSN/SAC', t('printing.paper.taxable'), 'GST', ...heads.map(({ name }) => name)],
     rows: groups.map((group) => [
       group.hsn || '-',
       formatAmount(group.taxable),
-      ...heads.flatMap(({ key, formatRate }) => [
-        formatRate(group.gstRate),
-        formatAmount(group[key]),
-      ]),
+      formatPercent(group.gstRate),
+      ...heads.map(({ key }) => formatAmount(group[key])),
     ]),
   };
 }

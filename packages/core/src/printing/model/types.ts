@@ -1,3 +1,4 @@
+import type { StateKey, UnitKey } from '../../gst';
 import type { DocumentKind, MoneyPart, Template } from '../../records';
 import type { Labels } from '../../text';
 
@@ -47,6 +48,8 @@ export type PaperLabels = Labels<
   | `common.kinds.${DocumentKind}`
   | `common.modes.${MoneyPart['mode']}`
   | `common.${'amount' | 'date' | 'note' | 'phone' | 'total'}`
+  | StateKey
+  | UnitKey
 >;
 
 export interface Fact {

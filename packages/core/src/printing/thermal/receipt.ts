@@ -16,7 +16,8 @@ function say(text: string, look: Omit<TextRow, 'kind' | 'text'> = {}): ReceiptRo
 
 function headRows(model: PrintModel): ReceiptRow[] {
   const { name, lines, logo } = model.shop;
-  const { align } = TEMPLATE_STYLES[model.template].receipt;
+  // A logo is always printed in the middle.
+  const align = logo ? 'centre' : TEMPLATE_STYLES[model.template].receipt.align;
   const logoRows: ReceiptRow[] = logo ? [{ kind: 'image', uri: logo, height: LOGO_DOTS }] : [];
   return [
     ...say(model.declaration, { align }),

@@ -3,6 +3,7 @@ import { z } from 'zod';
 import { type PdfRequest, usePdf } from '@/features/printing/hooks/usePdf';
 import { usePrinterSetup } from '@/features/printing/hooks/usePrinterSetup';
 import { useThermalPrinter } from '@/features/printing/hooks/useThermalPrinter';
+import { readPaperText } from '@/features/printing/printed-bill';
 import { type Query, useBooksAction, useBooksQuery } from '@/providers/queries';
 import { useBooks } from '@/providers/session';
 import { useText } from '@/providers/text';
@@ -12,6 +13,7 @@ import {
   type Label,
   type LabelOrder,
   labelRows,
+  type LabelRun,
   labelsHtml,
   readLabel,
   readLabelRuns,
@@ -28,7 +30,9 @@ const LABEL_PAPER = {
 };
 
 export function useLabel(itemId: string): Query<Label> {
-  return useBooksQuery(['label', itemId], (books) => readLabel(books, itemId));
+  return useBooksQuery(['label', itemId], async (books) =>
+    readLabel(books, itemId, await readPaperText(books)),
+  );
 }
 
 export function useGiveBarcode(): (itemId: string) => Promise<void> {
@@ -51,10 +55,16 @@ export function useLabelPrinting(
   const thermal = useThermalPrinter();
   const [printer] = usePrinterSetup();
 
-  async function sheetsFor({ items, used }: LabelOrder): Promise<PdfRequest> {
-    const runs = await readLabelRuns(books, items);
+  async function runsOf({ items }: LabelOrder): Promise<LabelRun[]> {
+    return readLabelRuns(books, items, await readPaperText(books));
+  }
+
+  async function sheetsFor(order: LabelOrder): Promise<PdfRequest> {
     const count = paper === 'roll' ? USUAL_SHEET : paper;
-    return { name: t('printing.labels.title'), ...labelsHtml(runs, count, used) };
+    return {
+      name: t('printing.labels.title'),
+      ...labelsHtml(await runsOf(order), count, order.used),
+    };
   }
 
   async function share(order: LabelOrder): Promise<void> {
@@ -63,7 +73,7 @@ export function useLabelPrinting(
 
   async function print(order: LabelOrder): Promise<void> {
     if (paper !== 'roll' || !thermal) return pdf.print(await sheetsFor(order));
-    const rows = labelRows(await readLabelRuns(books, order.items), printer.paper);
+    const rows = labelRows(await runsOf(order), printer.paper);
     await thermal.print(rows, { sharePdf: () => share(order) });
   }
   return { print, share };

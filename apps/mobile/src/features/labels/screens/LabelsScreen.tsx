@@ -37,6 +37,7 @@ export function LabelsScreen(): ReactNode {
   });
   const { fields, append, remove } = useFieldArray({ control, name: 'items' });
 
+  const addItem = { label: t('items.add'), onPress: () => setPicking(true) };
   const footer = fields.length > 0 && (
     <Row gap="sm">
       {paper !== 'roll' && (
@@ -59,6 +60,7 @@ export function LabelsScreen(): ReactNode {
           icon="barcode-outline"
           title={t('printing.labels.none')}
           message={t('printing.labels.noneHint')}
+          action={addItem}
         />
       )}
       {fields.map((field, index) => (
@@ -70,26 +72,25 @@ export function LabelsScreen(): ReactNode {
           onRemove={() => remove(index)}
         />
       ))}
-      <Button
-        variant="tinted"
-        icon="add"
-        label={t('printing.labels.addItem')}
-        onPress={() => setPicking(true)}
-      />
-      <Select
-        label={t('printing.labels.paper')}
-        options={paperOptions}
-        value={paper}
-        onChange={setPaper}
-      />
-      {paper !== 'roll' && (
-        <TextField
-          control={control}
-          name="used"
-          kind="digits"
-          placeholder="0"
-          label={t('printing.labels.used')}
-        />
+      {fields.length > 0 && (
+        <>
+          <Button variant="tinted" icon="add" {...addItem} />
+          <Select
+            label={t('printing.labels.paper')}
+            options={paperOptions}
+            value={paper}
+            onChange={setPaper}
+          />
+          {paper !== 'roll' && (
+            <TextField
+              control={control}
+              name="used"
+              kind="digits"
+              placeholder="0"
+              label={t('printing.labels.used')}
+            />
+          )}
+        </>
       )}
       {isPicking && (
         <ItemPicker

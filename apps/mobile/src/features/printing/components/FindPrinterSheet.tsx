@@ -4,7 +4,7 @@ import { i18n, useText } from '@/providers/text';
 import { describeError } from '@bahi/i18n';
 
 import { useFoundPrinters } from '../hooks/useFoundPrinters';
-import { PRINTER_ICONS } from '../printer-ways';
+import { isBluetoothRefused, PRINTER_ICONS } from '../printer-ways';
 
 import type { PrinterDevice } from '@bahi/core/printing';
 import type { ReactNode } from 'react';
@@ -17,7 +17,7 @@ interface FindPrinterSheetProps {
 
 export function FindPrinterSheet({ way, onPick, onClose }: FindPrinterSheetProps): ReactNode {
   const t = useText();
-  const { printers } = useServices();
+  const { printers, openSystemSettings } = useServices();
   const { devices, isSearching, error, searchAgain } = useFoundPrinters(
     way === 'usb' ? ['usb'] : ['bluetoothClassic', 'bluetoothLe'],
   );
@@ -40,7 +40,13 @@ export function FindPrinterSheet({ way, onPick, onClose }: FindPrinterSheetProps
 
   return (
     <Sheet title={t(`printing.printer.ways.${way}`)} onClose={onClose} footer={footer}>
-      {error && <Notice tone="bad" message={describeError(i18n, error)} />}
+      {error && (
+        <Notice
+          tone="bad"
+          message={describeError(i18n, error)}
+          onPress={isBluetoothRefused(error) ? openSystemSettings : undefined}
+        />
+      )}
       {devices.length > 0 && (
         <Menu>
           {devices.map((device) => (

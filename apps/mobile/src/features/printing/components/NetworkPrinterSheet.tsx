@@ -1,7 +1,7 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useForm } from 'react-hook-form';
 
-import { Button, Sheet, TextField } from '@/components';
+import { FormSheet, TextField } from '@/components';
 import { useText } from '@/providers/text';
 import { networkPrinterFormSchema, type PrinterDevice } from '@bahi/core/printing';
 
@@ -14,25 +14,28 @@ interface NetworkPrinterSheetProps {
 
 export function NetworkPrinterSheet({ onPick, onClose }: NetworkPrinterSheetProps): ReactNode {
   const t = useText();
-  const { control, handleSubmit } = useForm({
+  const form = useForm({
     resolver: zodResolver(networkPrinterFormSchema),
     defaultValues: { address: '' },
   });
 
   return (
-    <Sheet
+    <FormSheet
       title={t('printing.printer.ways.network')}
+      form={form}
+      doneLabel={t('common.save')}
+      onDone={onPick}
       onClose={onClose}
-      footer={<Button label={t('common.save')} onPress={handleSubmit(onPick)} />}
     >
       <TextField
-        control={control}
+        control={form.control}
         name="address"
         keyboardType="decimal-pad"
         label={t('printing.printer.ipAddress')}
         hint={t('printing.printer.ipAddressHint')}
         placeholder="192.168.1.50"
+        autoFocus
       />
-    </Sheet>
+    </FormSheet>
   );
 }

@@ -45,7 +45,7 @@ export function PrinterCard({ device }: { device: PrinterDevice }): ReactNode {
         />
       </Row>
       <Divider />
-      <Column gap="none">
+      <Column gap="xs">
         <Chips
           label={t('printing.printer.width')}
           options={WIDTH_OPTIONS}

@@ -2,19 +2,18 @@ import { type Query, useBooksAction, useBooksQuery } from '@/providers/queries';
 import {
   type PrintModel,
   printModel,
-  getPrintSetup,
   samplePrintSource,
   updatePrintSetup,
 } from '@bahi/core/printing';
 
-import { paperText } from '../printed-bill';
+import { readPaperText } from '../printed-bill';
 
 import type { PrintSetup } from '@bahi/core/records';
 
 /** A made-up bill in the business's template and language. */
 export function useSampleBill(): Query<PrintModel> {
   return useBooksQuery(['sample bill'], async (books) => {
-    const t = await paperText(await getPrintSetup(books));
+    const t = await readPaperText(books);
     return printModel(await samplePrintSource(books, t), t);
   });
 }

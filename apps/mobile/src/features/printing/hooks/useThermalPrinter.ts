@@ -8,9 +8,9 @@ import {
   type ReceiptRow,
   sendToPrinter,
 } from '@bahi/core/printing';
-import { Problem } from '@bahi/core/problems';
 import { describeError } from '@bahi/i18n';
 
+import { isBluetoothRefused } from '../printer-ways';
 import { usePrinterSetup } from './usePrinterSetup';
 
 interface JobOptions {
@@ -49,8 +49,7 @@ export function useThermalPrinter(): ThermalPrinter | null {
       await sendInTurn(port, bytes);
       return true;
     } catch (error) {
-      const isRefused = error instanceof Problem && error.code === 'printing.bluetoothRefused';
-      const instead = isRefused ? options.sharePdf : undefined;
+      const instead = isBluetoothRefused(error) ? options.sharePdf : undefined;
       const agreed = await confirm({
         title: t('printing.printer.failed'),
         message: describeError(i18n, error),
