@@ -151,7 +151,7 @@ test('a customer and an item are added without leaving the bill', async () => {
   await choose('Customer', 'Add customer');
   await type('Name', 'Asha Patil');
   await tap('Add');
-  await choose('Add item', 'Add item');
+  await choose('Add item', 'New item');
   await type('Item name', 'Torch');
   await type('Sale price', '150');
   await tap('Add to bill');

@@ -65,7 +65,9 @@ async function entersTheFirstDelivery() {
   await fromHome('Purchase', 'Supplier', 'Add supplier');
   await fill({ Name: 'Medico Agencies', GSTIN: GSTINS.maharashtra });
   await tap('Add');
-  await type("Supplier's bill no.", 'MA/881');
+  await tap("Supplier's bill no.");
+  await type('Number', 'MA/881');
+  await tap('Done');
   for (const [name, unit, Quantity, rate, batch, Expiry, MRP] of [
     [TABLETS, 'strip', '2', '20', 'P1', '03/27', '33.70'],
     [TABLETS, 'strip', '10', '22', 'P2', '12/28', '35'],

@@ -19,6 +19,7 @@ export * from './new-prices';
 export * from './numbering';
 export * from './offers';
 export * from './open';
+export * from './other-bill';
 export * from './pay-options';
 export * from './pricing';
 export * from './questions';

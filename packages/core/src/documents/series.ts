@@ -96,7 +96,7 @@ export function saveNumbering(books: Books, wanted: Numbering): Promise<void> {
   return inTransaction(books, async (books) => {
     await guardPrefix(books, wanted, await listNumbering(books));
     const highest = await highestSequence(books, kind, year);
-    if (next <= highest) throw new Problem('documents.numberUsed', { highest });
+    if (next <= highest) throw new Problem('documents.numberUsed', { highest: String(highest) });
 
     const { series } = await getBusiness(books);
     const chosen = { prefix, width, start: next, startYear: year };

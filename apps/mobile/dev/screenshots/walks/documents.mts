@@ -1,22 +1,6 @@
+import { addItem, closeSheet, leave } from '../bill-steps.mts';
+
 import type { Tour } from '../tour.mts';
-
-async function leave({ t, tap }: Tour) {
-  await tap(t('common.close'));
-  await tap(t('common.leave.confirm'));
-}
-
-async function closeSheet({ page, t, tap }: Tour, label = t('common.close')) {
-  await tap(label);
-  await page.waitForTimeout(900);
-}
-
-async function addItem({ page, t, tap, type }: Tour, name: string) {
-  await tap(t('items.add'));
-  await type(t('common.search'), name);
-  await page.waitForTimeout(700);
-  await tap(name);
-  await page.waitForTimeout(900);
-}
 
 async function list(tour: Tour) {
   const { t, open, tap, shot } = tour;
@@ -27,8 +11,11 @@ async function list(tour: Tour) {
   await closeSheet(tour);
   await tour.page.getByRole('tab', { name: t('documents.statuses.overdue') }).click();
   await tap(t('documents.list.kind'));
+  await shot('kinds');
   await tap(t('common.kinds.invoice'));
   await shot('list-filtered');
+  await tap(t('documents.statuses.cancelled'));
+  await shot('list-empty');
 }
 
 async function invoice(tour: Tour) {
@@ -47,6 +34,11 @@ async function invoice(tour: Tour) {
   await shot('lines');
   await tap('Sunflower Oil 1 L');
   await shot('line');
+  await closeSheet(tour);
+  await tap('Cow Ghee 500 ml');
+  await tap(t('items.fields.batch'));
+  await shot('batches');
+  await closeSheet(tour);
   await closeSheet(tour);
   await tap(t('documents.editor.unlisted'));
   await shot('charge');
@@ -71,19 +63,23 @@ async function invoice(tour: Tour) {
   await tap(t('common.save'));
   await shot('warnings');
   await tap(t('common.cancel'));
-  await leave(tour);
+  await tap(t('common.close'));
+  await shot('leave');
+  await tap(t('common.leave.confirm'));
 }
 
-async function purchase(tour: Tour) {
-  const { t, open, tap, type, shot } = tour;
-  await open('/edit-document?kind=purchaseBill');
-  await tap('Tapi Distributors');
-  await addItem(tour, 'Cow Ghee 500 ml');
-  await type(t('items.fields.batch'), 'G-77');
-  await type(t('items.fields.expiry'), '08/29');
-  await shot('purchase-line');
-  await closeSheet(tour, t('common.done'));
-  await shot('purchase');
+/** A second editor finds the bill that the first has kept, as it would after the app was killed. */
+async function unfinished(tour: Tour) {
+  const { page, t, open, tap, shot } = tour;
+  await open('/edit-document?kind=challan');
+  await tap('Hotel Sahyadri');
+  await addItem(tour, 'Besan 500 g');
+  await page.evaluate(() => preview.router.push('/edit-document?kind=challan'));
+  await shot('unfinished');
+  await tap(t('documents.editor.resumed'));
+  await shot('start-again');
+  await tap(t('documents.editor.startAgain'));
+  await tap(t('common.close'));
   await leave(tour);
 }
 
@@ -91,19 +87,29 @@ async function saved(tour: Tour) {
   const { t, open, tap, shot, idOf } = tour;
   const id = await idOf('document', '"kind":"invoice","state":"issued"');
   await open(`/document/${id}`);
-  await shot('standing');
   await tap(t('common.more'));
   await shot('actions');
+  await tap(t('documents.actions.cancel'));
+  await shot('cancel');
+  await tap(t('documents.cancel.keep'));
+  await tap(t('common.more'));
+  await tap(t('common.delete'));
+  await shot('delete');
+  await tap(t('documents.cancel.keep'));
+  await tap(t('common.more'));
   await tap(t('documents.actions.return'));
   await tap(t('documents.editor.returnAll'));
   await shot('return');
+  await tap(/^\d+$/);
+  await shot('return-line');
+  await closeSheet(tour);
   await leave(tour);
 }
 
 export async function walk(tour: Tour) {
   const { t, open, tap, shot } = tour;
   await invoice(tour);
-  await purchase(tour);
+  await unfinished(tour);
   await saved(tour);
   await list(tour);
   await open('/numbering');

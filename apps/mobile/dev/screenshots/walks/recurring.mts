@@ -8,4 +8,7 @@ export async function walk({ t, open, tap, shot }: Tour) {
   await tap(t('common.close'));
   await tap(t('recurring.frequencies.weekly'));
   await shot('set-up');
+  await tap(t('recurring.stop'));
+  await shot('stop');
+  await tap(t('common.cancel'));
 }

@@ -44,8 +44,7 @@ export function BillsTab(): ReactNode {
   const filter = filters.includes(chosenFilter) ? chosenFilter : 'all';
   const bills = useBills({ search, kinds, filter });
 
-  const nameOf = (kind: DocumentKind | null): string =>
-    t(kind ? `common.kinds.${kind}` : 'common.all');
+  const nameOf = (kind: DocumentKind): string => t(`common.kinds.${kind}`);
   const filterOptions = filters.map((value) => ({
     value,
     label: t(value === 'all' ? 'common.all' : `documents.statuses.${value}`),

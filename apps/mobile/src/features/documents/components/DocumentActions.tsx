@@ -17,17 +17,18 @@ import {
 import { useText } from '@/providers/text';
 import { space } from '@/theme';
 import { formatDay } from '@bahi/core/dates';
+import { lacksSupplierBill, type Standing } from '@bahi/core/documents';
 import { formatRupees } from '@bahi/core/money';
 import { dotted } from '@bahi/core/text';
 
 import { useStanding } from '../hooks/useBills';
 import { useDocumentActions } from '../hooks/useDocumentActions';
 import { openDocument } from '../links';
+import { AddSupplierBill } from './AddSupplierBill';
 import { KIND_ICONS } from './kind-icons';
 import { StatusPill } from './StatusPill';
 
 import type { Saved } from '@bahi/core/books';
-import type { Standing } from '@bahi/core/documents';
 import type { Document } from '@bahi/core/records';
 
 interface StandingProps {
@@ -39,21 +40,17 @@ function StandingCard({ document, standing }: StandingProps): ReactNode {
   const t = useText();
   const actions = useDocumentActions(document);
   const [showsMore, setShowsMore] = useState(false);
-  const { status, due, dueDate, nextStep } = standing;
+  const { status, total, due, dueDate, nextStep } = standing;
   const others = standing.actions.filter((action) => action !== nextStep);
   const inMenu = others.filter((action) => action !== 'edit');
 
   return (
     <Card style={styles.card}>
       <Row gap="sm">
-        <Column gap="xs" align="flex-start" fill>
+        <Row gap="sm" wrap fill style={styles.figure}>
+          <Text variant="title">{formatRupees(total)}</Text>
           <StatusPill status={status} />
-          {due > 0 && dueDate && (
-            <Text variant="smallStrong">
-              {t('documents.dueBy', { amount: formatRupees(due), date: formatDay(dueDate) })}
-            </Text>
-          )}
-        </Column>
+        </Row>
         {others.includes('edit') && <IconButton {...actions.edit} tone="neutral" />}
         {inMenu.length > 0 && (
           <IconButton
@@ -64,6 +61,11 @@ function StandingCard({ document, standing }: StandingProps): ReactNode {
           />
         )}
       </Row>
+      {due > 0 && dueDate && (
+        <Text variant="small" tone="secondary" style={styles.due}>
+          {t('documents.dueBy', { amount: formatRupees(due), date: formatDay(dueDate) })}
+        </Text>
+      )}
       {nextStep && <Button variant="tinted" {...actions[nextStep]} />}
       {showsMore && (
         <ActionSheet
@@ -112,6 +114,7 @@ export function DocumentActions({ document }: Pick<StandingProps, 'document'>): 
       {(standing) => (
         <Column>
           <StandingCard document={document} standing={standing} />
+          {lacksSupplierBill(document) && <AddSupplierBill purchase={document} />}
           <Ties standing={standing} />
         </Column>
       )}
@@ -119,4 +122,8 @@ export function DocumentActions({ document }: Pick<StandingProps, 'document'>): 
   );
 }
 
-const styles = StyleSheet.create({ card: { padding: space.md } });
+const styles = StyleSheet.create({
+  card: { padding: space.md, gap: space.sm },
+  figure: { rowGap: 0 },
+  due: { marginTop: -space.xs },
+});

@@ -14,26 +14,24 @@ import {
   type DocumentAction,
   isPurchase,
   isReadyToIssue,
-  issueBill,
   startConversion,
 } from '@bahi/core/documents';
 import { type Document } from '@bahi/core/records';
 
-import { openDocument, openEditor } from '../links';
-import { useConfirmWarnings } from './useConfirmWarnings';
+import { openEditor } from '../links';
+import { useIssue } from './useIssue';
 
 import type { Saved } from '@bahi/core/books';
 
 /** One tap, unless the new bill needs to know how it is paid or which batch it is. */
 function useConvert({ id }: Saved<Document>): () => Promise<void> {
   const books = useBooks();
-  const issue = useBooksAction(issueBill);
-  const confirmWarnings = useConfirmWarnings();
+  const issue = useIssue();
 
   return async () => {
     const bill = await startConversion(books, id);
     if (!(await isReadyToIssue(books, bill))) openEditor({ convertId: id });
-    else if (await confirmWarnings(bill)) openDocument(await issue(bill));
+    else if (await issue(bill)) router.push(`/document/${bill.id}`);
   };
 }
 

@@ -27,7 +27,7 @@ function useOfferPrices(): (purchase: Document) => Promise<void> {
 }
 
 /** Warns, saves, and resolves to whether it did. A new purchase then offers its prices. */
-export function useIssue(isEdit: boolean): (bill: Bill) => Promise<boolean> {
+export function useIssue({ isEdit = false } = {}): (bill: Bill) => Promise<boolean> {
   const books = useBooks();
   const issue = useBooksAction(issueBill);
   const confirmWarnings = useConfirmWarnings();

@@ -1,6 +1,7 @@
-import { confirm, Sheet } from '@/components';
+import { confirm, Sheet, Text } from '@/components';
 import { useBooksAction } from '@/providers/queries';
 import { useText } from '@/providers/text';
+import { layout, space } from '@/theme';
 import { updateItem } from '@bahi/core/items';
 
 import { ItemList } from './ItemList';
@@ -35,6 +36,9 @@ export function GiveBarcodeSheet({ barcode, onGiven, onClose }: GiveBarcodeSheet
 
   return (
     <Sheet title={t('counter.picker.title')} onClose={onClose} scroll={false}>
+      <Text tone="secondary" style={[layout.gutter, { paddingBottom: space.sm }]}>
+        {`${t('items.fields.barcode')}: ${barcode}`}
+      </Text>
       <ItemList onPick={give} />
     </Sheet>
   );

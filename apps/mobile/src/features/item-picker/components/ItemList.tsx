@@ -41,7 +41,9 @@ export function ItemList({ price = 'salePrice', onPick, onAddNew }: ItemListProp
           rows={rows}
           keyOf={(item) => item.id}
           onEndReached={items.loadMore}
-          addNew={onAddNew && { label: t('items.add'), onPress: () => onAddNew(search) }}
+          addNew={
+            onAddNew && { label: t('counter.picker.newItem'), onPress: () => onAddNew(search) }
+          }
           renderRow={(item) => (
             <PickerRow
               label={item.name}

@@ -2,7 +2,7 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { type ReactNode, useState } from 'react';
 import { useForm } from 'react-hook-form';
 
-import { Button, Pair, Sheet, TextField, ToggleField } from '@/components';
+import { Button, FormSheet, Pair, TextField, ToggleField } from '@/components';
 import { GstRateField } from '@/features/items/components/GstRateField';
 import { UnitField } from '@/features/items/components/UnitField';
 import { useBusiness } from '@/providers/business';
@@ -31,6 +31,12 @@ interface NewItemSheetProps {
   onClose: () => void;
 }
 
+/** What is not saved cannot be asked for its price later. */
+const pricedItemSchema = itemFormSchema.refine((item) => item.salePrice !== null, {
+  path: ['salePrice'],
+  error: 'common.required',
+});
+
 function NewItemForm({
   business,
   name = '',
@@ -43,24 +49,22 @@ function NewItemForm({
   const isOwner = useIsOwner();
   const save = useBooksAction(saveItem);
   const [isListed, setIsListed] = useState(false);
-  const { control, handleSubmit, setError } = useForm({
-    resolver: zodResolver(itemFormSchema),
+  const takeUnlisted = isOwner ? undefined : onUnlisted;
+  const form = useForm({
+    resolver: zodResolver(takeUnlisted ? pricedItemSchema : itemFormSchema),
     defaultValues: newItemFormValues(business, { name, barcode, taxIncluded: true }),
   });
+  const { control } = form;
 
+  /** Closes first, since the item may open a sheet of its own. */
   async function finish(item: Saved<Item>): Promise<void> {
     onClose();
     await onAdded(item);
   }
 
   async function add(item: ItemEntry): Promise<void> {
-    if (!isOwner && onUnlisted) {
-      if (item.salePrice === null) return setError('salePrice', { message: 'common.required' });
-      onClose();
-      await onUnlisted(itemSchema.parse(item));
-      return;
-    }
-    await finish(await save(item));
+    if (takeUnlisted) await takeUnlisted(itemSchema.parse(item));
+    else await finish(await save(item));
   }
 
   if (isListed) {
@@ -70,10 +74,12 @@ function NewItemForm({
   }
 
   return (
-    <Sheet
-      title={t('items.add')}
+    <FormSheet
+      title={t('counter.picker.newItem')}
+      form={form}
+      doneLabel={t('counter.picker.addToBill')}
+      onDone={add}
       onClose={onClose}
-      footer={<Button label={t('counter.picker.addToBill')} onPress={handleSubmit(add)} />}
     >
       {isOwner && barcode !== '' && (
         <Button
@@ -104,7 +110,7 @@ function NewItemForm({
       {business.scheme === 'regular' && (
         <ToggleField control={control} name="taxIncluded" label={t('items.fields.taxIncluded')} />
       )}
-    </Sheet>
+    </FormSheet>
   );
 }
 

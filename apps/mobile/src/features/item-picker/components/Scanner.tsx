@@ -85,7 +85,7 @@ function CodeEntry({ onCode, autoFocus }: ScannerProps & { autoFocus: boolean })
 /** Reads barcodes from the camera, one count per showing, or as they are typed. */
 export function Scanner({ onCode, paused }: ScannerProps): ReactNode {
   const t = useText();
-  const { scanner } = useServices();
+  const { openSystemSettings } = useServices();
   const { access, giveUp } = useCameraAccess();
   const refused = access === 'refused';
 
@@ -99,7 +99,7 @@ export function Scanner({ onCode, paused }: ScannerProps): ReactNode {
           tone="neutral"
           icon="camera-outline"
           message={t('counter.scan.noCamera')}
-          onPress={() => scanner.openSystemSettings()}
+          onPress={openSystemSettings}
         />
       )}
     </Column>
@@ -108,6 +108,6 @@ export function Scanner({ onCode, paused }: ScannerProps): ReactNode {
 
 const styles = StyleSheet.create({
   window: { height: 288, flexShrink: 1, borderRadius: radius.card, overflow: 'hidden' },
-  frame: { width: '70%', height: '45%', borderWidth: 2, borderRadius: radius.control },
+  frame: { width: '56%', height: '45%', borderWidth: 2, borderRadius: radius.control },
   torch: { position: 'absolute', top: space.sm, right: space.sm },
 });

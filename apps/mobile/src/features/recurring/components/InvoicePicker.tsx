@@ -6,6 +6,7 @@ import { useText } from '@/providers/text';
 import { formatDay } from '@bahi/core/dates';
 import { listBills } from '@bahi/core/documents';
 import { formatRupees } from '@bahi/core/money';
+import { dotted } from '@bahi/core/text';
 
 interface InvoicePickerProps {
   onPick: (invoiceId: string) => void;
@@ -24,13 +25,13 @@ function InvoiceList({ onPick }: Pick<InvoicePickerProps, 'onPick'>): ReactNode 
         <PickerList
           search={search}
           onSearch={setSearch}
-          rows={rows.filter((invoice) => invoice.partyName !== '' && invoice.number !== '')}
+          rows={rows.filter((invoice) => invoice.partyName !== '' && invoice.state === 'issued')}
           keyOf={(invoice) => invoice.id}
           onEndReached={invoices.loadMore}
           renderRow={(invoice) => (
             <PickerRow
               label={invoice.partyName}
-              hint={`${invoice.number} · ${formatDay(invoice.date)}`}
+              hint={dotted(invoice.number, formatDay(invoice.date))}
               value={formatRupees(invoice.total)}
               onPress={() => onPick(invoice.id)}
             />

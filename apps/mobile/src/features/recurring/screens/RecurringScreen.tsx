@@ -13,6 +13,8 @@ import {
   Section,
   Text,
 } from '@/components';
+import { StatusPill } from '@/features/documents/components/StatusPill';
+import { openEditor } from '@/features/documents/links';
 import { useText } from '@/providers/text';
 import { formatDay } from '@bahi/core/dates';
 import { formatRupees } from '@bahi/core/money';
@@ -61,7 +63,8 @@ function Drafts({ drafts }: { drafts: WaitingDraft[] }): ReactNode {
             title={partyName}
             subtitle={formatDay(date)}
             value={formatRupees(grandTotal)}
-            onPress={() => router.push({ pathname: '/edit-document', params: { id } })}
+            trailing={<StatusPill status="draft" />}
+            onPress={() => openEditor({ id })}
           />
         ))}
       </Section>

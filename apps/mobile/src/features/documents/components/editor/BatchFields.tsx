@@ -1,7 +1,8 @@
 import { type ReactNode, useState } from 'react';
 import { useController, useWatch } from 'react-hook-form';
 
-import { errorText, Pair, Select, TextField } from '@/components';
+import { errorText, Select } from '@/components';
+import { NewBatchFields } from '@/features/items/components/NewBatchFields';
 import { useIsOwner } from '@/providers/session';
 import { useText } from '@/providers/text';
 import { type Bill, expiryWords, inBatch } from '@bahi/core/documents';
@@ -42,18 +43,7 @@ export function BatchFields({ form, line, rework, bill, item }: BatchFieldsProps
 
   if (bill.kind === 'purchaseOrder') return null;
   if (isTyped) {
-    return (
-      <Pair>
-        <TextField control={control} name="batchCode" kind="code" label={t('items.fields.batch')} />
-        <TextField
-          control={control}
-          name="expiry"
-          kind="code"
-          label={t('items.fields.expiry')}
-          hint={t('items.hints.expiry')}
-        />
-      </Pair>
-    );
+    return <NewBatchFields control={control} codeName="batchCode" expiryName="expiry" />;
   }
   return (
     <Select

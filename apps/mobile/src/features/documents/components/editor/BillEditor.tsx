@@ -16,7 +16,7 @@ import {
 import { DateChip } from './DateChip';
 import { DetailsRow } from './DetailsRow';
 import { GoodsList } from './GoodsList';
-import { OtherBillFields } from './OtherBillFields';
+import { OtherBillField } from './OtherBillField';
 import { PartyBlock } from './PartyBlock';
 import { ReturnList } from './ReturnList';
 import { SaveBar } from './SaveBar';
@@ -37,7 +37,7 @@ export function BillEditor({ opened, keeper, onStartAgain }: BillEditorProps): R
   const { bill } = editing;
   const figures = useMemo(() => liveFigures(bill), [bill]);
   const isIssued = opened.number !== '';
-  const issue = useIssue(isIssued);
+  const issue = useIssue({ isEdit: isIssued });
   const keepAsDraft = useBooksAction(saveDraft);
   const markSaved = useLeaveGuard(opened.resumed || bill !== opened.bill, keeper.drop);
 
@@ -73,7 +73,7 @@ export function BillEditor({ opened, keeper, onStartAgain }: BillEditorProps): R
         <Notice tone="warning" message={t('documents.editor.resumed')} onPress={startAgain} />
       )}
       {!bill.returnable && <PartyBlock {...editing} />}
-      <OtherBillFields {...editing} />
+      <OtherBillField {...editing} />
     </>
   );
   const below = bill.lines.length > 0 && (

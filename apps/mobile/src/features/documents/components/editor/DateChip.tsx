@@ -1,15 +1,19 @@
 import { type ReactNode, useState } from 'react';
 
-import { Chip } from '@/components';
+import { Chip, useIsNarrow } from '@/components';
 import { useServices } from '@/providers/services';
+import { useToday } from '@/providers/session';
 import { useText } from '@/providers/text';
 import { type Day, formatDay } from '@bahi/core/dates';
 import { type Editing, withDate } from '@bahi/core/documents';
 
+/** It shares the header with the title, so on a narrow screen it says as little as it can. */
 export function DateChip({ bill, change }: Editing): ReactNode {
   const t = useText();
   const { DatePicker } = useServices();
   const [open, setOpen] = useState(false);
+  const isNarrow = useIsNarrow();
+  const isToday = useToday() === bill.date;
 
   function pick(day: Day): void {
     setOpen(false);
@@ -18,7 +22,11 @@ export function DateChip({ bill, change }: Editing): ReactNode {
 
   return (
     <>
-      <Chip icon="calendar-outline" label={formatDay(bill.date)} onPress={() => setOpen(true)} />
+      <Chip
+        icon={isNarrow && !isToday ? undefined : 'calendar-outline'}
+        label={isNarrow && isToday ? t('common.today') : formatDay(bill.date)}
+        onPress={() => setOpen(true)}
+      />
       {open && (
         <DatePicker
           title={t('common.date')}

@@ -28,6 +28,7 @@ interface GoodsLineProps extends Pick<Editing, 'change'> {
   date: Day;
   /** The rate that is charged, which is zero on a bill with no tax. */
   gstRate: Percent;
+  /** Named only when it is not the bill's own. */
   godown: string | undefined;
   lastRate: LastRate | undefined;
   lacksBatch: boolean;
@@ -50,7 +51,8 @@ export const GoodsLine = memo(function GoodsLine({
 }: GoodsLineProps): ReactNode {
   const t = useText();
   const { batch } = line;
-  const extras = dotted(gstText(t, { ...line, gstRate }), godown, line.note);
+  const gst = gstText(t, { ...line, gstRate });
+  const remarks = dotted(godown, line.note);
 
   return (
     <LineCard
@@ -59,6 +61,11 @@ export const GoodsLine = memo(function GoodsLine({
       onOpen={() => onOpen(line)}
       footnotes={
         <>
+          {remarks !== '' && (
+            <Text variant="small" tone="secondary">
+              {remarks}
+            </Text>
+          )}
           {batch && (
             <Text variant="small" tone={isExpiredOn(date, batch) ? 'bad' : 'secondary'}>
               {dotted(batch.code, expiryWords(t, batch, date))}
@@ -79,9 +86,9 @@ export const GoodsLine = memo(function GoodsLine({
       }
     >
       <Text variant="small">{rateText(t, line)}</Text>
-      {extras !== '' && (
+      {gst !== '' && (
         <Text variant="small" tone="secondary">
-          {extras}
+          {gst}
         </Text>
       )}
     </LineCard>

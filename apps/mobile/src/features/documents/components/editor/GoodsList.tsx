@@ -9,6 +9,7 @@ import {
   withChangedLine,
   withoutLine,
 } from '@bahi/core/documents';
+import { dotted } from '@bahi/core/text';
 
 import { AddItems } from './AddItems';
 import { GoodsLine } from './GoodsLine';
@@ -34,6 +35,10 @@ export function GoodsList({ bill, change, priced, above, below }: LinesProps): R
   const isTaxed = taxSplitOf(bill) !== 'none';
   const count = bill.lines.length;
 
+  function godownName(id: string | null): string | undefined {
+    return godowns.find(({ value }) => value === id)?.label;
+  }
+
   function renderLine(line: BillLine, index: number): ReactElement {
     return (
       <GoodsLine
@@ -41,7 +46,7 @@ export function GoodsList({ bill, change, priced, above, below }: LinesProps): R
         line={line}
         date={bill.date}
         gstRate={isTaxed ? (priced?.[index] ?? line).gstRate : 0}
-        godown={godowns.find(({ value }) => value === line.godownId)?.label}
+        godown={line.godownId === bill.godownId ? undefined : godownName(line.godownId)}
         lastRate={lastRates?.get(line.itemId ?? '')}
         lacksBatch={!line.batch && lackingBatch.includes(line.itemId ?? '')}
         takesStock={takesFromStock(bill)}
@@ -51,6 +56,7 @@ export function GoodsList({ bill, change, priced, above, below }: LinesProps): R
     );
   }
 
+  const heading = count > 0 ? t('documents.editor.lines', { count }) : t('common.tabs.items');
   const addItem = { label: t('items.add'), onPress: () => setPicking(true) };
   return (
     <>
@@ -61,11 +67,9 @@ export function GoodsList({ bill, change, priced, above, below }: LinesProps): R
           <>
             {above}
             <Section
-              title={count > 0 ? t('documents.editor.lines', { count }) : t('common.tabs.items')}
+              title={dotted(heading, godownName(bill.godownId))}
               action={count > LONG_BILL ? addItem : undefined}
-            >
-              {null}
-            </Section>
+            />
           </>
         }
         below={

@@ -1,6 +1,6 @@
 import { StyleSheet } from 'react-native';
 
-import { Card, Column, Row, Stepper, Tappable, Text } from '@/components';
+import { Card, Column, Row, Stepper, Tappable, Text, useIsOneColumn } from '@/components';
 import { useText } from '@/providers/text';
 import { layout, space, TOUCH_SIZE } from '@/theme';
 import { type BillLine, lineAmount } from '@bahi/core/documents';
@@ -22,18 +22,23 @@ export function LineCard({ line, onStep, onOpen, children, footnotes }: LineCard
   const t = useText();
   // The rate names the unit, unless it is quoted for another.
   const count = line.ratePer ? stockLabel(t, line, line.qty) : formatQuantity(line.qty);
+  const amount = formatRupees(lineAmount(line));
+  const isOneColumn = useIsOneColumn();
   return (
     <Card style={styles.card}>
-      <Tappable aria-label={line.name} hitSlop={space.md} onPress={onOpen}>
+      <Tappable aria-label={line.name} aria-valuetext={amount} hitSlop={space.md} onPress={onOpen}>
         <Row align="flex-start">
           <Text variant="strong" numberOfLines={2} style={layout.fill}>
             {line.name}
           </Text>
-          {line.qty > 0 && <Text variant="strong">{formatRupees(lineAmount(line))}</Text>}
+          {line.qty > 0 && <Text variant="strong">{amount}</Text>}
         </Row>
       </Tappable>
-      <Row gap="sm">
-        <Tappable onPress={onOpen} style={[layout.fill, styles.smallPrint]}>
+      <Row gap="sm" justify="flex-end" wrap={isOneColumn}>
+        <Tappable
+          onPress={onOpen}
+          style={[styles.smallPrint, isOneColumn ? styles.wholeRow : layout.fill]}
+        >
           <Column gap="none">{children}</Column>
         </Tappable>
         <Stepper name={line.name} text={count} onStep={onStep} onPressText={onOpen} />
@@ -46,4 +51,5 @@ export function LineCard({ line, onStep, onOpen, children, footnotes }: LineCard
 const styles = StyleSheet.create({
   card: { padding: space.md, gap: space.xs, marginBottom: space.sm },
   smallPrint: { minHeight: TOUCH_SIZE, justifyContent: 'center' },
+  wholeRow: { width: '100%' },
 });

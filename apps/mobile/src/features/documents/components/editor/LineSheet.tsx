@@ -23,8 +23,9 @@ import { formatMoney } from '@bahi/core/money';
 import { unitLabel, unitOptions } from '@bahi/i18n';
 
 import { BatchFields } from './BatchFields';
+import { GodownField } from './GodownField';
 import { QuantityField, UnitSwitch } from './QuantityFields';
-import { useGodownOptions, useLastRates } from '../../hooks/useEditorQueries';
+import { useLastRates } from '../../hooks/useEditorQueries';
 import { useLineForm } from '../../hooks/useLineForm';
 
 import type { Saved } from '@bahi/core/books';
@@ -47,7 +48,6 @@ export function LineSheet({ bill, line: opened, item, ...sheet }: LineSheetProps
   const { form, line, typed, rework } = lineForm;
   const { control } = form;
   const lastRate = useLastRates(bill, [line])?.get(line.itemId ?? '');
-  const godowns = useGodownOptions();
   const isTaxed = taxSplitOf(bill) !== 'none';
   const amount = typed ? formatMoney(lineAmount(typed)) : '–';
 
@@ -122,14 +122,7 @@ export function LineSheet({ bill, line: opened, item, ...sheet }: LineSheetProps
           )}
         </Pair>
       )}
-      {line.godownId !== null && godowns.length > 0 && (
-        <SelectField
-          control={control}
-          name="godownId"
-          label={t('documents.line.godown')}
-          options={godowns}
-        />
-      )}
+      {line.godownId !== null && <GodownField control={control} name="godownId" />}
       <TextField
         control={control}
         name="note"

@@ -1,4 +1,4 @@
-import { Segments, TextField } from '@/components';
+import { Segments, TextField, useIsNarrow } from '@/components';
 import { useText } from '@/providers/text';
 import { inUnit } from '@bahi/core/documents';
 import { unitsOf } from '@bahi/core/items';
@@ -21,15 +21,19 @@ export function UnitSwitch({ line, rework, item }: LineForm & { item: Item | nul
   );
 }
 
+/** On a narrow screen a long unit would leave no room for the digits. */
 export function QuantityField({ form, line }: LineForm): ReactNode {
   const t = useText();
+  const isNarrow = useIsNarrow();
+  const unit = unitLabel(t, line.unit);
   return (
     <TextField
       control={form.control}
       name="qty"
       kind="quantity"
       label={t('common.quantity')}
-      suffix={unitLabel(t, line.unit)}
+      suffix={isNarrow ? undefined : unit}
+      hint={isNarrow ? unit : undefined}
       autoFocus={line.name !== ''}
     />
   );

@@ -1,4 +1,4 @@
-import { FormSheet, Section, SelectField, Text, TextField } from '@/components';
+import { Section, Text } from '@/components';
 import { useText } from '@/providers/text';
 import {
   type BillLine,
@@ -8,56 +8,15 @@ import {
   withReturnStep,
 } from '@bahi/core/documents';
 import { stockLabel } from '@bahi/core/items';
-import { baseQuantity, type Item } from '@bahi/core/records';
+import { baseQuantity } from '@bahi/core/records';
 import { dotted } from '@bahi/core/text';
 
 import { LineCard } from './LineCard';
 import { LineList, type LinesProps } from './LineList';
-import { QuantityField, UnitSwitch } from './QuantityFields';
-import { useGodownOptions } from '../../hooks/useEditorQueries';
-import { useLineForm } from '../../hooks/useLineForm';
+import { ReturnLineSheet } from './ReturnLineSheet';
 import { useOpenLine } from '../../hooks/useOpenLine';
 
-import type { Quantity } from '@bahi/core/money';
 import type { ReactElement, ReactNode } from 'react';
-
-interface ReturnLineSheetProps {
-  line: BillLine;
-  item: Item | null;
-  /** In base units. */
-  atMost: Quantity | undefined;
-  onDone: (line: BillLine) => void;
-  onClose: () => void;
-}
-
-/** A return keeps its bill's prices, so only how much comes back, and where to, can be changed. */
-function ReturnLineSheet({ line, item, atMost, onDone, onClose }: ReturnLineSheetProps): ReactNode {
-  const t = useText();
-  const lineForm = useLineForm(line, { atMost });
-  const { control } = lineForm.form;
-  const godowns = useGodownOptions();
-
-  return (
-    <FormSheet
-      title={line.name}
-      form={lineForm.form}
-      onDone={(entered) => onDone({ ...entered, key: line.key })}
-      onClose={onClose}
-    >
-      <UnitSwitch {...lineForm} item={item} />
-      <QuantityField {...lineForm} />
-      {line.godownId !== null && godowns.length > 0 && (
-        <SelectField
-          control={control}
-          name="godownId"
-          label={t('documents.line.godown')}
-          options={godowns}
-        />
-      )}
-      <TextField control={control} name="note" label={t('common.note')} />
-    </FormSheet>
-  );
-}
 
 /** What is left of the original bill, with a stepper on each line for how much comes back. */
 export function ReturnList({ bill, change, above, below }: LinesProps): ReactNode {
@@ -94,9 +53,7 @@ export function ReturnList({ bill, change, above, below }: LinesProps): ReactNod
         above={
           <>
             {above}
-            <Section title={t('common.tabs.items')} action={returnAll}>
-              {null}
-            </Section>
+            <Section title={t('common.tabs.items')} action={returnAll} />
           </>
         }
         below={below}

@@ -1,4 +1,4 @@
-import { Button, Column, Notice, Row, Text } from '@/components';
+import { Button, Column, Notice, Row, Text, useAnnouncement } from '@/components';
 import { i18n, useText } from '@/providers/text';
 import { formatRupees } from '@bahi/core/money';
 import { DOCUMENT_RULES, taxOf } from '@bahi/core/records';
@@ -22,12 +22,12 @@ export function SaveBar({
   const t = useText();
   const total = totals ? formatRupees(totals.grandTotal) : '–';
   const gst = totals ? taxOf(totals) : 0;
+  const fault = problem && describeError(i18n, problem);
+  useAnnouncement(fault);
 
   return (
     <>
-      {problem && (
-        <Notice tone="bad" icon="alert-circle-outline" message={describeError(i18n, problem)} />
-      )}
+      {fault && <Notice tone="bad" icon="alert-circle-outline" message={fault} />}
       {DOCUMENT_RULES[editing.bill.kind].posts && totals && (
         <PayChoice {...editing} total={totals.grandTotal} />
       )}

@@ -1,15 +1,17 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useForm, useWatch } from 'react-hook-form';
 
-import { FormSheet, Segments, TextField } from '@/components';
+import { FigureRow, FormSheet, Segments, TextField } from '@/components';
 import { useText } from '@/providers/text';
 import {
   discountFormSchema,
   discountFormValues,
   type Editing,
+  liveFigures,
   printedTotalFormSchema,
   printedTotalFormValues,
 } from '@bahi/core/documents';
+import { formatRupees } from '@bahi/core/money';
 
 import type { ReactNode } from 'react';
 
@@ -24,16 +26,18 @@ const DISCOUNT_KINDS = [
 
 export function DiscountSheet({ bill, change, onClose }: BillSheetProps): ReactNode {
   const t = useText();
-  const form = useForm({
-    resolver: zodResolver(discountFormSchema(bill)),
-    defaultValues: discountFormValues(bill),
-  });
-  const kind = useWatch({ control: form.control, name: 'as' });
+  const schema = discountFormSchema(bill);
+  const form = useForm({ resolver: zodResolver(schema), defaultValues: discountFormValues(bill) });
+  const [kind, figure] = useWatch({ control: form.control, name: ['as', 'figure'] });
+  const discounted = schema.safeParse({ as: kind, figure }).data;
+  const totals = discounted && liveFigures(discounted).totals;
+  const total = totals ? formatRupees(totals.grandTotal) : '–';
 
   return (
     <FormSheet
       title={t('documents.totals.discount')}
       form={form}
+      summary={<FigureRow strong label={t('common.total')} value={total} />}
       onDone={(next) => change(() => next)}
       onClose={onClose}
     >

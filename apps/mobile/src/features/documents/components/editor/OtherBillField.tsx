@@ -1,52 +1,54 @@
-import { DateInput, Input, ListCard, Notice, Pair } from '@/components';
+import { type ReactNode, useState } from 'react';
+
+import { ListCard, Notice, PickerButton } from '@/components';
 import { useText } from '@/providers/text';
-import { type Day, formatDay } from '@bahi/core/dates';
+import { formatDay } from '@bahi/core/dates';
 import { DOCUMENT_RULES } from '@bahi/core/records';
+import { dotted } from '@bahi/core/text';
 
-import type { Editing } from '@bahi/core/documents';
-import type { ReactNode } from 'react';
+import { OtherBillSheet } from '../OtherBillSheet';
 
-interface NumberAndDate {
-  number: string;
-  date: Day;
-}
+import type { Editing, OtherBill } from '@bahi/core/documents';
 
 interface NumberAndDateProps {
   label: string;
-  value: NumberAndDate;
-  onChange: (value: NumberAndDate) => void;
+  value: OtherBill;
+  onChange: (value: OtherBill) => void;
 }
 
-const LONGEST_NUMBER = 40;
-
-function NumberAndDateInputs({ label, value, onChange }: NumberAndDateProps): ReactNode {
+/** Typed in a sheet, since on a small phone the keyboard would lift the Save bar over this spot. */
+function NumberAndDate({ label, value, onChange }: NumberAndDateProps): ReactNode {
   const t = useText();
+  const [typing, setTyping] = useState(false);
   return (
-    <Pair>
-      <Input
-        kind="code"
+    <>
+      <PickerButton
         label={label}
-        maxLength={LONGEST_NUMBER}
-        value={value.number}
-        onChangeText={(number) => onChange({ ...value, number })}
+        icon="create-outline"
+        text={value.number ? dotted(value.number, formatDay(value.date)) : undefined}
+        placeholder={t('common.add')}
+        onPress={() => setTyping(true)}
       />
-      <DateInput
-        label={t('documents.editor.billDate')}
-        value={value.date}
-        onChange={(date) => onChange({ ...value, date })}
-      />
-    </Pair>
+      {typing && (
+        <OtherBillSheet
+          title={label}
+          value={value}
+          onDone={onChange}
+          onClose={() => setTyping(false)}
+        />
+      )}
+    </>
   );
 }
 
 /** The other bill that this one names: a supplier's own, or the one whose goods come back. */
-export function OtherBillFields({ bill, change }: Editing): ReactNode {
+export function OtherBillField({ bill, change }: Editing): ReactNode {
   const t = useText();
   const blank = { number: '', date: bill.date };
 
   if (bill.kind === 'purchaseBill') {
     return (
-      <NumberAndDateInputs
+      <NumberAndDate
         label={t('documents.editor.supplierNumber')}
         value={bill.supplierBill ?? blank}
         onChange={(supplierBill) => change((bill) => ({ ...bill, supplierBill }))}
@@ -68,7 +70,7 @@ export function OtherBillFields({ bill, change }: Editing): ReactNode {
   }
   return (
     <>
-      <NumberAndDateInputs
+      <NumberAndDate
         label={t('documents.editor.originalNumber')}
         value={original}
         onChange={(typed) => change((bill) => ({ ...bill, original: { ...typed, id: null } }))}
