@@ -2,28 +2,18 @@ import { sql } from 'kysely';
 
 import { netTradeLabel } from './bills';
 import { listOf } from '../../books';
-import { type Paise, type Quantity, sumOf } from '../../money';
-import { splitByMonths } from '../months';
-import { ranking, type ReportBody, type ReportRequest, summedTable } from '../report';
-import { column, type ReportRow } from '../table';
-import { billsIn, SIGN, type Trade } from './daily';
-import { unbilledNote } from './unbilled';
-import { unitCells } from './unit-cells';
+import { sumOf } from '../../money';
 import { dotted } from '../../text';
-
-/** Lines of no item come as one, which has only a value. */
-interface ItemTrade {
-  id: string | null;
-  name: string;
-  unit: string | null;
-  qty: Quantity | null;
-  value: Paise;
-}
+import { splitByMonths } from '../months';
+import { ranking, type ReportBody, type ReportRequest } from '../report';
+import { billsIn, SIGN, type Trade } from './daily';
+import { type ItemFigures, itemTable } from './item-table';
+import { unbilledNote } from './unbilled';
 
 async function tradeByItem(
   { books, period, t }: ReportRequest,
   trade: Trade,
-): Promise<ItemTrade[]> {
+): Promise<ItemFigures[]> {
   const { months, edges } = splitByMonths(period);
   const parts = [
     sql`
@@ -35,7 +25,7 @@ async function tradeByItem(
         from documents cross join documentLines using (source) where ${billsIn(trade, edge)}`,
     ),
   ];
-  const { rows } = await sql<ItemTrade>`
+  const { rows } = await sql<ItemFigures>`
     select id, coalesce(name, ${t('reports.lines.noItem')}) as name, unit,
       iif(id is null, null, qty) as qty, value
     from (
@@ -50,17 +40,6 @@ async function tradeByItem(
 export async function byItem(request: ReportRequest, trade: Trade): Promise<ReportBody> {
   const { business, t } = request;
   const items = await tradeByItem(request, trade);
-  const columns = [
-    column(t('reports.columns.item'), 'text', 'title'),
-    column(t('common.quantity'), 'quantity', 'detail'),
-    column(t('reports.columns.unit'), 'text', 'unit'),
-    column(t('reports.columns.value'), 'money', 'figure'),
-  ];
-  const unitCell = unitCells(t);
-  const rows = items.map(({ id, name, qty, unit, value }): ReportRow => ({
-    cells: [name, qty, unit && unitCell(unit, qty ?? 0), value],
-    link: id ? { table: 'item', id } : undefined,
-  }));
   const beforeGst = business.scheme === 'regular' ? t('reports.lines.beforeGst') : undefined;
   return {
     headline: {
@@ -69,7 +48,7 @@ export async function byItem(request: ReportRequest, trade: Trade): Promise<Repo
       caption: beforeGst,
     },
     chart: ranking(items.map(({ name, value }) => ({ label: name, amount: value }))),
-    ...summedTable(t, columns, rows),
+    ...itemTable(t, items),
     note: dotted(beforeGst, await unbilledNote(request, trade)) || undefined,
   };
 }

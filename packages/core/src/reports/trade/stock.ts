@@ -4,20 +4,14 @@ import { type Books, listOf, type StockValue, stockValuesOn } from '../../books'
 import { type Quantity, sumOf } from '../../money';
 import { splitByMonths } from '../months';
 import { recordsIn } from '../records-in';
-import {
-  type Headline,
-  heldRows,
-  type ReportBody,
-  type ReportRequest,
-  summedTable,
-} from '../report';
+import { type Headline, heldRows, type ReportBody, type ReportRequest } from '../report';
 import { column, type ReportRow } from '../table';
-import { unitCells } from './unit-cells';
+import { itemTable, unitCells } from './item-table';
 
 import type { Day, Period } from '../../dates';
 import type { ReportLabels } from '../labels';
 
-type ItemStock = StockValue & { name: string; unit: string };
+type ItemStock = StockValue & { id: string; name: string; unit: string };
 
 interface Movement {
   itemId: string;
@@ -35,7 +29,7 @@ export async function itemStockOn(books: Books, day: Day): Promise<ItemStock[]> 
     .execute();
   return items.flatMap(({ id, name, unit }) => {
     const stock = stocks.get(id);
-    return stock ? { ...stock, name, unit } : [];
+    return stock ? { ...stock, id, name, unit } : [];
   });
 }
 
@@ -49,20 +43,9 @@ function headlineOf(t: ReportLabels, items: ItemStock[]): Headline {
 
 export async function stockSummary({ books, period, t }: ReportRequest): Promise<ReportBody> {
   const items = (await itemStockOn(books, period.to)).filter((item) => item.qty !== 0);
-  const columns = [
-    column(t('reports.columns.item'), 'text', 'title'),
-    column(t('common.quantity'), 'quantity', 'detail'),
-    column(t('reports.columns.unit'), 'text', 'unit'),
-    column(t('reports.columns.value'), 'money', 'figure'),
-  ];
-  const unitCell = unitCells(t);
-  const rows = items.map(({ itemId, name, qty, unit, value }): ReportRow => ({
-    cells: [name, qty, unitCell(unit, qty), value],
-    link: { table: 'item', id: itemId },
-  }));
   return {
     headline: headlineOf(t, items),
-    ...summedTable(t, columns, rows),
+    ...itemTable(t, items),
     note: t('reports.notes.stock'),
   };
 }
