@@ -92,7 +92,7 @@ export async function saveCategory(
   const known = await listCategories(books, t, { withArchived: true });
   const namesakes = known.filter((other) => isSameName(other, category));
   if (namesakes.length > 0 && !namesakes.some((other) => other.id === category.id)) {
-    throw new Problem('expenses.nameTaken');
+    throw new Problem('expenses.nameTaken', { field: 'name' });
   }
   return saveRecord(books, 'expenseCategory', category, category.id);
 }

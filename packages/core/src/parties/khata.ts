@@ -44,7 +44,6 @@ export async function getStanding(books: Books, partyId: string): Promise<Standi
       ),
     ])
     .where('partyId', '=', partyId)
-
     .executeTakeFirstOrThrow();
 
   return {

@@ -5,4 +5,5 @@ export * from './open-debts';
 export * from './payment-form';
 export * from './plan';
 export * from './receipt';
+export * from './receipt-html';
 export * from './wording';

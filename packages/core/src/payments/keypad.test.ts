@@ -1,6 +1,6 @@
 import { expect, test } from 'vitest';
 
-import { saveKhataLine, withKey } from '.';
+import { formatKeyed, saveKhataLine, withKey } from '.';
 import { openTestShop, rupees } from '../../test/shop';
 import { balanceOf, duesOf } from '../books';
 import { readKhata } from '../parties';
@@ -28,6 +28,15 @@ test.each([
   ['123456789', '12345678'],
 ])('the keys %s make %s', (keys, amount) => {
   expect([...keys].reduce(withKey, '')).toBe(amount);
+});
+
+test.each([
+  ['', '₹0'],
+  ['125000', '₹1,25,000'],
+  ['1250.', '₹1,250.'],
+  ['0.50', '₹0.50'],
+])('the keyed amount "%s" shows as %s', (amount, shown) => {
+  expect(formatKeyed(amount)).toBe(shown);
 });
 
 test('goods given are a sale and leave the cash alone', async () => {

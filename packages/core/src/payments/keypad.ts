@@ -1,10 +1,10 @@
 import { accountForMode } from '../banking';
 import { balanceOf, type Books, getRecord, inTransaction, type Saved, saveRecord } from '../books';
 import { type Day, plusDays } from '../dates';
+import { formatRupees, ONE_RUPEE, type Paise } from '../money';
 import { usualParty } from './open-debts';
 import { savePayment } from './payment-form';
 
-import type { Paise } from '../money';
 import type { PartyType } from '../parties';
 import type { KhataEntry, Party, PaymentMode } from '../records';
 
@@ -24,6 +24,11 @@ const KEYED_AMOUNT = /^\d{1,8}(\.\d{0,2})?$/;
 export function withKey(amount: string, key: string): string {
   const next = `0${amount}${key}`.replace(/^0+(?=\d)/, '');
   return KEYED_AMOUNT.test(next) ? next : amount;
+}
+
+/** `₹1,25,000.5`: what has been keyed so far, with its commas. */
+export function formatKeyed(amount: string): string {
+  return amount.replace(/^\d*/, (rupees) => formatRupees(Number(rupees) * ONE_RUPEE));
 }
 
 /** One press of "You gave" or "You got". */

@@ -99,7 +99,10 @@ export function savePayment(books: Books, details: PaymentDetails, id?: string):
     const { amount, waived } = details;
     if (waived > 0 && amount + waived > open.owed) throw new Problem('payments.waivedTooMuch');
     if (open.refundable !== null && amount > open.refundable) {
-      throw new Problem('payments.refundTooLarge', { amount: formatRupees(open.refundable) });
+      throw new Problem('payments.refundTooLarge', {
+        field: 'amount',
+        amount: formatRupees(open.refundable),
+      });
     }
 
     const madeBy = previous?.madeBy ?? books.user.phone;
