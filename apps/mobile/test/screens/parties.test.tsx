@@ -1,4 +1,4 @@
-import { screen } from 'expo-router/testing-library';
+import { fireEvent, screen } from 'expo-router/testing-library';
 
 import { listRecords } from '@bahi/core/books';
 import { GSTINS, rupees } from '@bahi/core/test/shop';
@@ -65,6 +65,25 @@ test('the keypad takes a mode, a note and an earlier date', async () => {
   await see('05/01/2027');
   await see('From his son');
   expect(await shop.bank()).toBe(rupees(40));
+});
+
+test('the keypad makes way while the khata is read, and "You got" brings it back', async () => {
+  await openKhata(OWES_900);
+
+  fireEvent.scroll(await screen.findByText('Opening balance'));
+  await seeNo('All due ₹900');
+  await tap('You got');
+
+  await see('All due ₹900');
+});
+
+test('a begun amount stays in sight while the khata is read', async () => {
+  await openKhata(OWES_900);
+  await keyIn('1250');
+
+  fireEvent.scroll(screen.getByText('Opening balance'));
+
+  await see('₹1,250');
 });
 
 test('a wrong entry is opened from the khata and deleted', async () => {

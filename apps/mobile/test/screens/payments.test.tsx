@@ -68,6 +68,17 @@ test('a supplier is added without leaving the payment', async () => {
   await seeFigure('Paid to', 'Tapi Mills');
 });
 
+test('closing a half-typed new party asks first', async () => {
+  const { phone } = await ownersPhone();
+  await phone.launch('/edit-payment?direction=out');
+  await tap('Add supplier');
+  await type('Name', 'Tapi Mills');
+
+  await tap('Close');
+
+  await see('Leave without saving?');
+});
+
 test('a refund to a customer who has paid nothing is refused, with the reason', async () => {
   const { phone, shop, party } = await shopWithInvoice();
   await phone.launch(`/edit-payment?direction=out&partyId=${party.id}`);

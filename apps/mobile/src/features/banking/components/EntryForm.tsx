@@ -10,6 +10,7 @@ interface EntryFormProps<Values extends FieldValues, Output> {
   /** Absent for a new entry. */
   id?: string;
   title: string;
+  subtitle?: string;
   form: UseFormReturn<Values, unknown, Output>;
   onSave: (values: Output) => Promise<unknown>;
   summary?: ReactNode;

@@ -48,6 +48,7 @@ function Heads({
   name: 'outputTax' | 'creditUsed';
 }): ReactNode {
   const t = useText();
+  const title = t(`banking.gst.${name}`);
   const fault = useFormState({ control }).errors[name];
   const ofAllHeads = fault?.root ?? fault;
   const error = ofAllHeads?.message && errorText(ofAllHeads);
@@ -58,11 +59,12 @@ function Heads({
       name={`${name}.${head}`}
       kind="money"
       label={t(`banking.gst.heads.${head}`)}
+      accessibilityHint={title}
     />
   ));
 
   return (
-    <Section title={t(`banking.gst.${name}`)}>
+    <Section title={title}>
       {igst}
       <Pair>{halves}</Pair>
       {!!error && <Notice tone="bad" icon="alert-circle-outline" message={error} />}

@@ -3,7 +3,7 @@ import { useLocalSearchParams } from 'expo-router';
 import { useForm } from 'react-hook-form';
 import { z } from 'zod';
 
-import { DateField, LoadedScreen, Pair, TextField } from '@/components';
+import { LoadedScreen, TextField } from '@/components';
 import { useEditedId } from '@/navigation/useRouteId';
 import { useBooksAction } from '@/providers/queries';
 import { useText } from '@/providers/text';
@@ -12,6 +12,7 @@ import { saveRecord } from '@bahi/core/books';
 import { MONEY_PURPOSES } from '@bahi/core/records';
 
 import { AccountField } from '../components/AccountField';
+import { AmountAndDate } from '../components/AmountAndDate';
 import { EntryForm } from '../components/EntryForm';
 import { useMoneyEntryFormValues } from '../hooks/useFormValues';
 
@@ -32,16 +33,7 @@ function MoneyEntryForm({ id, values }: { id?: string; values: MoneyEntryFormVal
       form={form}
       onSave={(entry) => save('moneyEntry', entry, id)}
     >
-      <Pair>
-        <TextField
-          control={control}
-          name="amount"
-          kind="money"
-          label={t('common.amount')}
-          autoFocus={!id}
-        />
-        <DateField control={control} name="date" label={t('common.date')} />
-      </Pair>
+      <AmountAndDate control={control} name="amount" dateName="date" autoFocus={!id} />
       <AccountField control={control} name="accountId" />
       <TextField control={control} name="note" label={t('common.note')} />
     </EntryForm>

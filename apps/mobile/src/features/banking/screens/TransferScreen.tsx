@@ -1,7 +1,7 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useForm } from 'react-hook-form';
 
-import { DateField, LoadedScreen, Pair, TextField } from '@/components';
+import { LoadedScreen, TextField } from '@/components';
 import { useEditedId } from '@/navigation/useRouteId';
 import { useBooksAction } from '@/providers/queries';
 import { useText } from '@/providers/text';
@@ -9,6 +9,7 @@ import { transferFormSchema, type TransferFormValues } from '@bahi/core/banking'
 import { saveRecord } from '@bahi/core/books';
 
 import { AccountField } from '../components/AccountField';
+import { AmountAndDate } from '../components/AmountAndDate';
 import { EntryForm } from '../components/EntryForm';
 import { useTransferFormValues } from '../hooks/useFormValues';
 
@@ -27,16 +28,7 @@ function TransferForm({ id, values }: { id?: string; values: TransferFormValues 
       form={form}
       onSave={(transfer) => save('transfer', transfer, id)}
     >
-      <Pair>
-        <TextField
-          control={control}
-          name="amount"
-          kind="money"
-          label={t('common.amount')}
-          autoFocus={!id}
-        />
-        <DateField control={control} name="date" label={t('common.date')} />
-      </Pair>
+      <AmountAndDate control={control} name="amount" dateName="date" autoFocus={!id} />
       <AccountField control={control} name="fromAccountId" label={t('banking.fromAccount')} />
       <AccountField control={control} name="toAccountId" label={t('banking.toAccount')} />
       <TextField control={control} name="note" label={t('common.note')} />

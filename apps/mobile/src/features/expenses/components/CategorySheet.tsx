@@ -1,7 +1,7 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useForm } from 'react-hook-form';
 
-import { Button, Sheet, TextField, ToggleField } from '@/components';
+import { FormSheet, TextField, ToggleField } from '@/components';
 import { useBooksAction } from '@/providers/queries';
 import { useText } from '@/providers/text';
 import { categoryFormSchema, categoryFormValues, saveCategory } from '@bahi/core/expenses';
@@ -19,27 +19,29 @@ interface CategorySheetProps {
 
 export function CategorySheet({ category, onSaved, onClose }: CategorySheetProps): ReactNode {
   const t = useText();
-  const { control, handleSubmit } = useForm({
+  const form = useForm({
     resolver: zodResolver(categoryFormSchema),
     defaultValues: categoryFormValues(category),
   });
+  const { control } = form;
   const save = useBooksAction(saveCategory);
 
-  const submit = handleSubmit(async (details) => {
+  async function done(details: ExpenseCategory): Promise<void> {
     const id = await save({ ...details, id: category?.id }, t);
     onSaved?.(id);
-    onClose();
-  });
+  }
 
   return (
-    <Sheet
+    <FormSheet
       title={category?.name ?? t('expenses.newCategory')}
+      form={form}
+      doneLabel={t(category ? 'common.save' : 'common.add')}
+      onDone={done}
       onClose={onClose}
-      footer={<Button label={t(category ? 'common.save' : 'common.add')} onPress={submit} />}
     >
       <TextField control={control} name="name" label={t('common.name')} />
       <TextField control={control} name="monthlyBudget" kind="money" label={t('expenses.budget')} />
       {category && <ToggleField control={control} name="archived" label={t('common.archive')} />}
-    </Sheet>
+    </FormSheet>
   );
 }

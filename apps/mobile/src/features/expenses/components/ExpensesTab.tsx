@@ -18,6 +18,7 @@ function ExpenseCard({ expense }: { expense: ExpenseRow }): ReactNode {
   return (
     <ListCard
       title={expense.categoryName}
+      leading={null}
       subtitle={dotted(formatDay(expense.date), expense.note)}
       value={formatRupees(expense.amount)}
       onPress={() => router.push(`/expense/${expense.id}`)}

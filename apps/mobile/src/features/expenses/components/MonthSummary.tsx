@@ -2,6 +2,7 @@ import { router } from 'expo-router';
 
 import { Button, Card, Column, HeroCard, Section, Text } from '@/components';
 import { useText } from '@/providers/text';
+import { space } from '@/theme';
 import { formatRupees } from '@bahi/core/money';
 
 import { BudgetBar } from './BudgetBar';
@@ -30,7 +31,7 @@ export function MonthSummary({ month }: { month: Month }): ReactNode {
       />
       <Section title={t('expenses.categories')} action={setBudgets}>
         {spending.categories.length > 0 && (
-          <Card>
+          <Card style={{ gap: space.lg }}>
             {spending.categories.map((row) => (
               <BudgetBar key={row.category.id} {...row} />
             ))}

@@ -1,6 +1,6 @@
 import { type ReactNode, useState } from 'react';
 
-import { IconButton, ListCard, Loaded, Pill, Screen } from '@/components';
+import { Icon, IconButton, ListCard, Loaded, Pill, Screen } from '@/components';
 import { useText } from '@/providers/text';
 import { formatRupees } from '@bahi/core/money';
 
@@ -21,12 +21,19 @@ export function CategoriesScreen(): ReactNode {
       <ListCard
         key={id}
         title={name}
+        leading={null}
         subtitle={
           monthlyBudget
             ? t('expenses.perMonth', { amount: formatRupees(monthlyBudget) })
             : t('expenses.noBudget')
         }
-        trailing={archived && <Pill tone="neutral" label={t('common.archived')} />}
+        trailing={
+          archived ? (
+            <Pill tone="neutral" label={t('common.archived')} />
+          ) : (
+            <Icon name="chevron-forward" />
+          )
+        }
         onPress={() => setEditing({ category })}
       />
     );

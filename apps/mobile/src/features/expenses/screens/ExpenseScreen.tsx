@@ -1,8 +1,9 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useForm, useWatch } from 'react-hook-form';
 
-import { DateField, LoadedScreen, Pair, TextField } from '@/components';
+import { LoadedScreen, TextField } from '@/components';
 import { AccountField } from '@/features/banking/components/AccountField';
+import { AmountAndDate } from '@/features/banking/components/AmountAndDate';
 import { EntryForm } from '@/features/banking/components/EntryForm';
 import { useEditedId } from '@/navigation/useRouteId';
 import { useBooksAction } from '@/providers/queries';
@@ -39,16 +40,7 @@ function ExpenseForm({ id, values }: { id?: string; values: ExpenseFormValues })
       summary={<BudgetSoFar control={control} />}
       onSave={(expense) => save({ ...expense, id }, t)}
     >
-      <Pair>
-        <TextField
-          control={control}
-          name="amount"
-          kind="money"
-          label={t('common.amount')}
-          autoFocus={!id}
-        />
-        <DateField control={control} name="date" label={t('common.date')} />
-      </Pair>
+      <AmountAndDate control={control} name="amount" dateName="date" autoFocus={!id} />
       <CategoryField control={control} />
       <AccountField control={control} name="accountId" label={t('banking.fromAccount')} />
       <TextField control={control} name="note" label={t('common.note')} />

@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import { StyleSheet, View } from 'react-native';
 
-import { Card, Column, Row, Text } from '@/components';
+import { Card, Column, Row, Text, useIsOneColumn } from '@/components';
 import { recordLink } from '@/navigation/record-link';
 import { useText } from '@/providers/text';
 import { radius, space, useTheme } from '@/theme';
@@ -12,15 +12,18 @@ import { type BookRow, entryRemarks } from '@bahi/core/parties';
 import type { ReactNode } from 'react';
 
 // As in a paper khata: what left the shop in a red column, and what came in in a green one.
+// Large text leaves no room for columns, so each amount is then named in a line of its own.
 
 export function BookColumns({ went, came }: { went: string; came: string }): ReactNode {
+  if (useIsOneColumn()) return null;
   return (
-    <Row gap="none" justify="flex-end" align="flex-end" aria-hidden style={styles.titles}>
-      {[went, came].map((label) => (
-        <Text key={label} variant="label" tone="secondary" align="right" style={styles.column}>
-          {label}
-        </Text>
-      ))}
+    <Row gap="none" align="flex-end" aria-hidden style={styles.titles}>
+      <Text variant="label" tone="secondary" align="right" style={styles.firstTitle}>
+        {went}
+      </Text>
+      <Text variant="label" tone="secondary" align="right" style={styles.column}>
+        {came}
+      </Text>
     </Row>
   );
 }
@@ -31,7 +34,9 @@ interface Figure {
   amount: Paise;
 }
 
-function Amount({ label, amount, tone }: Figure & { tone: 'good' | 'bad' }): ReactNode {
+type AmountProps = Figure & { tone: 'good' | 'bad' };
+
+function AmountColumn({ label, amount, tone }: AmountProps): ReactNode {
   const { colors } = useTheme();
   if (amount === 0) return <View style={styles.column} />;
 
@@ -39,18 +44,16 @@ function Amount({ label, amount, tone }: Figure & { tone: 'good' | 'bad' }): Rea
   const ground = { backgroundColor: colors.tint[tone] };
   return (
     <View style={[styles.column, ground, tone === 'good' && styles.lastColumn]}>
-      <Text
-        aria-label={`${label} ${text}`}
-        variant="smallStrong"
-        tone={tone}
-        align="right"
-        numberOfLines={1}
-        adjustsFontSizeToFit
-      >
+      <Text aria-label={`${label} ${text}`} variant="smallStrong" tone={tone} align="right">
         {text}
       </Text>
     </View>
   );
+}
+
+function AmountLine({ label, amount, tone }: AmountProps): ReactNode {
+  if (amount === 0) return null;
+  return <Text variant="smallStrong" tone={tone}>{`${label} ${formatRupees(amount)}`}</Text>;
 }
 
 /** An opening balance is changed in the form of its party or account. */
@@ -70,6 +73,7 @@ interface BookRowCardProps {
 
 export function BookRowCard({ row, title, balance, went, came }: BookRowCardProps): ReactNode {
   const t = useText();
+  const hasColumns = !useIsOneColumn();
   const link = linkTo(row);
   const details = [formatDay(row.date), row.number, ...entryRemarks(row, t)].filter(Boolean);
   return (
@@ -78,7 +82,9 @@ export function BookRowCard({ row, title, balance, went, came }: BookRowCardProp
         <Text variant="smallStrong" numberOfLines={2}>
           {title}
         </Text>
-        <Row wrap gap="sm" style={styles.details}>
+        {!hasColumns && <AmountLine {...went} tone="bad" />}
+        {!hasColumns && <AmountLine {...came} tone="good" />}
+        <View style={styles.details}>
           {details.map((detail, index) => (
             <Text
               key={index}
@@ -90,13 +96,13 @@ export function BookRowCard({ row, title, balance, went, came }: BookRowCardProp
               {detail}
             </Text>
           ))}
-        </Row>
+        </View>
         <Text variant="label" tone="secondary">
           {balance}
         </Text>
       </Column>
-      {went.amount > 0 && <Amount {...went} tone="bad" />}
-      <Amount {...came} tone="good" />
+      {hasColumns && went.amount > 0 && <AmountColumn {...went} tone="bad" />}
+      {hasColumns && <AmountColumn {...came} tone="good" />}
     </Card>
   );
 }
@@ -105,8 +111,14 @@ const styles = StyleSheet.create({
   card: { flexDirection: 'row', gap: 0, padding: 0 },
   words: { paddingVertical: space.sm, paddingLeft: space.md, paddingRight: space.xs },
   titles: { marginBottom: -space.sm },
-  details: { rowGap: 0 },
+  firstTitle: { flex: 1, paddingRight: space.sm },
+  details: { flexDirection: 'row', flexWrap: 'wrap', columnGap: space.sm },
   plain: { fontWeight: '400' },
-  column: { width: '26%', justifyContent: 'center', paddingLeft: 2, paddingRight: space.sm },
+  column: {
+    minWidth: '26%',
+    justifyContent: 'center',
+    paddingLeft: space.xs,
+    paddingRight: space.sm,
+  },
   lastColumn: { borderTopRightRadius: radius.card - 1, borderBottomRightRadius: radius.card - 1 },
 });

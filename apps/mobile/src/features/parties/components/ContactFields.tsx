@@ -17,7 +17,7 @@ export function ContactFields({ form }: { form: PartyFormHandle }): ReactNode {
     const contact = await contacts.pick();
     if (!contact) return;
     const options = { shouldDirty: true, shouldValidate: true };
-    form.setValue('name', contact.name, options);
+    if (contact.name) form.setValue('name', contact.name, options);
     form.setValue('phone', bestPhone(contact.phones), options);
   }
 

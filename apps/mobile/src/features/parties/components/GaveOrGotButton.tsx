@@ -10,7 +10,7 @@ interface GaveOrGotButtonProps {
   direction: GaveOrGot;
   handed: Handed;
   onHanded: (handed: Handed) => void;
-  onPress: () => Promise<void>;
+  onPress: () => unknown;
 }
 
 /** Its face saves the entry. Its arrow changes what was handed over: goods, cash, UPI and so on. */
@@ -42,7 +42,7 @@ export function GaveOrGotButton({
         <Text variant="strong" tone="onFill" numberOfLines={1} adjustsFontSizeToFit>
           {t(`parties.${direction}`)}
         </Text>
-        <Text variant="label" tone="onFill" numberOfLines={1}>
+        <Text variant="label" tone="onFill" numberOfLines={1} adjustsFontSizeToFit>
           {chosen}
         </Text>
       </Tappable>

@@ -1,61 +1,35 @@
-import { type ReactNode, useState } from 'react';
-
-import { Chip, Column, IconButton, Row, Text } from '@/components';
-import { useText } from '@/providers/text';
-import { formatDay } from '@bahi/core/dates';
-import { formatRupees, moneyText } from '@bahi/core/money';
-import { dotted } from '@bahi/core/text';
+import { Row } from '@/components';
 
 import { AmountKeys } from './AmountKeys';
 import { GaveOrGotButton } from './GaveOrGotButton';
-import { LineDetailsSheet } from './LineDetailsSheet';
+import { KeyedAmount } from './KeyedAmount';
 import { useKhataLine } from '../hooks/useKhataLine';
 
 import type { Standing } from '@bahi/core/parties';
+import type { ReactNode } from 'react';
 
 const DIRECTIONS = ['gave', 'got'] as const;
 
-export function KhataKeypad({ standing }: { standing: Standing }): ReactNode {
-  const t = useText();
+interface KhataKeypadProps {
+  standing: Standing;
+  /** Leaves only the two buttons, and either brings back the rest. A begun entry stays in sight. */
+  folded: boolean;
+  onUnfold: () => void;
+}
+
+export function KhataKeypad({ standing, folded, onUnfold }: KhataKeypadProps): ReactNode {
   const { line, change, save } = useKhataLine(standing.party);
-  const [showsDetails, setShowsDetails] = useState(false);
-  const { due } = standing;
-  const details = dotted(line.date && formatDay(line.date), line.note);
+  const showsKeys = !folded || line.amount !== '';
+
+  function keyIn(amount: string): void {
+    onUnfold();
+    change({ amount });
+  }
 
   return (
     <>
-      <Row gap="xs">
-        <Column gap="none" fill>
-          <Text
-            aria-live="polite"
-            variant="headline"
-            tone={line.amount ? 'text' : 'placeholder'}
-            numberOfLines={1}
-            adjustsFontSizeToFit
-          >
-            ₹{line.amount || '0'}
-          </Text>
-          {details !== '' && (
-            <Text variant="small" tone="secondary" numberOfLines={1}>
-              {details}
-            </Text>
-          )}
-        </Column>
-        {line.amount === '' && due > 0 && (
-          <Column style={{ maxWidth: '60%' }}>
-            <Chip
-              label={t('payments.allDue', { amount: formatRupees(due) })}
-              onPress={() => change({ amount: moneyText(due) })}
-            />
-          </Column>
-        )}
-        <IconButton
-          icon="create-outline"
-          label={t('payments.noteAndDate')}
-          onPress={() => setShowsDetails(true)}
-        />
-      </Row>
-      <AmountKeys amount={line.amount} onChange={(amount) => change({ amount })} />
+      {showsKeys && <KeyedAmount line={line} due={standing.due} onChange={change} />}
+      {showsKeys && <AmountKeys amount={line.amount} onChange={keyIn} />}
       <Row gap="sm" align="stretch">
         {DIRECTIONS.map((direction) => (
           <GaveOrGotButton
@@ -63,13 +37,10 @@ export function KhataKeypad({ standing }: { standing: Standing }): ReactNode {
             direction={direction}
             handed={line[direction]}
             onHanded={(handed) => change({ [direction]: handed })}
-            onPress={() => save(direction)}
+            onPress={showsKeys ? () => save(direction) : onUnfold}
           />
         ))}
       </Row>
-      {showsDetails && (
-        <LineDetailsSheet line={line} onChange={change} onClose={() => setShowsDetails(false)} />
-      )}
     </>
   );
 }

@@ -1,10 +1,11 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useForm } from 'react-hook-form';
+import { useForm, useFormState } from 'react-hook-form';
 
-import { Button, Sheet } from '@/components';
+import { Button, confirm, Sheet } from '@/components';
 import { useBooksAction } from '@/providers/queries';
 import { useText } from '@/providers/text';
 import { partyFormSchema, type PartyFormValues, saveParty } from '@bahi/core/parties';
+import { leaveQuestion } from '@bahi/i18n';
 
 import { ContactFields } from './ContactFields';
 import { GstFields } from './GstFields';
@@ -24,6 +25,7 @@ interface NewPartySheetProps {
 export function NewPartySheet({ values, onSaved, onClose }: NewPartySheetProps): ReactNode {
   const t = useText();
   const form = useForm({ resolver: zodResolver(partyFormSchema), defaultValues: values });
+  const { isDirty } = useFormState({ control: form.control });
   const save = useBooksAction(saveParty);
   const confirmNew = useConfirmNewParty();
   const submit = form.handleSubmit(async (party) => {
@@ -33,6 +35,7 @@ export function NewPartySheet({ values, onSaved, onClose }: NewPartySheetProps):
   return (
     <Sheet
       title={t(`parties.add.${values.type}`)}
+      beforeClose={isDirty ? () => confirm(leaveQuestion(t)) : undefined}
       onClose={onClose}
       footer={<Button label={t('common.add')} onPress={submit} />}
     >

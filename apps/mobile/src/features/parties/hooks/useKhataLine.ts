@@ -32,7 +32,7 @@ export function useKhataLine(party: Saved<Party>): KhataLineEditor {
   const saveLine = useBooksAction(saveKhataLine);
   const [typed, setTyped] = useState<Partial<TypedLine>>({});
   const line = { amount: '', note: '', date: null, ...USUALLY_HANDED[party.type], ...typed };
-  useLeaveGuard(line.amount !== '');
+  useLeaveGuard(line.amount !== '' || line.note !== '');
 
   async function save(direction: GaveOrGot): Promise<void> {
     const amount = parseMoney(line.amount);

@@ -1,3 +1,5 @@
+import { type ReactNode, useState } from 'react';
+
 import { Column, List, LoadedScreen, Screen, Text } from '@/components';
 import { useRouteId } from '@/navigation/useRouteId';
 import { useText } from '@/providers/text';
@@ -11,13 +13,13 @@ import { KhataRow } from '../components/KhataRow';
 import { StandingCard } from '../components/StandingCard';
 import { useKhata, useStanding } from '../hooks/useKhata';
 
-import type { ReactNode } from 'react';
-
 export function KhataScreen(): ReactNode {
   const t = useText();
   const partyId = useRouteId();
   const query = useStanding(partyId);
   const rows = useKhata(partyId);
+  // The keypad takes half of a small screen, so it makes way for someone who scrolls to read.
+  const [isReading, setIsReading] = useState(false);
 
   const empty = (
     <Text tone="secondary" align="center" style={{ padding: space.xl }}>
@@ -32,7 +34,13 @@ export function KhataScreen(): ReactNode {
           title={standing.party.name}
           subtitle={formatPhone(standing.party.phone) || t(`parties.types.${standing.party.type}`)}
           actions={<KhataMenu party={standing.party} />}
-          footer={<KhataKeypad standing={standing} />}
+          footer={
+            <KhataKeypad
+              standing={standing}
+              folded={isReading}
+              onUnfold={() => setIsReading(false)}
+            />
+          }
           scroll={false}
         >
           <List
@@ -40,6 +48,7 @@ export function KhataScreen(): ReactNode {
             keyOf={(row) => row.id}
             renderRow={(row) => <KhataRow row={row} />}
             empty={empty}
+            onScroll={() => setIsReading(true)}
             header={
               <Column>
                 <StandingCard standing={standing} />

@@ -1,6 +1,6 @@
 import { type ReactNode, useState } from 'react';
 
-import { Button, EmptyState, HeroCard, List, Notice, Row, Screen } from '@/components';
+import { Button, Column, EmptyState, HeroCard, List, Notice, Screen } from '@/components';
 import { useToday } from '@/providers/session';
 import { useText } from '@/providers/text';
 import { formatRupees } from '@bahi/core/money';
@@ -26,19 +26,18 @@ function ReminderRound({ parties }: { parties: LatePayer[] }): ReactNode {
     );
   }
   return (
-    <Row gap="sm">
+    <Column gap="xs">
+      <Button
+        icon="logo-whatsapp"
+        label={t('parties.collect.next', { name: next.name })}
+        onPress={() => remind(next.id)}
+      />
       <Button
         variant="plain"
         label={t('parties.collect.skip')}
         onPress={() => setSkippedIds([...skippedIds, next.id])}
       />
-      <Button
-        fill
-        icon="logo-whatsapp"
-        label={t('parties.collect.next', { name: next.name })}
-        onPress={() => remind(next.id)}
-      />
-    </Row>
+    </Column>
   );
 }
 

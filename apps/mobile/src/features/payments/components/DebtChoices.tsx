@@ -1,13 +1,14 @@
 import { type ReactNode, useState } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { Button, Column, Icon, Labelled, Menu, Row, Tappable, Text } from '@/components';
+import { Button, CheckRow, Column, Labelled, Menu, Text } from '@/components';
 import { useText } from '@/providers/text';
 import { space } from '@/theme';
 import { PAGE_SIZE } from '@bahi/core/books';
 import { formatDay } from '@bahi/core/dates';
 import { formatRupees, type Paise } from '@bahi/core/money';
 import { entryHeading } from '@bahi/core/parties';
+import { dotted } from '@bahi/core/text';
 
 import type { NamedDebts, PaymentPlan } from '@bahi/core/payments';
 
@@ -23,26 +24,19 @@ interface DebtRowProps {
 function DebtRow({ debt, chosen, paying, onPress }: DebtRowProps): ReactNode {
   const t = useText();
   return (
-    <Tappable role="checkbox" aria-checked={chosen} onPress={onPress} style={styles.row}>
-      <Row>
-        <Icon
-          name={chosen ? 'checkbox' : 'square-outline'}
-          tone={chosen ? 'brand' : 'secondary'}
-          size={24}
-        />
-        <Column gap="none" fill>
-          <Text variant="smallStrong">{entryHeading(debt, t)}</Text>
-          <Text variant="small" tone="secondary">
-            {formatDay(debt.date)} · {t('payments.due', { amount: formatRupees(debt.due) })}
-          </Text>
-        </Column>
-        {paying !== undefined && (
-          <Text variant="smallStrong" tone="good">
-            {formatRupees(paying)}
-          </Text>
-        )}
-      </Row>
-    </Tappable>
+    <CheckRow checked={chosen} onPress={onPress} style={styles.row}>
+      <Column gap="none" fill>
+        <Text variant="smallStrong">{entryHeading(debt, t)}</Text>
+        <Text variant="small" tone="secondary">
+          {dotted(formatDay(debt.date), t('payments.due', { amount: formatRupees(debt.due) }))}
+        </Text>
+      </Column>
+      {paying !== undefined && (
+        <Text variant="smallStrong" tone="good">
+          {formatRupees(paying)}
+        </Text>
+      )}
+    </CheckRow>
   );
 }
 
@@ -92,5 +86,5 @@ export function DebtChoices({ debts, plan, chosenIds, onChange }: DebtChoicesPro
 }
 
 const styles = StyleSheet.create({
-  row: { paddingHorizontal: space.md, paddingVertical: space.sm },
+  row: { paddingHorizontal: space.md },
 });

@@ -3,16 +3,9 @@ import { router } from 'expo-router';
 import { type ReactNode, useState } from 'react';
 import { useController, useForm, useWatch } from 'react-hook-form';
 
-import {
-  Chips,
-  DateField,
-  errorText,
-  FormScreen,
-  Pair,
-  PickerButton,
-  TextField,
-} from '@/components';
+import { Chips, errorText, FormScreen, PickerButton, TextField } from '@/components';
 import { AccountField } from '@/features/banking/components/AccountField';
+import { AmountAndDate } from '@/features/banking/components/AmountAndDate';
 import { PartyPicker } from '@/features/parties/components/PartyPicker';
 import { useBooksAction } from '@/providers/queries';
 import { useBooks } from '@/providers/session';
@@ -84,16 +77,12 @@ export function PaymentForm({ id, values }: { id?: string; values: PaymentFormVa
         error={errorText(party.fieldState.error)}
         onPress={() => setPicking(true)}
       />
-      <Pair>
-        <TextField
-          control={control}
-          name="amount"
-          kind="money"
-          label={t('common.amount')}
-          onChangeText={() => form.setValue('waived', '')}
-        />
-        <DateField control={control} name="date" label={t('common.date')} />
-      </Pair>
+      <AmountAndDate
+        control={control}
+        name="amount"
+        dateName="date"
+        onChangeText={() => form.setValue('waived', '')}
+      />
       {plan && <AmountShortcuts form={form} plan={plan} />}
       <Chips
         label={t('payments.mode')}

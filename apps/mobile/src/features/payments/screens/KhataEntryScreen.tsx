@@ -4,6 +4,7 @@ import { useForm } from 'react-hook-form';
 import { DateField, LoadedScreen, Pair, TextField } from '@/components';
 import { AccountField } from '@/features/banking/components/AccountField';
 import { EntryForm } from '@/features/banking/components/EntryForm';
+import { useStanding } from '@/features/parties/hooks/useKhata';
 import { useRouteId } from '@/navigation/useRouteId';
 import { useBooksAction } from '@/providers/queries';
 import { useText } from '@/providers/text';
@@ -19,12 +20,14 @@ function KhataEntryForm({ id, values }: { id: string; values: KhataEntryFormValu
   const form = useForm({ resolver: zodResolver(khataEntryFormSchema), defaultValues: values });
   const { control } = form;
   const save = useBooksAction(saveRecord<'khataEntry'>);
+  const party = useStanding(values.partyId).data?.party;
   const { direction = 'gave' } = values;
 
   return (
     <EntryForm
       id={id}
       title={t(`parties.${direction}`)}
+      subtitle={party?.name}
       form={form}
       onSave={(entry) => save('khataEntry', entry, id)}
     >
