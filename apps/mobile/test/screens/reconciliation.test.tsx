@@ -104,6 +104,16 @@ test('dates that could be read two ways wait for the owner', async () => {
   await see('3 lines · 02/12/2026 to 09/12/2026');
 });
 
+test('going back from a chosen file returns to the bank statement', async () => {
+  const { phone } = await shopPaidByUpi();
+  await chooseStatement(phone, 'Date,Description,Amount', '05/01/2027,POWER CO,-1100');
+  await see('Check the statement');
+
+  await tap('Back');
+
+  await see('Check your books against the bank');
+});
+
 test('a PDF is turned away with what to do instead', async () => {
   const { phone } = await shopPaidByUpi();
 

@@ -4,10 +4,9 @@ import { type ReactNode, useState } from 'react';
 import { ActionSheet, EmptyState, List, type MenuRowProps } from '@/components';
 import { useBooksAction } from '@/providers/queries';
 import { useText } from '@/providers/text';
-import { formatDay } from '@bahi/core/dates';
-import { formatRupees } from '@bahi/core/money';
 import { ignoreLine, type StatementRow } from '@bahi/core/reconciliation';
 
+import { lineHeading } from './BankLineRow';
 import { LineCard } from './LineCard';
 import { NewEntrySheet } from './NewEntrySheet';
 import { useStatementLines } from '../hooks/useReconciliation';
@@ -75,7 +74,7 @@ export function LineList({ accountId, state }: LineListProps): ReactNode {
       />
       {menuFor && (
         <ActionSheet
-          title={`${formatRupees(menuFor.amount)} · ${formatDay(menuFor.date)}`}
+          title={lineHeading(menuFor)}
           actions={actionsFor(menuFor)}
           onClose={() => setMenuFor(null)}
         />

@@ -1,6 +1,6 @@
 import { type ReactNode, useState } from 'react';
 
-import { Column, OptionSheet, PickerRow, Sheet, showToast } from '@/components';
+import { Column, Divider, OptionSheet, PickerRow, Sheet, showToast } from '@/components';
 import { PartyPicker } from '@/features/parties/components/PartyPicker';
 import { useBooksAction } from '@/providers/queries';
 import { useText } from '@/providers/text';
@@ -77,6 +77,7 @@ export function NewEntrySheet({ accountId, line, onClose }: NewEntrySheetProps):
       return (
         <Sheet title={t('reconciliation.addEntry')} onClose={onClose}>
           <BankLineRow line={line} />
+          <Divider />
           <Column gap="none">
             {entryKindsFor(line.amount).map((each) => (
               <PickerRow key={each} label={labelOf(each)} onPress={() => choose(each)} />

@@ -1,17 +1,17 @@
-import { StyleSheet } from 'react-native';
-
-import { Column, Divider, EmptyState, Icon, LongList, Row, Tappable, Text } from '@/components';
+import { CheckRow, Column, Divider, EmptyState, LongList, Text } from '@/components';
 import { useText } from '@/providers/text';
-import { space, TOUCH_SIZE, useTheme } from '@/theme';
+import { layout, useTheme } from '@/theme';
 import { formatDay } from '@bahi/core/dates';
 import { formatRupees, type Paise } from '@bahi/core/money';
-import { entryHeading, entryRemarks } from '@bahi/core/parties';
+import { entryRemarks } from '@bahi/core/parties';
 import { dotted } from '@bahi/core/text';
 
 import type { DayOfPostings, PostingChoice } from '@bahi/core/reconciliation';
 import type { ReactElement, ReactNode } from 'react';
 
 interface PostingChecklistProps {
+  /** Scrolls away with the rows. */
+  header: ReactElement;
   days: DayOfPostings[];
   ticked: ReadonlySet<string>;
   onToggle: (postings: PostingChoice[]) => void;
@@ -27,7 +27,12 @@ interface Tickable {
   isDay?: boolean;
 }
 
-export function PostingChecklist({ days, ticked, onToggle }: PostingChecklistProps): ReactNode {
+export function PostingChecklist({
+  header,
+  days,
+  ticked,
+  onToggle,
+}: PostingChecklistProps): ReactNode {
   const t = useText();
   const { colors } = useTheme();
 
@@ -35,8 +40,8 @@ export function PostingChecklist({ days, ticked, onToggle }: PostingChecklistPro
     { key: date, title: formatDay(date), amount: total, postings, isDay: true },
     ...postings.map((posting) => ({
       key: posting.key,
-      title: entryHeading(posting, t),
-      hint: dotted(posting.name, ...entryRemarks(posting, t)),
+      title: t(posting.title),
+      hint: dotted(posting.number, posting.name, ...entryRemarks(posting, t)),
       amount: posting.amount,
       postings: [posting],
     })),
@@ -46,24 +51,21 @@ export function PostingChecklist({ days, ticked, onToggle }: PostingChecklistPro
     const checked = postings.every((posting) => ticked.has(posting.key));
     const variant = isDay ? 'strong' : 'body';
     return (
-      <Tappable role="checkbox" aria-checked={checked} onPress={() => onToggle(postings)}>
-        <Row style={[styles.row, !isDay && { backgroundColor: colors.card }]}>
-          <Icon
-            name={checked ? 'checkbox' : 'square-outline'}
-            tone={checked ? 'brand' : 'secondary'}
-            size={24}
-          />
-          <Column gap="none" fill>
-            <Text variant={variant}>{title}</Text>
-            {!!hint && (
-              <Text variant="small" tone="secondary" numberOfLines={1}>
-                {hint}
-              </Text>
-            )}
-          </Column>
-          <Text variant={variant}>{formatRupees(amount)}</Text>
-        </Row>
-      </Tappable>
+      <CheckRow
+        checked={checked}
+        onPress={() => onToggle(postings)}
+        style={[layout.gutter, !isDay && { backgroundColor: colors.card }]}
+      >
+        <Column gap="none" fill>
+          <Text variant={variant}>{title}</Text>
+          {!!hint && (
+            <Text variant="small" tone="secondary" numberOfLines={1}>
+              {hint}
+            </Text>
+          )}
+        </Column>
+        <Text variant={variant}>{formatRupees(amount)}</Text>
+      </CheckRow>
     );
   }
 
@@ -73,7 +75,7 @@ export function PostingChecklist({ days, ticked, onToggle }: PostingChecklistPro
       keyExtractor={(row) => row.key}
       renderItem={({ item }) => renderRow(item)}
       ItemSeparatorComponent={Divider}
-      keyboardDismissMode="on-drag"
+      ListHeaderComponent={header}
       ListEmptyComponent={
         <EmptyState
           icon="search-outline"
@@ -84,7 +86,3 @@ export function PostingChecklist({ days, ticked, onToggle }: PostingChecklistPro
     />
   );
 }
-
-const styles = StyleSheet.create({
-  row: { minHeight: TOUCH_SIZE, paddingHorizontal: space.lg, paddingVertical: space.sm },
-});

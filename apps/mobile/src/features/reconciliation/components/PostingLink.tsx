@@ -7,7 +7,6 @@ import { useText } from '@/providers/text';
 import { radius, space, useTheme } from '@/theme';
 import { formatDay } from '@bahi/core/dates';
 import { formatRupees } from '@bahi/core/money';
-import { entryHeading } from '@bahi/core/parties';
 import { dotted } from '@bahi/core/text';
 
 import type { NamedPosting } from '@bahi/core/reconciliation';
@@ -23,17 +22,22 @@ export function PostingLink({ posting }: { posting: NamedPosting }): ReactNode {
     <Row gap="sm" style={[styles.posting, { backgroundColor: colors.page }]}>
       <Icon name="link-outline" tone="brand" />
       <Column gap="none" fill>
-        <Text variant="smallStrong">{entryHeading(posting, t)}</Text>
-        <Text variant="small" tone="secondary" numberOfLines={2}>
-          {dotted(formatDay(posting.date), posting.name)}
+        <Row wrap gap="none" justify="space-between">
+          <Text variant="smallStrong" style={styles.title}>
+            {t(posting.title)}
+          </Text>
+          <Text variant="smallStrong">{formatRupees(posting.amount)}</Text>
+        </Row>
+        <Text variant="small" tone="secondary">
+          {dotted(posting.number, formatDay(posting.date), posting.name)}
         </Text>
       </Column>
-      <Text variant="smallStrong">{formatRupees(posting.amount)}</Text>
     </Row>
   );
   return link ? <Tappable onPress={() => router.push(link)}>{row}</Tappable> : row;
 }
 
 const styles = StyleSheet.create({
+  title: { flexShrink: 1, paddingRight: space.sm },
   posting: { borderRadius: radius.control, paddingHorizontal: space.md, paddingVertical: space.sm },
 });

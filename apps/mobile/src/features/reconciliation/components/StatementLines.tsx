@@ -5,6 +5,7 @@ import { useBooksAction } from '@/providers/queries';
 import { useText } from '@/providers/text';
 import { confirmSureMatches, type Reconciliation } from '@bahi/core/reconciliation';
 import { STATEMENT_LINE_STATES, type StatementLineState } from '@bahi/core/records';
+import { dotted } from '@bahi/core/text';
 
 import { LineList } from './LineList';
 
@@ -48,7 +49,7 @@ export function StatementLines({
   return (
     <Screen
       title={t('reconciliation.title')}
-      subtitle={`${accountName} · ${progress}`}
+      subtitle={dotted(progress, accountName)}
       scroll={false}
       actions={<IconButton icon="add" tone="brand" label={importLabel} onPress={onImport} />}
       top={

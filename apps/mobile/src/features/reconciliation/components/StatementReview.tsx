@@ -1,3 +1,4 @@
+import { usePreventRemove } from 'expo-router/react-navigation';
 import { type ReactNode, useState } from 'react';
 import { View } from 'react-native';
 
@@ -30,6 +31,7 @@ import {
 } from '@bahi/core/importing';
 import { formatRupees } from '@bahi/core/money';
 import { DATE_ORDERS, STATEMENT_FIELDS, type StatementMapping } from '@bahi/core/records';
+import { dotted } from '@bahi/core/text';
 
 import { BankLineRow } from './BankLineRow';
 import { StatementVerdict } from './StatementVerdict';
@@ -56,7 +58,7 @@ function Reading({ preview }: { preview: StatementPreview }): ReactNode {
   return (
     <>
       <Text variant="smallStrong" tone="secondary">
-        {`${t('reconciliation.lines', { count: lines.length })} · ${dates}`}
+        {dotted(t('reconciliation.lines', { count: lines.length }), dates)}
       </Text>
       <Pair>
         <FigureCard tone="good" label={t('banking.moneyIn')} value={formatRupees(moneyIn)} />
@@ -85,6 +87,12 @@ export default function StatementReview({
   const { table } = file;
   const { mapping } = preview;
   const isSettled = mapping.dateOrder !== null && !lacksStatementColumns(mapping);
+  const isImporting = progress.share !== null;
+
+  // This is a step inside the statement's screen, so going back returns to its lines.
+  usePreventRemove(true, () => {
+    if (!isImporting) onClose();
+  });
 
   function remap(changes: Partial<StatementMapping>): void {
     setPreview(previewStatement(table, { ...mapping, ...changes }));
@@ -105,19 +113,11 @@ export default function StatementReview({
       footer={
         <>
           <Working share={progress.share} />
-          <Pair>
-            <Button
-              variant="tinted"
-              label={t('common.cancel')}
-              disabled={progress.share !== null}
-              onPress={onClose}
-            />
-            <Button
-              label={t('importing.import')}
-              disabled={preview.lines.length === 0}
-              onPress={start}
-            />
-          </Pair>
+          <Button
+            label={t('importing.import')}
+            disabled={preview.lines.length === 0}
+            onPress={start}
+          />
         </>
       }
     >

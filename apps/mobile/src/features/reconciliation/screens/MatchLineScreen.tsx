@@ -3,6 +3,7 @@ import { type ReactNode, useState } from 'react';
 import {
   Button,
   Card,
+  Column,
   confirm,
   FigureRow,
   LoadedScreen,
@@ -14,6 +15,7 @@ import { goBack } from '@/navigation/go-back';
 import { useRouteId } from '@/navigation/useRouteId';
 import { useBooksAction } from '@/providers/queries';
 import { useText } from '@/providers/text';
+import { layout, space } from '@/theme';
 import { formatRupees } from '@bahi/core/money';
 import {
   hasUnlikelyCharges,
@@ -25,7 +27,7 @@ import {
   withToggled,
 } from '@bahi/core/reconciliation';
 
-import { BankLineRow } from '../components/BankLineRow';
+import { BankLineRow, lineHeading } from '../components/BankLineRow';
 import { PostingChecklist } from '../components/PostingChecklist';
 import { useMatchChoices } from '../hooks/useReconciliation';
 
@@ -91,19 +93,20 @@ export function MatchLineScreen(): ReactNode {
       {(choices) => (
         <Screen
           title={t('reconciliation.findEntries')}
+          subtitle={lineHeading(choices.line)}
           exit="close"
           scroll={false}
-          top={
-            <>
-              <Card>
-                <BankLineRow line={choices.line} />
-              </Card>
-              <Segments options={reaches} value={daysBack} onChange={setDaysBack} />
-            </>
-          }
           footer={<MatchFooter choices={choices} ticked={ticked} />}
         >
           <PostingChecklist
+            header={
+              <Column gap="sm" style={[layout.gutter, { paddingBottom: space.sm }]}>
+                <Card>
+                  <BankLineRow line={choices.line} />
+                </Card>
+                <Segments options={reaches} value={daysBack} onChange={setDaysBack} />
+              </Column>
+            }
             days={choices.days}
             ticked={ticked}
             onToggle={(postings) => setTicked(withToggled(ticked, postings))}
