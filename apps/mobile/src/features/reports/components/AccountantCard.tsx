@@ -27,7 +27,9 @@ export function AccountantCard(): ReactNode {
 
   return (
     <Card>
-      <Text variant="strong">{t('reports.export.accountantHint')}</Text>
+      <Text role="heading" variant="strong">
+        {t('reports.export.accountantHint')}
+      </Text>
       <Select
         label={t('reports.chooseDates')}
         options={options}

@@ -1,8 +1,8 @@
 import { StyleSheet, View } from 'react-native';
 
 import { Column, Row, Text } from '@/components';
-import { layout, radius, space, useTheme } from '@/theme';
-import { formatPercent, formatRupees, HUNDRED_PERCENT } from '@bahi/core/money';
+import { radius, space, useTheme } from '@/theme';
+import { formatMoney, formatPercent, HUNDRED_PERCENT } from '@bahi/core/money';
 
 import type { ChartPoint } from '@bahi/core/reports';
 import type { ReactNode } from 'react';
@@ -18,13 +18,13 @@ export function BarChart({ points }: { points: ChartPoint[] }): ReactNode {
   return (
     <Column gap="sm">
       {points.map(({ label, amount, share }, index) => (
-        <Column key={index} gap="xs" accessible aria-label={`${label}: ${formatRupees(amount)}`}>
-          <Row>
-            <Text variant="small" tone="onHero" numberOfLines={1} style={layout.fill}>
+        <Column key={index} gap="xs" accessible>
+          <Row wrap gap="none" justify="space-between">
+            <Text variant="small" tone="onHero" numberOfLines={1} style={styles.label}>
               {label}
             </Text>
             <Text variant="smallStrong" tone="onHero">
-              {share === undefined ? formatRupees(amount) : formatPercent(share)}
+              {share === undefined ? formatMoney(amount) : formatPercent(share)}
             </Text>
           </Row>
           <View>
@@ -38,6 +38,7 @@ export function BarChart({ points }: { points: ChartPoint[] }): ReactNode {
 }
 
 const styles = StyleSheet.create({
+  label: { flexShrink: 1, paddingRight: space.sm },
   bar: { height: space.xs, borderRadius: radius.round },
   track: { opacity: 0.25 },
 });

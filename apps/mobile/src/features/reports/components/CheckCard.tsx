@@ -72,12 +72,16 @@ export function CheckCard({ check, period, children }: CheckCardProps): ReactNod
 
   return (
     <Card style={styles.card}>
+      {blocks && (
+        <Row>
+          <Pill tone="bad" label={t('reports.gstr1.mustFix')} />
+        </Row>
+      )}
       <Row gap="sm">
         <Icon name={blocks ? 'close-circle' : 'alert-circle'} tone={blocks ? 'bad' : 'warning'} />
         <Text role="heading" variant="strong" style={layout.fill}>
           {t(`reports.checks.${kind}.title`)}
         </Text>
-        {blocks && <Pill tone="bad" label={t('reports.gstr1.mustFix')} />}
       </Row>
       <Text variant="small" tone="secondary">
         {t(`reports.checks.${kind}.hint`)}

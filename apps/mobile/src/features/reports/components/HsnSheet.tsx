@@ -1,7 +1,7 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useForm } from 'react-hook-form';
 
-import { Button, Sheet, TextField } from '@/components';
+import { FormSheet, TextField } from '@/components';
 import { useBooksAction } from '@/providers/queries';
 import { useText } from '@/providers/text';
 import { type Finding, hsnFormSchema, supplyHsn } from '@bahi/core/reports';
@@ -19,24 +19,22 @@ export function HsnSheet({ period, finding, onClose }: HsnSheetProps): ReactNode
   const t = useText();
   const supply = useBooksAction(supplyHsn);
   const form = useForm({ resolver: zodResolver(hsnFormSchema), defaultValues: { hsn: '' } });
-  const save = form.handleSubmit(async ({ hsn }) => {
-    await supply(period, finding, hsn);
-    onClose();
-  });
 
   return (
-    <Sheet
+    <FormSheet
       title={finding.name}
+      form={form}
+      doneLabel={t('common.save')}
+      onDone={({ hsn }) => supply(period, finding, hsn)}
       onClose={onClose}
-      footer={<Button label={t('common.save')} onPress={save} />}
     >
       <TextField
         control={form.control}
         name="hsn"
+        kind="digits"
         label={t('reports.columns.hsn')}
-        keyboardType="number-pad"
         autoFocus
       />
-    </Sheet>
+    </FormSheet>
   );
 }

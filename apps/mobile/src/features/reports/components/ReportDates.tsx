@@ -1,6 +1,4 @@
-import { type ReactNode, useState } from 'react';
-
-import { Column, DateInput, IconButton, Pair, Row, Segments } from '@/components';
+import { Column, DateInput, Pair, Segments } from '@/components';
 import { useToday } from '@/providers/session';
 import { useText } from '@/providers/text';
 import { layout, space } from '@/theme';
@@ -14,16 +12,17 @@ import {
 } from '@bahi/core/reports';
 
 import type { Day, Period } from '@bahi/core/dates';
+import type { ReactNode } from 'react';
 
-/** The presets, and behind the calendar button any dates. */
-export function ReportDates({
-  name,
-  period,
-  onChange,
-}: ReportChoice & { onChange: (period: Period) => void }): ReactNode {
+interface ReportDatesProps extends ReportChoice {
+  /** Adds fields for any dates under the presets. */
+  choosing: boolean;
+  onChange: (period: Period) => void;
+}
+
+export function ReportDates({ name, period, choosing, onChange }: ReportDatesProps): ReactNode {
   const t = useText();
   const today = useToday();
-  const [choosing, setChoosing] = useState(false);
   const options = presetsOf(name).map((value) => ({ value, label: t(`reports.presets.${value}`) }));
 
   const { asOn } = REPORTS[name];
@@ -32,21 +31,11 @@ export function ReportDates({
 
   return (
     <Column gap="sm" style={[layout.gutter, { paddingBottom: space.sm }]}>
-      <Row gap="sm">
-        <Column fill>
-          <Segments
-            options={options}
-            value={presetOf(name, period, today)}
-            onChange={(preset) => onChange(presetPeriod(preset, today))}
-          />
-        </Column>
-        <IconButton
-          icon={choosing ? 'calendar' : 'calendar-outline'}
-          tone="brand"
-          label={t('reports.chooseDates')}
-          onPress={() => setChoosing(!choosing)}
-        />
-      </Row>
+      <Segments
+        options={options}
+        value={presetOf(name, period, today)}
+        onChange={(preset) => onChange(presetPeriod(preset, today))}
+      />
       {choosing && (
         <Pair>
           {!asOn && <DateInput label={t('common.from')} value={period.from} onChange={moveFrom} />}

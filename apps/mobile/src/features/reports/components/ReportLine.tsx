@@ -1,8 +1,8 @@
 import { router } from 'expo-router';
 import { StyleSheet, View } from 'react-native';
 
-import { Column, Row, Tappable, Text } from '@/components';
-import { radius, space, TOUCH_SIZE, useTheme } from '@/theme';
+import { Column, Tappable, Text, useIsOneColumn } from '@/components';
+import { layout, radius, space, TOUCH_SIZE, useTheme } from '@/theme';
 import { type FoldedRow, foldRow, type ReportColumn, type ReportRow } from '@bahi/core/reports';
 
 import { reportLink } from '../links';
@@ -22,35 +22,40 @@ function spoken({ title, figures, details }: FoldedRow): string {
   return [title, ...amounts, ...details].join(' ');
 }
 
-function Folded({ title, details, figures, strong }: FoldedRow & { strong: boolean }): ReactNode {
+interface FoldedProps extends FoldedRow {
+  isTotal: boolean;
+  /** Among lines of details, a figure needs the weight to stand out. */
+  hasBoldFigures: boolean;
+}
+
+function Folded({ title, details, figures, isTotal, hasBoldFigures }: FoldedProps): ReactNode {
+  const isOneColumn = useIsOneColumn();
   return (
     <>
-      <Row align="flex-start">
-        <Column fill>
-          <Text variant={strong ? 'strong' : 'body'} numberOfLines={3}>
-            {title}
-          </Text>
-        </Column>
-        <Column gap="none" align="flex-end">
+      <View style={!isOneColumn && styles.sideBySide}>
+        <Text variant={isTotal ? 'strong' : 'body'} style={!isOneColumn && layout.fill}>
+          {title}
+        </Text>
+        <Column gap="xs">
           {figures.map(({ label, text }, index) => (
-            <Row key={index} gap="sm" align="baseline">
+            <Column key={index} gap="none" align="flex-end">
+              <Text variant={isTotal || hasBoldFigures ? 'strong' : 'body'}>{text}</Text>
               {!!label && (
                 <Text variant="label" tone="secondary">
                   {label}
                 </Text>
               )}
-              <Text variant={strong || details.length > 0 ? 'strong' : 'body'}>{text}</Text>
-            </Row>
+            </Column>
           ))}
         </Column>
-      </Row>
-      <Row wrap gap="none" style={styles.details}>
+      </View>
+      <View style={styles.details}>
         {details.map((detail, index) => (
-          <Text key={index} variant="small" tone="secondary" style={styles.detail}>
+          <Text key={index} variant="small" tone="secondary" style={layout.shrink}>
             {detail}
           </Text>
         ))}
-      </Row>
+      </View>
     </>
   );
 }
@@ -59,25 +64,26 @@ function Folded({ title, details, figures, strong }: FoldedRow & { strong: boole
 export function ReportLine({ columns, row, first, last }: ReportLineProps): ReactNode {
   const { colors } = useTheme();
   const folded = foldRow(columns, row.cells);
-  const strong = row.style === 'total';
+  const isTotal = row.style === 'total';
   const href = row.link && reportLink(row.link);
   const look = [
     styles.line,
     first && styles.first,
     last && styles.last,
-    { borderColor: colors.divider, backgroundColor: strong ? colors.tint.brand : colors.card },
+    { borderColor: colors.divider, backgroundColor: isTotal ? colors.tint.brand : colors.card },
   ];
 
   if (row.style === 'heading') {
     return (
-      <View style={look}>
-        <Text role="heading" variant="smallStrong" tone="brand">
+      <View style={[look, styles.heading, { backgroundColor: colors.tint.neutral }]}>
+        <Text role="heading" variant="smallStrong">
           {folded.title}
         </Text>
       </View>
     );
   }
-  const content = <Folded {...folded} strong={strong} />;
+  const hasDetails = columns.some((column) => column.place === 'detail');
+  const content = <Folded {...folded} isTotal={isTotal} hasBoldFigures={hasDetails} />;
   if (!href) {
     return (
       <View accessible aria-label={spoken(folded)} style={look}>
@@ -103,6 +109,7 @@ const styles = StyleSheet.create({
   },
   first: { borderTopWidth: 1, borderTopLeftRadius: radius.card, borderTopRightRadius: radius.card },
   last: { borderBottomLeftRadius: radius.card, borderBottomRightRadius: radius.card },
-  details: { marginRight: -space.md },
-  detail: { maxWidth: '100%', paddingRight: space.md },
+  heading: { minHeight: 0, paddingVertical: space.sm },
+  sideBySide: { flexDirection: 'row', gap: space.md },
+  details: { flexDirection: 'row', flexWrap: 'wrap', columnGap: space.md },
 });

@@ -66,7 +66,6 @@ export function ReportList({
         </Text>
       }
       contentContainerStyle={styles.content}
-      maintainVisibleContentPosition={{ disabled: true }}
       onEndReached={onEndReached}
     />
   );

@@ -1,17 +1,13 @@
 import { Redirect, router, useLocalSearchParams } from 'expo-router';
-import { type ReactNode, useState } from 'react';
 
 import {
-  ActionSheet,
   Button,
   Card,
   Divider,
   FigureRow,
   HeroCard,
   LoadedScreen,
-  type MenuRowProps,
   Notice,
-  Row,
   Screen,
   Section,
 } from '@/components';
@@ -20,9 +16,6 @@ import { useText } from '@/providers/text';
 import { formatMoney, formatRupees } from '@bahi/core/money';
 import { schemesOf } from '@bahi/core/records';
 import {
-  exportForAccountant,
-  exportGstr1Json,
-  exportGstr1Workbook,
   filesGstr1,
   type Gstr1Summary,
   returnPeriodSchema,
@@ -30,70 +23,11 @@ import {
 } from '@bahi/core/reports';
 
 import { CheckCard } from '../components/CheckCard';
-import { ExportStatus } from '../components/ExportStatus';
+import { ReturnActions } from '../components/ReturnActions';
 import { ReturnPeriodPicker } from '../components/ReturnPeriodPicker';
-import { useExport } from '../hooks/useExport';
 import { useFiling, useReturnReview } from '../hooks/useFiling';
 
-function ReturnActions({ period, filed }: ReturnReview): ReactNode {
-  const t = useText();
-  const exporter = useExport();
-  const filing = useFiling();
-  const [sharing, setSharing] = useState(false);
-  const ways: MenuRowProps[] = [
-    {
-      icon: 'cloud-upload-outline',
-      label: t('reports.export.json'),
-      onPress: () => exporter.shareFile(exportGstr1Json, period),
-    },
-    {
-      icon: 'grid-outline',
-      label: t('reports.export.offlineTool'),
-      onPress: () => exporter.shareFile(exportGstr1Workbook, period),
-    },
-    {
-      icon: 'paper-plane-outline',
-      label: t('reports.export.accountant'),
-      hint: t('reports.export.accountantHint'),
-      onPress: () => exporter.shareFile(exportForAccountant, period),
-    },
-  ];
-
-  return (
-    <ExportStatus exporter={exporter}>
-      <Row align="stretch">
-        {filed ? (
-          <Button
-            fill
-            variant="tinted"
-            label={t('reports.gstr1.reopen')}
-            onPress={() => filing.reopen(filed)}
-          />
-        ) : (
-          <Button
-            fill
-            variant="tinted"
-            label={t('reports.gstr1.markFiled')}
-            onPress={() => filing.file(period)}
-          />
-        )}
-        <Button
-          fill
-          icon="share-social-outline"
-          label={t('common.share')}
-          onPress={() => setSharing(true)}
-        />
-      </Row>
-      {sharing && (
-        <ActionSheet
-          title={t('reports.titles.gstr1')}
-          actions={ways}
-          onClose={() => setSharing(false)}
-        />
-      )}
-    </ExportStatus>
-  );
-}
+import type { ReactNode } from 'react';
 
 function Checks({ period, filed, checks }: ReturnReview): ReactNode {
   const t = useText();

@@ -1,6 +1,16 @@
 import { Redirect, router, useLocalSearchParams } from 'expo-router';
+import { type ReactNode, useState } from 'react';
 
-import { Button, Column, Loaded, LoadedScreen, Row, Screen, TopTabs } from '@/components';
+import {
+  Button,
+  Column,
+  IconButton,
+  Loaded,
+  LoadedScreen,
+  Row,
+  Screen,
+  TopTabs,
+} from '@/components';
 import { useBusiness } from '@/providers/business';
 import { useToday } from '@/providers/session';
 import { useText } from '@/providers/text';
@@ -23,8 +33,6 @@ import { ReportDates } from '../components/ReportDates';
 import { ReportList } from '../components/ReportList';
 import { useExport } from '../hooks/useExport';
 import { useReport } from '../hooks/useReport';
-
-import type { ReactNode } from 'react';
 
 function ShareButtons({ choice }: { choice: ReportChoice }): ReactNode {
   const t = useText();
@@ -60,6 +68,7 @@ function ChosenReport({
 }): ReactNode {
   const t = useText();
   const query = useReport(choice);
+  const [choosing, setChoosing] = useState(false);
   const views = REPORT_SUBJECTS[subject].map((name: ReportName) => ({
     value: name,
     label: t(REPORTS[name].view ?? `reports.titles.${name}`),
@@ -69,6 +78,14 @@ function ChosenReport({
     <Screen
       title={t(`reports.titles.${subject}`)}
       subtitle={query.data?.report.subtitles[0]}
+      actions={
+        <IconButton
+          icon={choosing ? 'calendar' : 'calendar-outline'}
+          tone="brand"
+          label={t('reports.chooseDates')}
+          onPress={() => setChoosing(!choosing)}
+        />
+      }
       scroll={false}
       footer={<ShareButtons choice={choice} />}
     >
@@ -79,7 +96,11 @@ function ChosenReport({
           onChange={(name) => router.setParams({ name })}
         />
       )}
-      <ReportDates {...choice} onChange={(period) => router.setParams({ ...period })} />
+      <ReportDates
+        {...choice}
+        choosing={choosing}
+        onChange={(period) => router.setParams({ ...period })}
+      />
       <Column fill style={{ opacity: query.stale ? 0.5 : 1 }}>
         <Loaded query={query}>
           {({ report, rows }) => (
