@@ -23,9 +23,10 @@ export function monthName(t: Translate, month: Month): string {
   return name ? `${t(`common.months.${name}`)} ${month.slice(0, 4)}` : month;
 }
 
-/** The name of a period's month, or of its first and last. */
+/** The name of a period's month, or of its first and last: `January – March 2027`. */
 export function monthsName(t: Translate, { from, to }: Period): string {
   const first = monthName(t, monthOf(from));
   const last = monthName(t, monthOf(to));
-  return first === last ? first : `${first} – ${last}`;
+  if (first === last) return first;
+  return `${first.replace(` ${to.slice(0, 4)}`, '')} – ${last}`;
 }

@@ -31,7 +31,8 @@ export function foldRow(columns: ReportColumn[], cells: Cell[]): FoldedRow {
     if (column.place === 'figure') {
       folded.figures.push({ label: labelsFigures ? column.title : undefined, text });
     }
-    if (column.place === 'detail' && cell !== 0 && text !== folded.title) {
+    const isNil = cell === 0 && column.type !== 'percent';
+    if (column.place === 'detail' && !isNil && text !== folded.title) {
       folded.details.push(isNumeric(column.type) ? `${column.title}: ${text}` : text);
     }
   });

@@ -51,6 +51,7 @@ type LineTitle =
   | 'beforeGst'
   | 'costOfGoods'
   | 'grossProfit'
+  | 'totalExpenses'
   | 'netProfit'
   | 'netLoss'
   | 'assets'

@@ -151,6 +151,7 @@ test('the month made a net profit of 745.59', async () => {
     'Round-off | 0.48',
     'Expenses',
     'Tea and cleaning | 2,500.00',
+    'Total expenses | 2,500.00',
     'Net profit | 745.59',
   ]);
 });

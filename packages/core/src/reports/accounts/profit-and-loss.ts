@@ -8,8 +8,8 @@ import { heldRows, type ReportBody, type ReportRequest } from '../report';
 import type { AccountGroup } from '../../records';
 import type { ReportRow } from '../table';
 
-function section(title: string, rows: ReportRow[]): ReportRow[] {
-  return rows.length > 0 ? [headingRow(title), ...rows] : [];
+function section(title: string, rows: ReportRow[], ...totals: ReportRow[]): ReportRow[] {
+  return rows.length > 0 ? [headingRow(title), ...rows, ...totals] : [];
 }
 
 export async function profitAndLoss(request: ReportRequest): Promise<ReportBody> {
@@ -22,6 +22,7 @@ export async function profitAndLoss(request: ReportRequest): Promise<ReportBody>
   const closingStock = await stockWorthOn(books, period.to);
   const netSales = creditOfLines(linesOf('sales'));
   const costOfGoods = openingStock + balanceOfLines(linesOf('purchases')) - closingStock;
+  const expenses = balanceOfLines(linesOf('expense'));
   const profit = profitOf(lines, stockBefore, closingStock);
   const headline = {
     label: t(profit < 0 ? 'reports.lines.netLoss' : 'reports.lines.netProfit'),
@@ -31,7 +32,7 @@ export async function profitAndLoss(request: ReportRequest): Promise<ReportBody>
   const points = [
     { label: t('reports.lines.netSales'), amount: netSales },
     { label: t('reports.lines.costOfGoods'), amount: costOfGoods },
-    { label: t('reports.accounts.expense'), amount: balanceOfLines(linesOf('expense')) },
+    { label: t('reports.accounts.expense'), amount: expenses },
   ];
   return {
     headline,
@@ -52,7 +53,11 @@ export async function profitAndLoss(request: ReportRequest): Promise<ReportBody>
       totalRow(t('reports.lines.costOfGoods'), costOfGoods),
       totalRow(t('reports.lines.grossProfit'), netSales - costOfGoods),
       ...section(t('reports.accounts.otherIncome'), linesOf('income').map(creditRow)),
-      ...section(t('reports.accounts.expense'), linesOf('expense').map(debitRow)),
+      ...section(
+        t('reports.accounts.expense'),
+        linesOf('expense').map(debitRow),
+        totalRow(t('reports.lines.totalExpenses'), expenses),
+      ),
       totalRow(headline.label, headline.amount),
     ]),
   };
