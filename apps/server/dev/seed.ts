@@ -10,11 +10,11 @@ import {
   type SettingsStore,
   withHeaders,
 } from '@bahi/core/sync';
+import { openTestDatabase } from '@bahi/core/test/database';
 
 import { tradeDemoShop } from './demo';
 import { DEMO_BILLER, DEMO_OWNER } from './logins';
 import { beginLogin } from '../src/auth/tokens';
-import { openSqlite } from '../src/sqlite';
 
 import type { Services } from '../src/services';
 
@@ -34,7 +34,7 @@ export async function hasBusinesses({ accounts }: Services): Promise<boolean> {
 /** Trades on a device of the demo owner's, and syncs it as any phone would. */
 export async function seedDemoShop(services: Services, http: Send): Promise<void> {
   const books = await openBooks({
-    db: openSqlite(':memory:'),
+    db: openTestDatabase(),
     businessId: v7(),
     user: { phone: DEMO_OWNER, role: 'owner' },
     device: { id: v7(), suffix: 'A' },

@@ -2,7 +2,8 @@ import Sqlite from 'better-sqlite3';
 import { v7 } from 'uuid';
 
 import { testClock } from './clock';
-import { databaseOver, type SqliteConnection, type SqlValue } from '../src/books';
+import { connectionTo } from './database';
+import { databaseOver } from '../src/books';
 
 import type { Databases, SessionServices } from '../src/session';
 import type { Network, SecretStore, SettingsStore } from '../src/sync';
@@ -21,25 +22,6 @@ export function memorySecrets(): SecretStore {
     get: async (key) => values.get(key) ?? null,
     set: async (key, value) => values.set(key, value),
     remove: async (key) => values.remove(key),
-  };
-}
-
-/** Closing it leaves the data for the next connection, as closing a file would. */
-export function connectionTo(file: Sqlite.Database): SqliteConnection {
-  const statements = new Map<string, Sqlite.Statement>();
-  let isClosed = false;
-  return {
-    async run<Row>(sql: string, parameters: SqlValue[]) {
-      if (isClosed) throw new Error('The database is closed');
-      const statement = statements.get(sql) ?? file.prepare(sql);
-      statements.set(sql, statement);
-      if (statement.reader) return statement.all(...parameters) as Row[];
-      statement.run(...parameters);
-      return [];
-    },
-    async close() {
-      isClosed = true;
-    },
   };
 }
 

@@ -2,7 +2,8 @@ import Sqlite from 'better-sqlite3';
 
 import { type Books, databaseOver, openBooks, type SqliteConnection } from '@bahi/core/books';
 import { createSyncEngine, type Send } from '@bahi/core/sync';
-import { connectionTo, memorySettings } from '@bahi/core/test/device';
+import { connectionTo } from '@bahi/core/test/database';
+import { memorySettings } from '@bahi/core/test/device';
 
 /** The real engine over real SQLite, on a device that can be made to die between any two statements. */
 export async function openDevice(identity: Omit<Books, 'db'>, send: Send) {

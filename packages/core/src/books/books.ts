@@ -1,3 +1,4 @@
+import { runTransaction } from './driver';
 import { migrate } from './migrate';
 import { MIGRATIONS } from './migrations';
 
@@ -33,5 +34,5 @@ export function inTransaction<Result>(
   work: (books: Books) => Promise<Result>,
 ): Promise<Result> {
   if (books.db.isTransaction) return work(books);
-  return books.db.transaction().execute((db) => work({ ...books, db }));
+  return runTransaction(books.db, (db) => work({ ...books, db }));
 }

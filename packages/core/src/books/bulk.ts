@@ -1,4 +1,6 @@
-import { CompiledQuery, type RawBuilder, sql } from 'kysely';
+import { type RawBuilder, sql } from 'kysely';
+
+import { asSqlValue, runSql, type SqlValue } from './driver';
 
 import type { Database, Tables } from './tables';
 
@@ -15,14 +17,6 @@ export function chunksOf<Row>(rows: readonly Row[], size: number = ROWS_PER_STAT
 /** The right side of an `in`, for a list of any length: `where('id', 'in', listOf(ids))`. */
 export function listOf<Value extends string | number>(values: readonly Value[]): RawBuilder<Value> {
   return sql<Value>`(select value from json_each(${JSON.stringify(values)}))`;
-}
-
-/**
- * Runs SQL that is written out, with `?` for each value. It is for the few statements that every
- * save runs, where building a query tree takes longer than the query does.
- */
-export async function runSql<Row>(db: Database, text: string, values: unknown[]): Promise<Row[]> {
-  return (await db.executeQuery<Row>(CompiledQuery.raw(text, values))).rows;
 }
 
 /**
@@ -43,16 +37,16 @@ export async function insertRows<Name extends keyof Tables>(
   const tuple = `(?${',?'.repeat(columns.length - 1)})`;
 
   for (const chunk of chunksOf(rows)) {
-    const values: unknown[] = [];
+    const values: SqlValue[] = [];
     for (const row of chunk) {
-      for (const column of columns) values.push(row[column]);
+      for (const column of columns) values.push(asSqlValue(row[column]));
     }
     const tuples = tuple + `,${tuple}`.repeat(chunk.length - 1);
     await runSql(db, `${opening} ${tuples} ${onConflict}`, values);
   }
 }
 
-export function columnsOf<Row extends object>(row: Row): (keyof Row & string)[] {
+function columnsOf<Row extends object>(row: Row): (keyof Row & string)[] {
   const columns: (keyof Row & string)[] = [];
   for (const column in row) columns.push(column);
   return columns;

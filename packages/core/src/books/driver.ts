@@ -18,7 +18,7 @@ export interface SqliteConnection {
   close(): Promise<void>;
 }
 
-function asSqlValue(value: unknown): SqlValue {
+export function asSqlValue(value: unknown): SqlValue {
   if (value === null || typeof value === 'string' || typeof value === 'number') return value;
   throw new TypeError(`SQLite cannot bind a ${typeof value}`);
 }
@@ -57,8 +57,17 @@ async function rollBack(sqlite: SqliteConnection): Promise<void> {
   }
 }
 
+/** What each database, and each transaction opened on it, talks to. */
+const connections = new WeakMap<Database, SqliteConnection>();
+
+function connectionOf(db: Database): SqliteConnection {
+  const sqlite = connections.get(db);
+  if (!sqlite) throw new Error('Open books with databaseOver, and transactions with inTransaction');
+  return sqlite;
+}
+
 export function databaseOver(sqlite: SqliteConnection): Database {
-  return new Kysely({
+  const db: Database = new Kysely({
     dialect: {
       createAdapter: () => new SqliteAdapter(),
       createDriver: () => driverOver(sqlite),
@@ -66,4 +75,26 @@ export function databaseOver(sqlite: SqliteConnection): Database {
       createQueryCompiler: () => new SqliteQueryCompiler(),
     },
   });
+  connections.set(db, sqlite);
+  return db;
+}
+
+export function runTransaction<Result>(
+  db: Database,
+  work: (transaction: Database) => Promise<Result>,
+): Promise<Result> {
+  return db.transaction().execute((transaction) => {
+    connections.set(transaction, connectionOf(db));
+    return work(transaction);
+  });
+}
+
+/**
+ * Runs SQL that is written out, with `?` for each value. It is for the few statements that every
+ * save runs, where Kysely takes longer than the query does. A transaction has the connection to
+ * itself, so its statements go straight there. Any other waits for Kysely to give it a turn.
+ */
+export function runSql<Row>(db: Database, text: string, values: SqlValue[]): Promise<Row[]> {
+  if (db.isTransaction) return connectionOf(db).run(text, values);
+  return db.executeQuery<Row>(CompiledQuery.raw(text, values)).then(({ rows }) => rows);
 }

@@ -1,5 +1,5 @@
 import { Problem } from '../problems';
-import { runSql } from './bulk';
+import { runSql } from './driver';
 
 import type { Books } from './books';
 import type { Tables } from './tables';

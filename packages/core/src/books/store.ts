@@ -1,7 +1,9 @@
 import { checkVersion, dateOf, type Envelope, postingOf, type Version } from '../records';
 import { type Books, inTransaction } from './books';
-import { insertRows, listOf, runSql } from './bulk';
+import { insertRows, listOf } from './bulk';
 import { DERIVATIONS, type Written } from './derived';
+import { runSql } from './driver';
+import { versionFromRow } from './read';
 import { type Database, flag } from './tables';
 
 /** The highest key in use, and the keys of those of these records that are stored already. */
@@ -19,8 +21,18 @@ async function readKeys(
   return { highest: row?.highest ?? 0, known: JSON.parse(row?.known ?? '{}') };
 }
 
-async function removeRecords(db: Database, keys: number[]): Promise<void> {
-  if (keys.length > 0) await db.deleteFrom('records').where('key', 'in', listOf(keys)).execute();
+function withPosting(source: number, version: Version): Written {
+  return { source, version, date: dateOf(version) ?? '', posting: postingOf(version) };
+}
+
+async function takeOutRecords(db: Database, keys: number[]): Promise<Written[]> {
+  if (keys.length === 0) return [];
+  const rows = await db
+    .deleteFrom('records')
+    .where('key', 'in', listOf(keys))
+    .returningAll()
+    .execute();
+  return rows.map((row) => withPosting(row.key, versionFromRow(row)));
 }
 
 function insertRecords(db: Database, written: Written[]): Promise<void> {
@@ -48,15 +60,11 @@ export function storeVersions(books: Books, envelopes: readonly Envelope[]): Pro
   return inTransaction(books, async ({ db }) => {
     const versions = envelopes.map((envelope) => checkVersion(envelope));
     const { highest, known } = await readKeys(db, versions);
-    const replaced = Object.values(known);
-    await removeRecords(db, replaced);
+    const replaced = await takeOutRecords(db, Object.values(known));
 
-    const written = versions.map((version, index) => ({
-      source: known[version.id] ?? highest + 1 + index,
-      version,
-      date: dateOf(version) ?? '',
-      posting: postingOf(version),
-    }));
+    const written = versions.map((version, index) =>
+      withPosting(known[version.id] ?? highest + 1 + index, version),
+    );
     await insertRecords(db, written);
 
     for (const derive of DERIVATIONS) await derive(db, { written, replaced });

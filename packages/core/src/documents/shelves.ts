@@ -1,6 +1,7 @@
 import { sql } from 'kysely';
 
-import { type Books, listOf } from '../books';
+import { type Books, listOf, readVersions } from '../books';
+import { postingOf } from '../records';
 import { quantityIn } from './line-units';
 import { itemIdsOf } from './lines';
 
@@ -13,11 +14,11 @@ export type Shelves = Map<string, Quantity>;
 interface Shelf {
   itemId: string | null;
   godownId: string | null;
-  batchId: string;
+  batchId: string | null;
 }
 
 function shelfKey({ itemId, godownId, batchId }: Shelf): string {
-  return `${itemId} ${godownId} ${batchId}`;
+  return `${itemId} ${godownId} ${batchId ?? ''}`;
 }
 
 /** Where a line's goods lie, or would lie if they were of another batch. */
@@ -34,21 +35,17 @@ export function takeFrom(shelves: Shelves, shelf: string, qty: Quantity): void {
 
 /** The stock of some items as it would be without one bill, whose saved version may hold some. */
 export async function shelvesWithout(
-  { db }: Books,
+  books: Books,
   billId: string,
   itemIds: string[],
 ): Promise<Shelves> {
-  const columns = ['itemId', 'godownId', 'batchId', 'qty'] as const;
-  const levels = await db
+  const levels = await books.db
     .selectFrom('stockLevels')
-    .select(columns)
+    .selectAll()
     .where('itemId', 'in', listOf(itemIds))
     .execute();
-  const ownMoves = await db
-    .selectFrom('stockMoves')
-    .select(columns)
-    .where('source', '=', db.selectFrom('documents').select('source').where('id', '=', billId))
-    .execute();
+  const saved = (await readVersions(books, [billId])).get(billId);
+  const ownMoves = saved ? (postingOf(saved).moves ?? []) : [];
 
   const shelves = new Map(levels.map((level) => [shelfKey(level), level.qty]));
   for (const move of ownMoves) takeFrom(shelves, shelfKey(move), move.qty);

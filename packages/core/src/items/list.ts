@@ -53,7 +53,9 @@ export interface ListedItem {
 type OfItem<Row> = Row & { itemId: string };
 type BatchRow = OfItem<Omit<ExpiringBatch, 'expired'>>;
 
-function expiringBy(lastDay: Day, among: RawBuilder<unknown> = sql`true`): RawBuilder<BatchRow> {
+const HAS_BATCHES = sql`stockLevels.itemId in (select itemId from batches)`;
+
+function expiringBy(lastDay: Day, among: RawBuilder<unknown> = HAS_BATCHES): RawBuilder<BatchRow> {
   return sql`
     select batches.id, batches.itemId, code, expiry, sum(qty) as qty
     from stockLevels cross join batches on batches.id = stockLevels.batchId

@@ -21,6 +21,8 @@ export async function listGodowns(books: Books): Promise<ListedGodown[]> {
   const counts = await books.db
     .selectFrom('stockLevels')
     .select(['godownId', sql<number>`count(distinct itemId)`.as('items')])
+    // Going by item keeps SQLite off the months' rows, which grow with the years.
+    .where('itemId', 'in', books.db.selectFrom('items').select('id'))
     .where('qty', '<>', 0)
     .groupBy('godownId')
     .execute();

@@ -17,8 +17,8 @@ export interface Written {
 
 export interface Write {
   written: Written[];
-  /** The keys of those records that had an earlier version. */
-  replaced: number[];
+  /** The earlier versions of those records that had one, with what they had posted. */
+  replaced: Written[];
 }
 
 /** Brings some derived tables in line with records that have just been stored. */
@@ -28,16 +28,14 @@ type DerivedTable = {
   [Name in keyof Tables]: Tables[Name] extends { source: number } ? Name : never;
 }[keyof Tables];
 
-/** What a write did to one derived table. */
-export type RowChanges<Name extends DerivedTable> = Record<'removed' | 'added', Tables[Name][]>;
-
 /** Removes the rows that earlier versions left in a table, and returns them. */
 export async function takeOut<Name extends DerivedTable>(
   db: Database,
   table: Name,
-  sources: number[],
+  records: { source: number }[],
 ): Promise<Selectable<Tables[Name]>[]> {
-  if (sources.length === 0) return [];
+  if (records.length === 0) return [];
+  const sources = records.map((record) => record.source);
   const { rows } = await sql<Selectable<Tables[Name]>>`
     delete from ${sql.table(table)} where source in ${listOf(sources)} returning *`.execute(db);
   return rows;

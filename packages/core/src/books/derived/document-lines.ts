@@ -1,21 +1,32 @@
-import { baseQuantity, DOCUMENT_RULES, lineValue, stageOf, STAGES } from '../../records';
+import {
+  baseQuantity,
+  type Document,
+  DOCUMENT_RULES,
+  lineValue,
+  stageOf,
+  STAGES,
+  type Version,
+} from '../../records';
 import { insertRows } from '../bulk';
-import { type RowChanges, takeOut, type Write, type Written } from './derivation';
+import { takeOut, type Write, type Written } from './derivation';
 
 import type { Database, Tables } from '../tables';
 
 type LineRow = Tables['documentLines'];
 
+/** The document of a version, if it is a bill or a return that stands in the books. */
+export function postedDocument(version: Version): Document | null {
+  if (version.table !== 'document' || stageOf(version) !== STAGES.issued) return null;
+  return DOCUMENT_RULES[version.data.kind].posts ? version.data : null;
+}
+
 function lineRows({ source, version }: Written): LineRow[] {
-  if (version.table !== 'document' || stageOf(version) !== STAGES.issued) return [];
-  const document = version.data;
-  if (!DOCUMENT_RULES[document.kind].posts) return [];
+  const document = postedDocument(version);
+  if (!document) return [];
 
   return document.lines.map((line) => ({
     source,
     key: line.key,
-    kind: document.kind,
-    date: document.date,
     itemId: line.itemId,
     name: line.name,
     hsn: line.hsn,
@@ -35,9 +46,7 @@ function lineRows({ source, version }: Written): LineRow[] {
 export async function deriveDocumentLines(
   db: Database,
   { written, replaced }: Write,
-): Promise<RowChanges<'documentLines'>> {
-  const removed = await takeOut(db, 'documentLines', replaced);
-  const added = written.flatMap(lineRows);
-  await insertRows(db, 'documentLines', added);
-  return { removed, added };
+): Promise<void> {
+  await takeOut(db, 'documentLines', replaced);
+  await insertRows(db, 'documentLines', written.flatMap(lineRows));
 }

@@ -3,6 +3,7 @@ import { type DocumentNumber, numberText, stageOf, STAGES, type Version } from '
 import { insertRows } from '../bulk';
 import { type Database, flag, type Tables } from '../tables';
 import { type Derivation, takeOut, type Write } from './derivation';
+import { deriveDocumentLines } from './document-lines';
 
 function replacedProposal(number: DocumentNumber | null): number | null {
   if (!number) return null;
@@ -79,6 +80,7 @@ function deriveSequences(db: Database, { written }: Write): Promise<void> {
 
 export const DOCUMENT_DERIVATIONS: Derivation[] = [
   deriveDocuments,
+  deriveDocumentLines,
   deriveConversions,
   deriveSequences,
 ];

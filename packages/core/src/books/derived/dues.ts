@@ -1,4 +1,5 @@
-import { insertRows, runSql } from '../bulk';
+import { insertRows } from '../bulk';
+import { runSql } from '../driver';
 import { takeOut, type Write } from './derivation';
 
 import type { Database, Tables } from '../tables';

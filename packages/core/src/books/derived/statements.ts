@@ -1,6 +1,7 @@
 import { sql } from 'kysely';
 
-import { insertRows, listOf, runSql } from '../bulk';
+import { insertRows, listOf } from '../bulk';
+import { runSql } from '../driver';
 import { type Derivation, takeOut, type Write } from './derivation';
 
 import type { StatementLineState } from '../../records';
@@ -62,9 +63,8 @@ async function deriveStatementLines(db: Database, { written }: Write): Promise<v
     })),
   );
 
-  const sources = lines.map((line) => line.source);
-  const dropped = await takeOut(db, 'statementMatches', sources);
-  await takeOut(db, 'statementLines', sources);
+  const dropped = await takeOut(db, 'statementMatches', lines);
+  await takeOut(db, 'statementLines', lines);
   await insertRows(db, 'statementLines', rows);
   await insertRows(db, 'statementMatches', claims);
   await checkClaimsOn(
@@ -74,14 +74,12 @@ async function deriveStatementLines(db: Database, { written }: Write): Promise<v
 }
 
 function followPostings(db: Database, { written, replaced }: Write): Promise<void> {
-  const edited = new Set(replaced);
-  const mayBeClaimed = written.filter(
-    ({ source, posting }) =>
-      edited.has(source) || posting.entries?.some((entry) => entry.account === 'money'),
+  const withMoney = written.filter(({ posting }) =>
+    posting.entries?.some((entry) => entry.account === 'money'),
   );
   return checkClaimsOn(
     db,
-    mayBeClaimed.map(({ version }) => version.id),
+    [...replaced, ...withMoney].map(({ version }) => version.id),
   );
 }
 

@@ -1,11 +1,10 @@
 import { barcodeKey } from '../../records';
 import { nameSpellings } from '../../text';
-import { insertRows, runSql } from '../bulk';
+import { insertRows } from '../bulk';
+import { runSql } from '../driver';
 import { type Database, flag, type Tables } from '../tables';
-import { type Derivation, type RowChanges, takeOut, type Write } from './derivation';
-import { deriveDocumentLines } from './document-lines';
-import { countItemMonths } from './item-months';
-import { addToTotals, Tally } from './totals';
+import { type Derivation, takeOut, type Write, type Written } from './derivation';
+import { deriveItemTotals } from './item-totals';
 
 import type { Day } from '../../dates';
 
@@ -40,15 +39,6 @@ async function deriveBatches(db: Database, { written, replaced }: Write): Promis
   await insertRows(db, 'batches', rows);
 }
 
-function countShelves(db: Database, { removed, added }: RowChanges<'stockMoves'>): Promise<void> {
-  const undone = removed.map((move) => ({ ...move, qty: -move.qty }));
-  const tally = new Tally<Tables['stockLevels']>();
-  for (const { itemId, godownId, batchId, qty } of [...undone, ...added]) {
-    tally.at(itemId + godownId + batchId, { itemId, godownId, batchId, qty: 0 }).qty += qty;
-  }
-  return addToTotals(db, 'stockLevels', ['qty'], tally.rows());
-}
-
 /** A move, a lot or a return changes what the stock is worth from its own day on. */
 async function forgetClosingStocks(db: Database, changed: { date: Day }[]): Promise<void> {
   if (changed.length === 0) return;
@@ -56,32 +46,28 @@ async function forgetClosingStocks(db: Database, changed: { date: Day }[]): Prom
   await runSql(db, 'delete from closingStocks where date >= ?', [date]);
 }
 
-async function deriveMoves(
-  db: Database,
-  { written, replaced }: Write,
-): Promise<RowChanges<'stockMoves'>> {
-  const added = written.flatMap(({ source, date, posting }) =>
-    (posting.moves ?? []).map(({ itemId, godownId, batchId, qty }, position) => ({
-      source,
-      position,
-      date,
-      itemId,
-      godownId,
-      batchId: batchId ?? '',
-      qty,
-    })),
-  );
-  const removed = await takeOut(db, 'stockMoves', replaced);
-  await insertRows(db, 'stockMoves', added);
-  return { removed, added };
+function moveRows({ source, date, posting: { moves = [] } }: Written): Tables['stockMoves'][] {
+  return moves.map(({ itemId, qty }, position) => ({ itemId, date, source, position, qty }));
 }
 
-async function deriveGoods(db: Database, write: Write): Promise<void> {
-  const lines = await deriveDocumentLines(db, write);
-  const moves = await deriveMoves(db, write);
-  await countShelves(db, moves);
-  await countItemMonths(db, moves, lines);
-  await forgetClosingStocks(db, [...moves.removed, ...moves.added]);
+/** Moves are kept by item, so those of a record are found from what it had posted. */
+async function removeMoves(db: Database, moves: Tables['stockMoves'][]): Promise<void> {
+  if (moves.length === 0) return;
+  await runSql(
+    db,
+    `delete from stockMoves where (itemId, date, source) in (
+       select value ->> 'itemId', value ->> 'date', value ->> 'source' from json_each(?)
+     )`,
+    [JSON.stringify(moves)],
+  );
+}
+
+async function deriveMoves(db: Database, { written, replaced }: Write): Promise<void> {
+  const removed = replaced.flatMap(moveRows);
+  const added = written.flatMap(moveRows);
+  await removeMoves(db, removed);
+  await insertRows(db, 'stockMoves', added);
+  await forgetClosingStocks(db, [...removed, ...added]);
 }
 
 async function deriveLots(db: Database, { written, replaced }: Write): Promise<void> {
@@ -106,6 +92,7 @@ async function deriveLots(db: Database, { written, replaced }: Write): Promise<v
 export const STOCK_DERIVATIONS: Derivation[] = [
   deriveItems,
   deriveBatches,
-  deriveGoods,
+  deriveMoves,
+  deriveItemTotals,
   deriveLots,
 ];

@@ -1,6 +1,5 @@
-import type { Day } from '../../dates';
 import type { Paise, Quantity } from '../../money';
-import type { DocumentKind, DocumentLine } from '../../records';
+import type { DocumentLine } from '../../records';
 
 export interface DocumentLineTables {
   /** The lines of documents that post. A return's figures are positive. */
@@ -20,8 +19,6 @@ export interface DocumentLineTables {
     | 'igst'
   > & {
     source: number;
-    kind: DocumentKind;
-    date: Day;
     baseQty: Quantity;
     /** What it adds to sales or purchases. */
     value: Paise;

@@ -10,6 +10,19 @@ interface Shelf {
   batchId: string;
 }
 
+/** Moves, and lines net of returns. Lines of no item share a blank id. */
+interface ItemMonth {
+  itemId: string;
+  month: Month;
+  qtyIn: Quantity;
+  qtyOut: Quantity;
+  saleLines: number;
+  saleQty: Quantity;
+  saleValue: Paise;
+  purchaseQty: Quantity;
+  purchaseValue: Paise;
+}
+
 export interface StockTables {
   items: Pick<Item, 'name' | 'category' | 'hsn' | 'unit' | 'reorderLevel'> & {
     source: number;
@@ -21,20 +34,14 @@ export interface StockTables {
     archived: Flag;
   };
   batches: Batch & { source: number; id: string };
-  stockMoves: Shelf & { source: number; position: number; date: Day; qty: Quantity };
+  stockMoves: { itemId: string; date: Day; source: number; position: number; qty: Quantity };
+  /**
+   * An item's totals for each month, and then for each shelf with the month 'all'. They lie side by
+   * side so that a sale changes one page for each item. Read them through the two views below.
+   */
+  itemTotals: Shelf & ItemMonth;
   stockLevels: Shelf & { qty: Quantity };
-  /** Moves, and lines net of returns, by item and month. Lines of no item share a blank id. */
-  itemMonths: {
-    itemId: string;
-    month: Month;
-    qtyIn: Quantity;
-    qtyOut: Quantity;
-    saleLines: number;
-    saleQty: Quantity;
-    saleValue: Paise;
-    purchaseQty: Quantity;
-    purchaseValue: Paise;
-  };
+  itemMonths: ItemMonth;
   /** What the stock was worth at the end of a financial year, until a record changes that. */
   closingStocks: { date: Day; worth: Paise };
   lots: Lot & { source: number; recordId: string; date: Day };

@@ -61,7 +61,7 @@ async function movementsIn(books: Books, period: Period): Promise<Map<string, Mo
         where date between ${from} and ${to}`,
     ),
     sql`
-      select itemId, -max(qty, 0), -max(-qty, 0) from records cross join stockMoves on source = key
+      select data ->> 'itemId', -(data ->> 'qty'), -(data ->> 'qty') from records
       where ${recordsIn('stockTransfer', period)}`,
   ];
   const { rows } = await sql<Movement>`

@@ -15,23 +15,23 @@ export const STOCK_TABLES = [
   'create index batchesByItem on batches (itemId)',
 
   `create table stockMoves (
-    source integer not null, position integer not null, date text not null,
-    itemId text not null, godownId text not null, batchId text not null, qty integer not null,
-    primary key (source, position)
-  ) without rowid`,
-  'create index movesByItem on stockMoves (itemId, date, source, qty)',
-
-  `create table stockLevels (
-    itemId text not null, godownId text not null, batchId text not null, qty integer not null,
-    primary key (itemId, godownId, batchId)
+    itemId text not null, date text not null, source integer not null, position integer not null,
+    qty integer not null,
+    primary key (itemId, date, source, position)
   ) without rowid`,
 
-  `create table itemMonths (
-    itemId text not null, month text not null, qtyIn integer not null, qtyOut integer not null,
+  `create table itemTotals (
+    itemId text not null, month text not null, godownId text not null, batchId text not null,
+    qtyIn integer not null, qtyOut integer not null,
     saleLines integer not null, saleQty integer not null, saleValue integer not null,
     purchaseQty integer not null, purchaseValue integer not null,
-    primary key (itemId, month)
+    primary key (itemId, month, godownId, batchId)
   ) without rowid`,
+  `create view stockLevels as
+    select itemId, godownId, batchId, qtyIn - qtyOut as qty from itemTotals where month = 'all'`,
+  `create view itemMonths as
+    select itemId, month, qtyIn, qtyOut, saleLines, saleQty, saleValue, purchaseQty, purchaseValue
+    from itemTotals where month < 'all'`,
 
   'create table closingStocks (date text primary key, worth integer not null) without rowid',
 
