@@ -16,8 +16,6 @@ export const transferSchema = z
     error: 'banking.sameAccount',
   });
 
-export type Transfer = z.infer<typeof transferSchema>;
-
 export function postTransfer({ fromAccountId, toAccountId, amount }: Transfer): Posting {
   return { entries: [debit('money', amount, toAccountId), credit('money', amount, fromAccountId)] };
 }

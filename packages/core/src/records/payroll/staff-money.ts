@@ -33,8 +33,6 @@ export function postSalaryAdvance(advance: SalaryAdvance): Posting {
 
 export const salaryPaymentSchema = staffMoneySchema.extend({ month: field.month });
 
-export type SalaryPayment = z.infer<typeof salaryPaymentSchema>;
-
 export function postSalaryPayment({ employeeId, accountId, amount }: SalaryPayment): Posting {
   return {
     entries: [debit('salariesPayable', amount, employeeId), credit('money', amount, accountId)],

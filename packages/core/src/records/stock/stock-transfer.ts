@@ -19,8 +19,6 @@ export const stockTransferSchema = z
     error: 'stock.sameGodown',
   });
 
-export type StockTransfer = z.infer<typeof stockTransferSchema>;
-
 export function postStockTransfer({
   itemId,
   batchId,
