@@ -37,6 +37,8 @@ export async function walk(tour: Tour) {
   const statement = await statementOf(tour, accountId);
   await chooseFile(tour, t('reconciliation.importStatement'), 'statement.csv', statement);
   await shot('review');
+  await tour.scroll();
+  await shot('review-end');
   await tap(t('importing.import'));
   await shot('lines');
 
@@ -50,10 +52,15 @@ export async function walk(tour: Tour) {
   await tap(t('reconciliation.findEntries'));
   await tour.page.getByRole('checkbox').first().click();
   await shot('choose-entries');
+  await tour.page.getByRole('checkbox', { checked: false }).first().click();
+  await tap(t('reconciliation.match'));
+  await shot('high-charges');
+  await tap(t('common.cancel'));
   await tap(t('common.close'));
 
   await tap(t('reconciliation.confirm'));
   await tap(t('reconciliation.states.matched'));
   await shot('matched');
-  await tap(t('reconciliation.unmatch'));
+  await tap(t('reconciliation.states.ignored'));
+  await shot('none-ignored');
 }

@@ -9,6 +9,9 @@ export async function walk(tour: Tour) {
   await tour.shot('menu');
   await tour.scroll();
   await tour.shot('menu-end');
+  await tour.tap(t('reports.chooseDates'));
+  await tour.shot('accountant-dates');
+  await tour.tap(t('common.close'));
 
   for (const name of reportsFor('regular')) {
     await tour.open(`/report/${name}`);
