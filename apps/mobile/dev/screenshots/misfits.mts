@@ -15,7 +15,9 @@ function findMisfits(): string[] {
     range.selectNode(text);
     const lines = [...range.getClientRects()];
     const isOnTop = lines.some(({ left, right, top, height }) =>
-      [left + 1, right - 1].some((x) => document.elementFromPoint(x, top + height / 2) === box),
+      [left + 1, (left + right) / 2, right - 1].some(
+        (x) => document.elementFromPoint(x, top + height / 2) === box,
+      ),
     );
     if (!isOnTop) continue;
 

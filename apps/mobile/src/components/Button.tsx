@@ -5,7 +5,7 @@ import { layout, radius, space, type Tone, TOUCH_SIZE, useTheme } from '@/theme'
 import { Icon, type IconName } from './Icon';
 import { Tappable } from './Tappable';
 import { Text } from './Text';
-import { useIsNarrow } from './useIsNarrow';
+import { useIsNarrow, useIsOneColumn } from './useIsNarrow';
 
 import type { ReactNode } from 'react';
 
@@ -41,7 +41,8 @@ export function Button({
     disabled: { ground: colors.divider, ink: 'placeholder' },
   } as const;
   const { ground, ink } = looks[disabled ? 'disabled' : variant];
-  const isCramped = useIsNarrow() && fill;
+  const isNarrow = useIsNarrow();
+  const isCramped = useIsOneColumn() || (isNarrow && fill);
 
   return (
     <Tappable

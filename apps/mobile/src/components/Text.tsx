@@ -1,16 +1,17 @@
+import { createContext, type ReactNode, use } from 'react';
 import { Text as NativeText, StyleSheet, type TextProps as NativeTextProps } from 'react-native';
 
 import { type Tone, typography, useTheme, wideScriptTypography } from '@/theme';
 
-import type { ReactNode } from 'react';
-
 export type Ink = Tone | 'text' | 'secondary' | 'placeholder' | 'onFill' | 'onHero';
 
 /** Android enlarges text this far. An iPhone goes past three times, where no total fits its row. */
-export const LARGEST_TEXT_SCALE = 2;
+const LARGEST_TEXT_SCALE = 2;
 
-/** Titles and tab labels stay on the screen, so they grow less, as in the system's own bars. */
-export const BAR_TEXT_SCALE = 1.3;
+/** Headers, footers and the tab bar never scroll away, so their text grows less and leaves room. */
+export const BAR_TEXT_SCALE = 1.4;
+
+export const TextScaleLimit = createContext(LARGEST_TEXT_SCALE);
 
 const TAMIL_OR_MALAYALAM = /[\u0b80-\u0bff]|[\u0d00-\u0d7f]/;
 
@@ -31,7 +32,7 @@ export function Text({
   const isWide = typeof props.children === 'string' && TAMIL_OR_MALAYALAM.test(props.children);
   return (
     <NativeText
-      maxFontSizeMultiplier={LARGEST_TEXT_SCALE}
+      maxFontSizeMultiplier={use(TextScaleLimit)}
       style={[
         styles.figures,
         typography[variant],

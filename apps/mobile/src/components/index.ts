@@ -41,7 +41,7 @@ export * from './layout/List';
 export * from './layout/ListCard';
 export * from './layout/LongList';
 export * from './layout/Menu';
-export * from './layout/Pair';
+export { Pair } from './layout/Pair';
 export * from './layout/Screen';
 export * from './layout/Section';
 export * from './layout/Segments';

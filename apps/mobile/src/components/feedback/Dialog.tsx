@@ -8,7 +8,7 @@ import { layout, space, useTheme } from '@/theme';
 import { Button } from '../Button';
 import { Card } from '../layout/Card';
 import { Column } from '../layout/Stacks';
-import { Text } from '../Text';
+import { BAR_TEXT_SCALE, Text } from '../Text';
 import { useAnnouncement } from '../useAnnouncement';
 import { useBackButton } from '../useBackButton';
 
@@ -43,7 +43,7 @@ function Dialog({ title, message, confirmLabel, cancelLabel, danger }: Question)
     >
       <Card style={styles.dialog}>
         <ScrollView contentContainerStyle={styles.words}>
-          <Text role="heading" variant="title">
+          <Text role="heading" variant="title" maxFontSizeMultiplier={BAR_TEXT_SCALE}>
             {title}
           </Text>
           <Text tone="secondary">{message}</Text>

@@ -1,8 +1,9 @@
+import { type ReactNode, use } from 'react';
+
+import { PairedLabels } from '../layout/Pair';
 import { Column } from '../layout/Stacks';
 import { Text } from '../Text';
 import { useAnnouncement } from '../useAnnouncement';
-
-import type { ReactNode } from 'react';
 
 export interface LabelProps {
   label: string;
@@ -17,12 +18,19 @@ export function Labelled({
   error,
   children,
 }: LabelProps & { children: ReactNode }): ReactNode {
+  const pair = use(PairedLabels);
   useAnnouncement(error && `${label}: ${error}`);
   return (
     <Column gap="xs">
-      <Text variant="label" tone="secondary">
-        {label}
-      </Text>
+      <Column justify="flex-end" style={{ minHeight: pair?.height }}>
+        <Text
+          variant="label"
+          tone="secondary"
+          onLayout={(event) => pair?.fit(event.nativeEvent.layout.height)}
+        >
+          {label}
+        </Text>
+      </Column>
       {children}
       {!!error && (
         <Text role="alert" variant="small" tone="bad">

@@ -1,9 +1,9 @@
-import { type ReactNode, type Ref, useState } from 'react';
+import { type ReactNode, type Ref, use, useState } from 'react';
 import { StyleSheet, TextInput, type TextInputProps, View } from 'react-native';
 
 import { space, TOUCH_SIZE, typography, useTheme } from '@/theme';
 
-import { LARGEST_TEXT_SCALE } from '../Text';
+import { TextScaleLimit } from '../Text';
 import { controlStyle } from './control-style';
 
 export interface TextBoxProps extends TextInputProps {
@@ -29,7 +29,7 @@ export function TextBox({
     <View style={controlStyle(colors, { invalid, focused })}>
       {before}
       <TextInput
-        maxFontSizeMultiplier={LARGEST_TEXT_SCALE}
+        maxFontSizeMultiplier={use(TextScaleLimit)}
         placeholderTextColor={colors.placeholder}
         keyboardAppearance={isDark ? 'dark' : 'light'}
         style={[styles.input, input.multiline && styles.multiline, { color: colors.text }, style]}

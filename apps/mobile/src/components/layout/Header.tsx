@@ -5,7 +5,7 @@ import { useText } from '@/providers/text';
 import { space } from '@/theme';
 
 import { IconButton } from '../IconButton';
-import { BAR_TEXT_SCALE, Text } from '../Text';
+import { Text } from '../Text';
 import { Column, Row } from './Stacks';
 
 import type { ReactNode } from 'react';
@@ -29,21 +29,11 @@ export function Header({ title, subtitle, exit = 'back', actions }: HeaderProps)
       )}
       {exit === 'close' && <IconButton icon="close" label={t('common.close')} onPress={goBack} />}
       <Column gap="none" fill>
-        <Text
-          role="heading"
-          variant={isCrowded ? 'strong' : 'title'}
-          numberOfLines={2}
-          maxFontSizeMultiplier={BAR_TEXT_SCALE}
-        >
+        <Text role="heading" variant={isCrowded ? 'strong' : 'title'} numberOfLines={2}>
           {title}
         </Text>
         {!!subtitle && (
-          <Text
-            variant="small"
-            tone="secondary"
-            numberOfLines={1}
-            maxFontSizeMultiplier={BAR_TEXT_SCALE}
-          >
+          <Text variant="small" tone="secondary" numberOfLines={1}>
             {subtitle}
           </Text>
         )}

@@ -7,6 +7,7 @@ import { Icon, type IconName } from '../Icon';
 import { IconTile } from '../IconTile';
 import { Tappable } from '../Tappable';
 import { Text } from '../Text';
+import { useIsOneColumn } from '../useIsNarrow';
 import { Card } from './Card';
 import { Divider } from './Divider';
 import { Section } from './Section';
@@ -45,10 +46,11 @@ export function MenuRow({
   onPress,
   trailing = <Icon name="chevron-forward" />,
 }: MenuRowProps): ReactNode {
+  const isOneColumn = useIsOneColumn();
   return (
     <Tappable onPress={onPress} style={styles.row}>
       <Row>
-        <IconTile icon={icon} tone={tone} />
+        {!isOneColumn && <IconTile icon={icon} tone={tone} />}
         <Column gap="none" fill>
           <Text tone={tone === 'bad' ? 'bad' : 'text'}>{label}</Text>
           {!!hint && (

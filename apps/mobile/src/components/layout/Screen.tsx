@@ -9,6 +9,7 @@ import { layout, space, useTheme } from '@/theme';
 
 import { Header, type HeaderProps } from './Header';
 import { useBottomBar } from '../feedback/bottom-bars';
+import { BAR_TEXT_SCALE, TextScaleLimit } from '../Text';
 
 export interface ScreenProps extends Partial<HeaderProps> {
   /** Stays put under the header, such as a search box and filters. */
@@ -54,8 +55,10 @@ export function Screen({
 
   return (
     <View style={[layout.fill, safeArea, { backgroundColor: colors.page }]}>
-      {title !== undefined && <Header title={title} {...header} />}
-      {top && <View style={styles.top}>{top}</View>}
+      <TextScaleLimit value={BAR_TEXT_SCALE}>
+        {title !== undefined && <Header title={title} {...header} />}
+        {top && <View style={styles.top}>{top}</View>}
+      </TextScaleLimit>
       {scroll ? (
         <KeyboardAwareScrollView
           style={layout.fill}
@@ -74,7 +77,7 @@ export function Screen({
             style={[styles.footer, footerLook]}
             onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}
           >
-            {footer}
+            <TextScaleLimit value={BAR_TEXT_SCALE}>{footer}</TextScaleLimit>
           </View>
         </KeyboardStickyView>
       )}

@@ -4,6 +4,7 @@ import { layout, space, TOUCH_SIZE } from '@/theme';
 
 import { Tappable } from '../Tappable';
 import { Text } from '../Text';
+import { useIsOneColumn } from '../useIsNarrow';
 import { Column, Row } from './Stacks';
 
 import type { Action } from '../Button';
@@ -13,18 +14,22 @@ interface SectionProps {
   title: string;
   /** A link at the end of the title, such as "See all". */
   action?: Action;
-  children: ReactNode;
+  children?: ReactNode;
 }
 
 export function Section({ title, action, children }: SectionProps): ReactNode {
+  const isOneColumn = useIsOneColumn();
   return (
     <Column gap="none">
-      <Row>
-        <Text role="heading" variant="strong" style={[layout.fill, styles.title]}>
+      <Row wrap={isOneColumn} justify="space-between" style={styles.head}>
+        <Text role="heading" variant="strong" style={[layout.shrink, styles.title]}>
           {title}
         </Text>
         {action && (
-          <Tappable onPress={action.onPress} style={[layout.centre, styles.link]}>
+          <Tappable
+            onPress={action.onPress}
+            style={[layout.centre, styles.link, !isOneColumn && styles.half]}
+          >
             <Text variant="smallStrong" tone="brand" align="right">
               {action.label}
             </Text>
@@ -37,6 +42,8 @@ export function Section({ title, action, children }: SectionProps): ReactNode {
 }
 
 const styles = StyleSheet.create({
+  head: { rowGap: 0 },
   title: { paddingVertical: space.sm },
-  link: { minHeight: TOUCH_SIZE, minWidth: TOUCH_SIZE, maxWidth: '50%' },
+  link: { minHeight: TOUCH_SIZE, minWidth: TOUCH_SIZE },
+  half: { maxWidth: '50%' },
 });

@@ -4,7 +4,7 @@ import { Keyboard, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useText } from '@/providers/text';
-import { layout, space } from '@/theme';
+import { layout, space, useTheme } from '@/theme';
 
 import { Backdrop, Background, Handle, HANDLE_HEIGHT } from './frame';
 import { useIsTopSheet } from './SheetHost';
@@ -14,7 +14,7 @@ import { CrashGuard } from '../feedback/CrashGuard';
 import { IconButton } from '../IconButton';
 import { Row } from '../layout/Stacks';
 import { useKeyboardHeight } from '../layout/useKeyboardHeight';
-import { BAR_TEXT_SCALE, Text } from '../Text';
+import { BAR_TEXT_SCALE, Text, TextScaleLimit } from '../Text';
 import { useAnnouncement } from '../useAnnouncement';
 import { useBackButton } from '../useBackButton';
 
@@ -48,6 +48,7 @@ export function Sheet({
   children,
 }: SheetProps): ReactNode {
   const t = useText();
+  const { colors } = useTheme();
   const insets = useSafeAreaInsets();
   const window = useWindowDimensions();
   const keyboardHeight = useKeyboardHeight();
@@ -95,6 +96,7 @@ export function Sheet({
   const tallest = window.height - insets.top - space.xl;
   const wanted = HANDLE_HEIGHT + heights.header + heights.content + heights.footer + bottom;
   const height = scroll ? Math.min(wanted, tallest) : tallest;
+  const rule = height === tallest ? colors.divider : colors.card;
 
   const toastFitsAbove = height + TOAST_ROOM <= tallest;
   useBottomBar((toastFitsAbove ? height : heights.footer + bottom) - keyboardHeight);
@@ -151,10 +153,10 @@ export function Sheet({
             <View style={layout.fill}>{children}</View>
           )}
           <View
-            style={!!footer && styles.content}
+            style={!!footer && [styles.content, styles.footer, { borderColor: rule }]}
             onLayout={(event) => measured('footer', event.nativeEvent.layout.height)}
           >
-            {footer}
+            <TextScaleLimit value={BAR_TEXT_SCALE}>{footer}</TextScaleLimit>
           </View>
         </CrashGuard>
       </View>
@@ -171,4 +173,5 @@ const styles = StyleSheet.create({
     paddingTop: space.xs,
     paddingBottom: space.md,
   },
+  footer: { paddingTop: space.sm, borderTopWidth: 1 },
 });

@@ -7,7 +7,7 @@ import {
   type ViewProps,
 } from 'react-native';
 
-import { space } from '@/theme';
+import { space, TOUCH_SIZE } from '@/theme';
 
 /** The part of a sheet that scrolls. As the keyboard squeezes it, the field in use stays in sight. */
 export function SheetScroll(contentProps: ViewProps): ReactNode {
@@ -16,7 +16,8 @@ export function SheetScroll(contentProps: ViewProps): ReactNode {
   const field = useRef<FocusEvent['target']>(null);
 
   function showField({ nativeEvent: { layout } }: LayoutChangeEvent): void {
-    if (!content.current) return;
+    const isStillOpening = layout.height < TOUCH_SIZE;
+    if (!content.current || isStillOpening) return;
     field.current?.measureLayout(content.current, (_left, top, _width, height) => {
       const y = Math.max(0, top + height + space.md - layout.height);
       scroller.current?.scrollTo({ y, animated: false });
