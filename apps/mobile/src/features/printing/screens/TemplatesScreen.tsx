@@ -1,21 +1,15 @@
 import { router } from 'expo-router';
 
-import { Loaded, Menu, MenuRow, type Option, Row, Screen, Section, Select } from '@/components';
+import { Loaded, Menu, MenuRow, Row, Screen, Section, Select } from '@/components';
 import { useText } from '@/providers/text';
 import { TEMPLATES } from '@bahi/core/records';
-import { LANGUAGE_CODES, LANGUAGES } from '@bahi/i18n';
+import { LANGUAGE_OPTIONS } from '@bahi/i18n';
 
 import { BillPaper } from '../components/paper/BillPaper';
 import { TemplateChoice } from '../components/TemplateChoice';
 import { useSampleBill, useUpdatePrintSetup } from '../hooks/useBillDesign';
 
 import type { ReactNode } from 'react';
-
-const LANGUAGE_OPTIONS = LANGUAGE_CODES.map((code): Option<string> => ({
-  value: code,
-  label: LANGUAGES[code].name,
-  hint: LANGUAGES[code].englishName,
-}));
 
 export function TemplatesScreen(): ReactNode {
   const t = useText();
@@ -37,7 +31,7 @@ export function TemplatesScreen(): ReactNode {
                 />
               ))}
             </Row>
-            <Select
+            <Select<string>
               label={t('printing.templates.language')}
               hint={t('printing.templates.languageHint')}
               options={LANGUAGE_OPTIONS}
