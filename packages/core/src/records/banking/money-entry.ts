@@ -29,6 +29,8 @@ export const moneyEntrySchema = z.object({
   note: field.shortText.default(''),
 });
 
+type MoneyEntry = z.infer<typeof moneyEntrySchema>;
+
 export function postMoneyEntry({ purpose, accountId, amount }: MoneyEntry): Posting {
   const { account, sign } = EFFECTS[purpose];
   return { entries: [debit('money', sign * amount, accountId), credit(account, sign * amount)] };

@@ -16,6 +16,8 @@ export const transferSchema = z
     error: 'banking.sameAccount',
   });
 
+type Transfer = z.infer<typeof transferSchema>;
+
 export function postTransfer({ fromAccountId, toAccountId, amount }: Transfer): Posting {
   return { entries: [debit('money', amount, toAccountId), credit('money', amount, fromAccountId)] };
 }

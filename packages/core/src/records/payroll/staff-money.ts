@@ -33,6 +33,8 @@ export function postSalaryAdvance(advance: SalaryAdvance): Posting {
 
 export const salaryPaymentSchema = staffMoneySchema.extend({ month: field.month });
 
+type SalaryPayment = z.infer<typeof salaryPaymentSchema>;
+
 export function postSalaryPayment({ employeeId, accountId, amount }: SalaryPayment): Posting {
   return {
     entries: [debit('salariesPayable', amount, employeeId), credit('money', amount, accountId)],

@@ -19,6 +19,8 @@ export const stockTransferSchema = z
     error: 'stock.sameGodown',
   });
 
+type StockTransfer = z.infer<typeof stockTransferSchema>;
+
 export function postStockTransfer({
   itemId,
   batchId,
