@@ -7,7 +7,6 @@ export const counterStandIns: CounterServices = {
   scanner: {
     askPermission: () => Promise.resolve(true),
     hasPermission: () => Promise.resolve(true),
-    openSystemSettings: () => Promise.resolve(),
     Viewfinder: () => null,
   },
   haptics: {

@@ -10,7 +10,6 @@ export function fakeCounterServices() {
     scanner: {
       askPermission: jest.fn(async () => true),
       hasPermission: jest.fn(async () => true),
-      openSystemSettings: jest.fn(async () => undefined),
       Viewfinder,
     },
     haptics: { tick: jest.fn(), buzz: jest.fn() },

@@ -1,5 +1,4 @@
 import { type BarcodeSettings, Camera, CameraView } from 'expo-camera';
-import { openSettings } from 'expo-linking';
 import { StyleSheet } from 'react-native';
 
 import type { BarcodeCamera, ViewfinderProps } from './types';
@@ -26,6 +25,5 @@ function Viewfinder({ torch, onCode, onFail }: ViewfinderProps): ReactNode {
 export const scanner: BarcodeCamera = {
   askPermission: async () => (await Camera.requestCameraPermissionsAsync()).granted,
   hasPermission: async () => (await Camera.getCameraPermissionsAsync()).granted,
-  openSystemSettings: openSettings,
   Viewfinder,
 };

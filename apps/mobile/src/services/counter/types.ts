@@ -12,7 +12,6 @@ export interface BarcodeCamera {
   /** Resolves to whether the camera may be used, asking the person if the system still will. */
   askPermission(): Promise<boolean>;
   hasPermission(): Promise<boolean>;
-  openSystemSettings(): Promise<void>;
   /** Fills its parent with what the camera sees. */
   Viewfinder: ComponentType<ViewfinderProps>;
 }

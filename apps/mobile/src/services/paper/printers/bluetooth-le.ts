@@ -32,7 +32,9 @@ function scanFailure(error: BleError): Error {
 /** Many printers advertise no service, so every device with a name is listed. */
 export async function findBleDevices(manager: BleManager): Promise<PrinterDevice[]> {
   const found = new Map<string, PrinterDevice>();
-  const failed = new Promise<never>((_resolve, reject) => {
+  let timer: ReturnType<typeof setTimeout> | undefined;
+  const scanned = new Promise((resolve, reject) => {
+    timer = setTimeout(resolve, SCAN_MS);
     manager
       .startDeviceScan(null, null, (error, device) => {
         if (error) reject(scanFailure(error));
@@ -42,8 +44,9 @@ export async function findBleDevices(manager: BleManager): Promise<PrinterDevice
       .catch(reject);
   });
   try {
-    await Promise.race([failed, pause(SCAN_MS)]);
+    await scanned;
   } finally {
+    clearTimeout(timer);
     await manager.stopDeviceScan();
   }
   return [...found.values()];
