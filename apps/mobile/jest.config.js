@@ -9,6 +9,8 @@ module.exports = {
   setupFiles: ['./test/mocks/native-modules.ts'],
   setupFilesAfterEnv: ['./test/setup.ts'],
   testTimeout: 180_000,
+  // A worker grows with each file it runs, and one of 2 GB exits too slowly for Jest.
+  workerIdleMemoryLimit: '512MB',
   moduleNameMapper: {
     '^@/(.*)$': '<rootDir>/src/$1',
     // Tests reach the real server through Node's sockets, where a phone would use its own.
