@@ -1,6 +1,7 @@
-import { balanceOf, type Books, listRecords, saveRecord } from '@bahi/core/books';
+import { balanceOf, type Books, saveRecord } from '@bahi/core/books';
 import { starterAccountId } from '@bahi/core/business';
 import { today } from '@bahi/core/dates';
+import { idFromCause } from '@bahi/core/records';
 
 const MONTHLY_COSTS = [
   { dayOfMonth: '01', name: 'Rent', amount: 600_000, monthlyBudget: null, from: 'bank' },
@@ -13,14 +14,12 @@ export async function payRunningCosts(books: Books): Promise<void> {
   const cost = MONTHLY_COSTS.find(({ dayOfMonth }) => date.endsWith(dayOfMonth));
   if (!cost) return;
 
-  const known = (await listRecords(books, 'expenseCategory')).find(
-    ({ name }) => name === cost.name,
-  );
+  const readyMadeId = idFromCause(books.businessId, 'expenseCategory', cost.name.toLowerCase());
   const categoryId = await saveRecord(
     books,
     'expenseCategory',
     { name: cost.name, monthlyBudget: cost.monthlyBudget },
-    known?.id,
+    readyMadeId,
   );
   await saveRecord(books, 'expense', {
     date,
