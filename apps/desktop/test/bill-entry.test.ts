@@ -213,3 +213,28 @@ test("a purchase at a new rate offers to update the item's price", async () => {
     purchasePrice: rupees(70),
   });
 });
+
+test('why a bill was refused stands by Save until the bill is changed', async () => {
+  const { openDesk } = await openShop();
+  const desk = await openDesk();
+  const keys = keyboardAt(desk);
+  const refusal = desk.page.getByRole('main').getByRole('alert');
+  await desk.goTo('/edit-document?kind=cashSale');
+
+  await keys.type(ITEM_BOX, '', 'Control+s');
+  expect(await refusal.innerText()).toBe('Add at least one item.');
+  await keys.type(ITEM_BOX, 'bulb', 'Enter');
+
+  await expect.poll(() => refusal.count()).toBe(0);
+});
+
+test('a small window shows every column of a bill', async () => {
+  const { openDesk } = await openShop();
+  const desk = await openDesk();
+  await desk.page.setViewportSize({ width: 1024, height: 640 });
+
+  await desk.press('New sale (F2)');
+
+  const frame = desk.page.getByRole('table', { name: 'Items' }).locator('..');
+  expect(await frame.evaluate((box) => box.scrollWidth - box.clientWidth)).toBe(0);
+});

@@ -31,7 +31,7 @@ test('a new item is listed with its opening stock, and as low at its reorder lev
 
   await expect
     .poll(() => desk.rows('Items'))
-    .toEqual([['Fan', '', '18%', '', '₹1,500 / pcs', '4 pcs', 'Low stock']]);
+    .toEqual([['Fan Low stock', '', '18%', '', '₹1,500 / pcs', '4 pcs']]);
 });
 
 test('a price that is not an amount is refused beside its field', async () => {
@@ -87,7 +87,7 @@ test('an import names the row it cannot read, and can leave it out', async () =>
 
   await expect
     .poll(async () => (await desk.rows('Items')).map(([name]) => name))
-    .toEqual(['Fan', 'LED bulb']);
+    .toEqual(['Fan Out of stock', 'LED bulb']);
 });
 
 test('an exported sheet imports back as already the same', async () => {

@@ -145,3 +145,16 @@ test('overtime, a bonus, a deduction and a part payment reach the payslip and th
     .poll(desk.printed)
     .toMatch(/Raju ?30 ?12,000.00 ?100.00 ?500.00 ?200.00 ?0.00 ?12,400.00/);
 });
+
+test('a deduction of more than the pay is refused beside its field, which keeps it', async () => {
+  const { openDesk } = await openShopWithEmployee();
+  const desk = await openDesk();
+  await desk.press('Payroll');
+  await desk.openRow('Raju');
+
+  await desk.fill({ Deductions: '13000' });
+  await desk.press('Save');
+
+  const refused = desk.page.getByRole('dialog').locator('[aria-invalid=true]:focus');
+  expect(await refused.inputValue()).toBe('13000');
+});

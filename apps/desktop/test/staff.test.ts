@@ -71,3 +71,18 @@ test('the last owner cannot be removed', async () => {
   await desk.see('A business needs an owner.');
   expect(await phone.office.listStaff()).toMatchObject([{ role: 'owner' }]);
 });
+
+test('a login that cannot reach the server stays in its form, with the reason', async () => {
+  const { server, openDesk } = await openShop();
+  const desk = await openDesk();
+  await desk.press('Staff logins');
+  await desk.press('Add a login');
+  await desk.fill({ 'Mobile number': '9800000002' });
+  server.stop();
+
+  await desk.press('Save');
+
+  const reason = desk.page.getByRole('dialog').getByRole('alert');
+  expect(await reason.innerText()).toContain('No connection.');
+  expect(await desk.field('Mobile number').inputValue()).toBe('9800000002');
+});

@@ -1,7 +1,7 @@
-import { Badge, Text } from '@mantine/core';
+import { Badge } from '@mantine/core';
 
 import type { Tone } from '@bahi/theme';
-import type { PropsWithChildren, ReactNode } from 'react';
+import type { ReactNode } from 'react';
 
 export function Pill({ label, tone }: { label: string; tone: Tone }): ReactNode {
   return (
@@ -18,14 +18,5 @@ export function Pill({ label, tone }: { label: string; tone: Tone }): ReactNode 
     >
       {label}
     </Badge>
-  );
-}
-
-/** A name or figure in a table that stands out, in a tone if it has one. */
-export function Strong({ tone, children }: PropsWithChildren<{ tone?: Tone }>): ReactNode {
-  return (
-    <Text span inherit fw={600} c={tone && `var(--${tone})`}>
-      {children}
-    </Text>
   );
 }

@@ -2,8 +2,6 @@ import type { Period } from '@bahi/core/dates';
 import type { Table } from '@bahi/core/records';
 import type { ReportName } from '@bahi/core/reports';
 
-export const NEW_SALE = '/edit-document?kind=invoice';
-
 const PATHS: Partial<Record<Table, string>> = {
   document: '/document',
   party: '/party',

@@ -16,7 +16,8 @@ import { ReportScreen } from '@/features/reports/screens/ReportScreen';
 import { ReportsScreen } from '@/features/reports/screens/ReportsScreen';
 import { SyncScreen } from '@/features/sync/screens/SyncScreen';
 
-import { CrashScreen, OwnerOnly } from './guards';
+import { CrashScreen } from './CrashScreen';
+import { OwnerOnly } from './OwnerOnly';
 import { Shell } from './Shell';
 
 const ownerRoutes: RouteObject[] = [

@@ -4,12 +4,30 @@ body {
   font-variant-numeric: tabular-nums;
 }
 
+* {
+  scrollbar-width: thin;
+  scrollbar-color: var(--placeholder) transparent;
+}
+
 svg {
   flex-shrink: 0;
 }
 
 .mantine-Paper-root[data-with-border] {
   border-color: var(--divider);
+}
+
+/* A label too long for its button takes a second line, where Mantine would cut it off. */
+.mantine-Button-root {
+  height: auto;
+  min-height: var(--button-height);
+  padding-block: 2px;
+}
+
+.mantine-Button-label {
+  overflow: visible;
+  line-height: 1.25;
+  white-space: normal;
 }
 
 .mantine-InputWrapper-label {
@@ -20,8 +38,25 @@ svg {
   background: var(--divider);
 }
 
+[data-mantine-color-scheme='dark'] .mantine-SegmentedControl-indicator {
+  background: var(--border);
+}
+
+.mantine-SegmentedControl-control {
+  flex: auto;
+  align-content: center;
+}
+
+.mantine-SegmentedControl-label {
+  white-space: normal;
+}
+
 .mantine-SegmentedControl-label:not([data-active]) {
   color: var(--secondary);
+}
+
+[data-mantine-color-scheme='light'] :not(:checked) + .mantine-Switch-track {
+  --switch-bg: var(--placeholder);
 }
 
 [role='option'][data-combobox-selected] {

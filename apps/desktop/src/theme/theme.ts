@@ -43,6 +43,8 @@ export const theme = createTheme({
     sizes: { h1: { fontSize: '20px', lineHeight: '1.5' }, h2: { fontSize: '16px' } },
   },
   spacing: { xs: '8px', sm: '12px', md: '16px', lg: '24px', xl: '32px' },
+  // Below `lg` a window is small. The style sheets name the same width.
+  breakpoints: { lg: '80em' },
   defaultRadius: 'md',
   radius: { md: '12px', lg: '16px' },
   colors: {

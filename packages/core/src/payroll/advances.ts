@@ -1,6 +1,7 @@
 import { sql } from 'kysely';
 import { z } from 'zod';
 
+import { accountForMode } from '../banking';
 import {
   type Books,
   deleteRecord,
@@ -81,16 +82,17 @@ export const advanceFormSchema = salaryAdvanceSchema.extend({
   instalment: typedMoneyOrBlank,
 });
 
-export function advanceFormValues(
+export type AdvanceFormValues = z.input<typeof advanceFormSchema>;
+
+export async function advanceFormValues(
   books: Books,
   employeeId: string,
-  accountId: string,
-): z.input<typeof advanceFormSchema> {
+): Promise<AdvanceFormValues> {
   return {
     employeeId,
     direction: 'given',
     date: today(books.clock),
-    accountId,
+    accountId: await accountForMode(books, 'cash'),
     amount: '',
     instalment: '',
     note: '',

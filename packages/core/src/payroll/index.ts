@@ -1,5 +1,11 @@
 export * from './adjust';
-export { addAdvance, advanceFormSchema, advanceFormValues, deleteAdvance } from './advances';
+export {
+  addAdvance,
+  advanceFormSchema,
+  type AdvanceFormValues,
+  advanceFormValues,
+  deleteAdvance,
+} from './advances';
 export * from './attendance';
 export * from './employee-form';
 export * from './employees';

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 
+import { accountForMode } from '../banking';
 import { type Books, inTransaction, saveRecord } from '../books';
 import { type Month, today } from '../dates';
 import { moneyText, type Paise, sumOf, typedMoney } from '../money';
@@ -16,11 +17,10 @@ export const salaryFormSchema = z.object({
 
 export type SalaryForm = z.output<typeof salaryFormSchema>;
 
-export function salaryFormValues(
-  books: Books,
-  due: Paise,
-  accountId: string,
-): z.input<typeof salaryFormSchema> {
+export type SalaryFormValues = z.input<typeof salaryFormSchema>;
+
+export async function salaryFormValues(books: Books, due: Paise): Promise<SalaryFormValues> {
+  const accountId = await accountForMode(books, 'cash');
   return { amount: moneyText(due), date: today(books.clock), accountId, note: '' };
 }
 

@@ -1,4 +1,4 @@
-import { html } from '../text';
+import { html, PAGE_FONTS } from '../text';
 
 export const PAYSLIP_STYLE = html`<style>
   @page {
@@ -8,11 +8,7 @@ export const PAYSLIP_STYLE = html`<style>
   body {
     margin: 1mm;
     color: #0c1220;
-    font:
-      9.5pt/1.35 system-ui,
-      Roboto,
-      'Noto Sans',
-      sans-serif;
+    font: 9.5pt/1.35 ${PAGE_FONTS};
     font-variant-numeric: tabular-nums;
     overflow-wrap: anywhere;
     print-color-adjust: exact;

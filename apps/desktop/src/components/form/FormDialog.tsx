@@ -111,7 +111,7 @@ export function FormDialog<Values extends FieldValues, Output, Result>({
           py="md"
           mb={-24}
           bg="var(--card)"
-          style={{ zIndex: 3 }}
+          style={{ zIndex: 3, borderTop: '1px solid var(--divider)' }}
         >
           <FormFailure control={form.control} />
           <Group gap="xs">

@@ -24,7 +24,8 @@ export function SearchBox({ placeholder, value, onChange }: SearchBoxProps): Rea
     <TextInput
       ref={input}
       type="search"
-      w={300}
+      flex="1 1 200px"
+      maw={300}
       aria-label={placeholder}
       placeholder={placeholder}
       leftSection={<IoSearch size={16} aria-hidden />}

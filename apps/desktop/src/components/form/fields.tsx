@@ -1,6 +1,5 @@
 import {
   Input,
-  SimpleGrid,
   Stack,
   Switch,
   Textarea,
@@ -8,7 +7,6 @@ import {
   TextInput,
   type TextInputProps,
 } from '@mantine/core';
-import { Children, type PropsWithChildren, type ReactNode } from 'react';
 import {
   type Control,
   type ControllerRenderProps,
@@ -24,6 +22,8 @@ import { stateOptions } from '@bahi/i18n';
 import { DateInput, type DateInputProps } from './DateInput';
 import { errorText } from './refusal';
 import { type Option, Segments, Select, type SelectProps } from './Select';
+
+import type { ReactNode } from 'react';
 
 // Controls that are each bound to a field of a react-hook-form form.
 
@@ -43,17 +43,6 @@ export function useField<Values extends FieldValues, Output>(
     fieldState: { error },
   } = useController(bound);
   return { ...field, error: error && errorText(error) };
-}
-
-/** Fields side by side, each as wide as the next. */
-export function FieldRow({ children }: PropsWithChildren): ReactNode {
-  const count = Children.toArray(children).length;
-  if (count === 0) return null;
-  return (
-    <SimpleGrid cols={count} spacing="sm">
-      {children}
-    </SimpleGrid>
-  );
 }
 
 type TextFieldProps = Unbound<TextInputProps> & { onTyped?: (text: string) => void };

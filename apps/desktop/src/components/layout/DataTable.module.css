@@ -25,6 +25,12 @@
   padding: 4px 12px;
 }
 
+@media (width < 80em) {
+  .frame :is(th, td) {
+    padding-inline: 8px;
+  }
+}
+
 /* A register has a dozen columns. It is set closer, and scrolls sideways before it wraps. */
 .frame[data-wide] :where(th, td) {
   padding-inline: 6px;
@@ -55,7 +61,7 @@
   text-align: right;
 }
 
-.frame td[data-numeric] {
+.frame td:is([data-numeric], [data-word]) {
   white-space: nowrap;
 }
 

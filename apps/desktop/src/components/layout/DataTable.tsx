@@ -51,6 +51,16 @@ function isOnRowItself({ target, currentTarget }: MouseEvent): boolean {
   );
 }
 
+/** A single word, such as a bill's number, is not broken at its hyphen. */
+function Cell({ numeric, children }: { numeric?: boolean; children: ReactNode }): ReactNode {
+  const isWord = typeof children === 'string' && !children.includes(' ');
+  return (
+    <td data-numeric={numeric || undefined} data-word={isWord || undefined}>
+      {children}
+    </td>
+  );
+}
+
 export function DataTable<Row>({
   label,
   columns: given,
@@ -77,9 +87,9 @@ export function DataTable<Row>({
 
   function cells(content: (column: Column<Row>) => ReactNode): ReactNode {
     return columns.map((column, index) => (
-      <td key={index} data-numeric={column.numeric || undefined}>
+      <Cell key={index} numeric={column.numeric}>
         {content(column)}
-      </td>
+      </Cell>
     ));
   }
 

@@ -5,6 +5,16 @@ import { useText } from '@/providers/text';
 
 import { Loaded, type LoadedProps } from '../feedback/Loaded';
 
+/** A short window gives nearly all its height to the dialog. */
+const TOP_MARGIN = 'clamp(8px, 25dvh - 152px, 64px)';
+
+const STYLES = {
+  title: { fontSize: 18, fontWeight: 600, lineHeight: 1.3 },
+  header: { paddingBottom: 12 },
+  // A field that takes the focus scrolls clear of the heading and the buttons, which stay put.
+  content: { scrollPaddingBlock: '96px 150px' },
+};
+
 /** Mantine gives the focus back only when a modal is hidden, and ours are unmounted. */
 function useReturnFocus(): void {
   const [opener] = useState(document.activeElement);
@@ -32,9 +42,10 @@ export function Dialog(props: Omit<ModalProps, 'opened'>): ReactNode {
       opened
       radius="lg"
       padding="lg"
+      yOffset={TOP_MARGIN}
       closeOnEscape={false}
       closeButtonProps={{ 'aria-label': t('common.close'), tabIndex: -1 }}
-      styles={{ title: { fontSize: 18, fontWeight: 600 }, header: { paddingBottom: 12 } }}
+      styles={STYLES}
       onKeyDown={onKeyDown}
       {...props}
     />

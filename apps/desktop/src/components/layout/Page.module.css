@@ -1,8 +1,18 @@
 .page {
+  --edge: 24px;
+  --aside: 340px;
+
   display: flex;
   flex: 1;
   flex-direction: column;
   min-width: 0;
+}
+
+@media (width < 80em) {
+  .page {
+    --edge: 16px;
+    --aside: 312px;
+  }
 }
 
 .body,
@@ -15,7 +25,7 @@
 }
 
 .body {
-  padding: 4px 24px 24px;
+  padding: 4px var(--edge) var(--edge);
 }
 
 :where(.body > *, .column > *) {
@@ -25,7 +35,7 @@
 .split {
   display: grid;
   flex: 1;
-  grid-template: minmax(0, 1fr) / minmax(0, 1fr) 340px;
+  grid-template: minmax(0, 1fr) / minmax(0, 1fr) var(--aside);
   gap: 12px;
   min-height: 260px;
 }

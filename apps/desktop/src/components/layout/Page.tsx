@@ -26,7 +26,7 @@ export function Page({ title, subtitle, back, actions, children }: PageProps): R
 
   return (
     <main className={classes.page}>
-      <Group component="header" gap="xs" px="lg" py="sm" mih={68}>
+      <Group component="header" gap="xs" px="var(--edge)" py="sm" mih={68} flex="none">
         {back && (
           <IconButton
             icon={IoArrowBack}
@@ -36,11 +36,13 @@ export function Page({ title, subtitle, back, actions, children }: PageProps): R
         )}
         <Box flex={1} miw={200}>
           <Title lineClamp={1}>{title}</Title>
-          <Text size="sm" c="dimmed" truncate>
+          <Text size="sm" c="dimmed" lineClamp={2}>
             {subtitle}
           </Text>
         </Box>
-        {actions}
+        <Group gap="xs" justify="flex-end" ml="auto">
+          {actions}
+        </Group>
       </Group>
       <div className={classes.body}>{children}</div>
     </main>

@@ -1,4 +1,4 @@
-import { OwnerOnly } from '@/navigation/guards';
+import { OwnerOnly } from '@/navigation/OwnerOnly';
 
 import { BillScreen } from './screens/BillScreen';
 import { BillsScreen } from './screens/BillsScreen';

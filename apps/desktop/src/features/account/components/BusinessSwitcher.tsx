@@ -57,7 +57,7 @@ export function BusinessSwitcher(): ReactNode {
           <UnstyledButton title={t('home.switchBusiness')} p={4} bdrs="md">
             <Group gap="xs" wrap="nowrap">
               <Image src="/icon-192.png" alt="" w={36} radius={10} />
-              <Box flex={1} miw={0}>
+              <Box visibleFrom="lg" flex={1} miw={0}>
                 <Text size="sm" fw={600} lh={1.25} lineClamp={2}>
                   {business?.name}
                 </Text>
@@ -65,7 +65,7 @@ export function BusinessSwitcher(): ReactNode {
                   {t(`common.roles.${user.role}`)}
                 </Text>
               </Box>
-              <IoChevronDown aria-hidden />
+              <Box component={IoChevronDown} visibleFrom="lg" aria-hidden />
             </Group>
           </UnstyledButton>
         </Menu.Target>

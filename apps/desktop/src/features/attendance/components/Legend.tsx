@@ -10,7 +10,7 @@ import type { ReactNode } from 'react';
 export function Legend(): ReactNode {
   const t = useText();
   return (
-    <Group gap="lg" px="xs">
+    <Group gap="8px 24px" px="xs">
       {DAY_STATUSES.map((status) => (
         <Group key={status} gap={6} c="dimmed">
           <DayLetter status={status} />

@@ -1,5 +1,5 @@
-import { Input } from '@mantine/core';
 import { zodResolver } from '@hookform/resolvers/zod';
+import { Input } from '@mantine/core';
 import { type Control, useForm, useFormState, useWatch } from 'react-hook-form';
 
 import {
@@ -44,7 +44,7 @@ function Heads({ control, name }: HeadsProps): ReactNode {
   const message = (fault?.root ?? fault)?.message;
 
   return (
-    <Card title={t(`banking.gst.${name}`)} py="sm">
+    <Card title={t(`banking.gst.${name}`)} py="xs">
       <FieldRow>
         {TAX_HEADS.map((head) => (
           <MoneyField
@@ -79,17 +79,17 @@ function GstPaymentForm({
   return (
     <FormDialog
       title={t('parties.entries.gstPayment')}
-      size={860}
+      size={720}
       form={form}
       onSave={(payment) => save('gstPayment', payment, id)}
       onClose={onClose}
       footer={<DeleteButton id={id} onDeleted={onClose} />}
     >
       {(!business || schemesOf(business).includes('regular')) && (
-        <FieldRow>
+        <>
           <Heads control={control} name="outputTax" />
           <Heads control={control} name="creditUsed" />
-        </FieldRow>
+        </>
       )}
       <FieldRow>
         <MoneyField control={control} name="charges" label={t('banking.gst.charges')} />

@@ -1,7 +1,7 @@
 import { Text } from '@mantine/core';
 import { useNavigate } from 'react-router';
 
-import { DataTable } from '@/components';
+import { DataTable, Strong } from '@/components';
 import { useIsOwner } from '@/providers/session';
 import { useText } from '@/providers/text';
 import { formatDay } from '@bahi/core/dates';
@@ -26,12 +26,7 @@ export function BillsTable(table: BillsTableProps): ReactNode {
   const navigate = useNavigate();
 
   function party(bill: BillRow): ReactNode {
-    if (bill.partyName)
-      return (
-        <Text inherit fw={600}>
-          {bill.partyName}
-        </Text>
-      );
+    if (bill.partyName) return <Strong>{bill.partyName}</Strong>;
     return (
       !isPurchase(bill) && (
         <Text inherit c="dimmed">
@@ -49,7 +44,7 @@ export function BillsTable(table: BillsTableProps): ReactNode {
       columns={[
         { title: t('common.date'), cell: (bill) => formatDay(bill.date), width: 116 },
         { title: t('printing.paper.number'), cell: (bill) => bill.number },
-        { title: t('sync.parts.party'), cell: party, width: '30%' },
+        { title: t('sync.parts.party'), cell: party, width: '26%' },
         { title: t('documents.list.kind'), cell: (bill) => t(`common.kinds.${bill.kind}`) },
         { title: t('entry.status'), cell: (bill) => <StatusPill status={bill.status} /> },
         isOwner && {
@@ -60,11 +55,7 @@ export function BillsTable(table: BillsTableProps): ReactNode {
         {
           title: t('common.total'),
           numeric: true,
-          cell: (bill) => (
-            <Text inherit fw={600}>
-              {formatMoney(bill.total)}
-            </Text>
-          ),
+          cell: (bill) => <Strong>{formatMoney(bill.total)}</Strong>,
         },
       ]}
     />

@@ -14,7 +14,6 @@ import { dotted } from '@bahi/core/text';
 import { useBillActions } from '../hooks/useBillActions';
 import { billLink } from '../links';
 import { ShortcutButton } from './ShortcutButton';
-import classes from './StandingPanel.module.css';
 import { StatusPill } from './StatusPill';
 
 import type { BillInView } from '../hooks/useBills';
@@ -47,7 +46,7 @@ export function StandingPanel({ document, standing }: BillInView): ReactNode {
   const amount = formatRupees(due);
 
   return (
-    <Stack gap="sm" className={classes.panel}>
+    <Stack gap="sm">
       <Card p="xs">
         <Stack gap={0} px="xs" pt={4}>
           <Group justify="space-between" gap={4}>
@@ -70,7 +69,10 @@ export function StandingPanel({ document, standing }: BillInView): ReactNode {
             <ShortcutButton
               key={name}
               variant={name === nextStep ? 'light' : 'subtle'}
-              classNames={{ root: classes.action, label: classes.label }}
+              px="xs"
+              fw={500}
+              ta="left"
+              styles={{ label: { flex: 1 } }}
               {...action}
             />
           ))}

@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { type Query, useBooksAction, useBooksQuery } from '@/providers/queries';
 import { useOpenBusiness } from '@/providers/session';
 import { i18n } from '@/providers/text';
-import { printHtml } from '@/services/paper';
+import { printHtml } from '@/services/print';
 import { settings } from '@/services/storage';
 import {
   billHtml,

@@ -1,9 +1,9 @@
-import { Box, Flex } from '@mantine/core';
 import { IoPrintOutline } from 'react-icons/io5';
-import { useParams } from 'react-router';
+import { useNavigate, useParams } from 'react-router';
 
-import { Button, Loaded, LoadedPage, Page, Segments } from '@/components';
+import { Button, Loaded, LoadedPage, Notice, Page, Segments, Split } from '@/components';
 import { useText } from '@/providers/text';
+import { lacksSupplierBill } from '@bahi/core/documents';
 import { isRoll, PAPER_SIZES } from '@bahi/core/printing';
 
 import { BillPaper } from '../components/BillPaper';
@@ -11,6 +11,7 @@ import { ShortcutButton } from '../components/ShortcutButton';
 import { StandingPanel } from '../components/StandingPanel';
 import { type BillInView, useBillInView } from '../hooks/useBills';
 import { useBillPaper, usePaperSize, usePrintBill } from '../hooks/usePaper';
+import { entryLink } from '../links';
 
 import type { ReactNode } from 'react';
 
@@ -18,6 +19,7 @@ const SIZE_OPTIONS = PAPER_SIZES.map((size) => ({ value: size, label: size }));
 
 function BillPage({ document, standing }: BillInView): ReactNode {
   const t = useText();
+  const navigate = useNavigate();
   const { id, kind, party } = document;
   const [size, setSize] = usePaperSize(kind);
   const paper = useBillPaper(id, size);
@@ -55,13 +57,16 @@ function BillPage({ document, standing }: BillInView): ReactNode {
       back="/bills"
       actions={printing}
     >
-      {/* In a narrow window the panel goes above the paper. */}
-      <Flex gap="sm" wrap="wrap-reverse" align="flex-end">
-        <Box flex="20 0 auto">
-          <Loaded query={paper}>{(printable) => <BillPaper {...printable} />}</Loaded>
-        </Box>
-        <StandingPanel document={document} standing={standing} />
-      </Flex>
+      {lacksSupplierBill(document) && (
+        <Notice
+          tone="warning"
+          message={t('documents.actions.addSupplierNumber')}
+          action={{ label: t('common.edit'), onClick: () => navigate(entryLink({ id })) }}
+        />
+      )}
+      <Split aside={<StandingPanel document={document} standing={standing} />}>
+        <Loaded query={paper}>{(printable) => <BillPaper {...printable} />}</Loaded>
+      </Split>
     </Page>
   );
 }

@@ -11,13 +11,15 @@ import {
   TextField,
 } from '@/components';
 import { AccountField } from '@/features/banking/components/AccountField';
-import { useBooksAction } from '@/providers/queries';
-import { useBooks } from '@/providers/session';
+import { useBooksAction, useBooksQuery } from '@/providers/queries';
 import { useText } from '@/providers/text';
-import { addAdvance, advanceFormSchema, advanceFormValues } from '@bahi/core/payroll';
+import {
+  addAdvance,
+  advanceFormSchema,
+  type AdvanceFormValues,
+  advanceFormValues,
+} from '@bahi/core/payroll';
 import { ADVANCE_DIRECTIONS, type Employee } from '@bahi/core/records';
-
-import { useCashAccountId } from '../hooks/useCashAccountId';
 
 import type { Saved } from '@bahi/core/books';
 import type { ReactNode } from 'react';
@@ -29,15 +31,14 @@ interface AdvanceDialogProps {
 
 function AdvanceForm({
   employee,
-  cashId,
+  values,
   onClose,
-}: AdvanceDialogProps & { cashId: string }): ReactNode {
+}: AdvanceDialogProps & { values: AdvanceFormValues }): ReactNode {
   const t = useText();
-  const books = useBooks();
   const add = useBooksAction(addAdvance);
   const form = useForm({
     resolver: zodResolver(advanceFormSchema),
-    defaultValues: advanceFormValues(books, employee.id, cashId),
+    defaultValues: values,
   });
   const { control } = form;
   const direction = useWatch({ control, name: 'direction' });
@@ -74,9 +75,11 @@ function AdvanceForm({
 }
 
 export function AdvanceDialog(props: AdvanceDialogProps): ReactNode {
+  const { id } = props.employee;
+  const query = useBooksQuery(['advanceForm', id], (books) => advanceFormValues(books, id));
   return (
-    <LoadedDialog query={useCashAccountId()} onClose={props.onClose}>
-      {(cashId) => <AdvanceForm {...props} cashId={cashId} />}
+    <LoadedDialog query={query} onClose={props.onClose}>
+      {(values) => <AdvanceForm {...props} values={values} />}
     </LoadedDialog>
   );
 }

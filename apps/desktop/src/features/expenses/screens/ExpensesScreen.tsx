@@ -1,88 +1,16 @@
-import { Group, Progress, Stack, Text } from '@mantine/core';
 import { type ReactNode, useState } from 'react';
 import { IoAdd, IoWalletOutline } from 'react-icons/io5';
 
-import {
-  Button,
-  Card,
-  EmptyState,
-  FigureRow,
-  HeroCard,
-  MonthStepper,
-  Page,
-  QueryTable,
-  Split,
-  Strong,
-} from '@/components';
-import { useBooksPages, useBooksQuery } from '@/providers/queries';
+import { Button, EmptyState, MonthStepper, Page, QueryTable, Split, Strong } from '@/components';
+import { useBooksPages } from '@/providers/queries';
 import { useToday } from '@/providers/session';
 import { useText } from '@/providers/text';
-import { formatDay, type Month, monthOf } from '@bahi/core/dates';
-import { type CategorySpending, getMonthSpending, listExpenses } from '@bahi/core/expenses';
-import { formatMoney, formatRupees } from '@bahi/core/money';
+import { formatDay, monthOf } from '@bahi/core/dates';
+import { listExpenses } from '@bahi/core/expenses';
+import { formatMoney } from '@bahi/core/money';
 
-import { CategoriesDialog } from '../components/CategoriesDialog';
 import { ExpenseDialog } from '../components/ExpenseDialog';
-
-const BUDGET_COLORS = { within: 'var(--good)', near: 'var(--warning)', over: 'var(--bad)' };
-
-function BudgetBar({ category, spent, budget }: CategorySpending): ReactNode {
-  const t = useText();
-  return (
-    <Stack gap={4}>
-      <FigureRow label={category.name} value={formatRupees(spent)} />
-      {budget && (
-        <>
-          <Progress
-            aria-label={category.name}
-            size="sm"
-            value={(100 * spent) / budget.limit}
-            color={BUDGET_COLORS[budget.standing]}
-          />
-          <Group justify="space-between" gap={0}>
-            <Text size="xs" c={BUDGET_COLORS[budget.standing]}>
-              {t(`expenses.standing.${budget.standing}`, { amount: formatRupees(budget.gap) })}
-            </Text>
-            <Text size="xs" c="dimmed">
-              {t('expenses.perMonth', { amount: formatRupees(budget.limit) })}
-            </Text>
-          </Group>
-        </>
-      )}
-    </Stack>
-  );
-}
-
-function Spending({ month }: { month: Month }): ReactNode {
-  const t = useText();
-  const [budgeting, setBudgeting] = useState(false);
-  const spending = useBooksQuery(['monthSpending', month], (books) =>
-    getMonthSpending(books, month, t),
-  ).data;
-  if (!spending) return null;
-
-  return (
-    <>
-      <HeroCard label={t('expenses.spent')} value={formatRupees(spending.total)} />
-      <Card
-        title={t('expenses.categories')}
-        actions={
-          <Button
-            variant="subtle"
-            size="compact-sm"
-            label={t('expenses.budgets')}
-            onClick={() => setBudgeting(true)}
-          />
-        }
-      >
-        {spending.categories.map((row) => (
-          <BudgetBar key={row.category.id} {...row} />
-        ))}
-      </Card>
-      {budgeting && <CategoriesDialog onClose={() => setBudgeting(false)} />}
-    </>
-  );
-}
+import { Spending } from '../components/Spending';
 
 export function ExpensesScreen(): ReactNode {
   const t = useText();

@@ -4,7 +4,7 @@ import { useNavigate } from 'react-router';
 import { Button } from '@/components';
 import { useBooks } from '@/providers/session';
 import { useText } from '@/providers/text';
-import { download } from '@/services/paper';
+import { download } from '@/services/download';
 
 import type { SheetKind } from '@bahi/core/importing';
 import type { ReactNode } from 'react';

@@ -120,6 +120,7 @@ export function SheetReview({
   const save = useBooksAction(importSheet);
   const [sheet, setSheet] = useState(opened);
   const [leaveOutBadRows, setLeaveOutBadRows] = useState(false);
+  const [failure, setFailure] = useState<unknown>(null);
   const [share, setShare] = useState<number | null>(null);
   const { data: preview, error } = useBooksQuery(
     ['sheetPreview', useId(), sheet.columns, sheet.answers],
@@ -135,7 +136,9 @@ export function SheetReview({
   }
 
   async function start(): Promise<void> {
-    onImported(await save(sheet, { leaveOutBadRows, onProgress }).finally(() => setShare(null)));
+    setFailure(null);
+    await save(sheet, { leaveOutBadRows, onProgress }).then(onImported, setFailure);
+    setShare(null);
   }
 
   const badRows = preview?.badRows ?? [];
@@ -153,6 +156,7 @@ export function SheetReview({
             onChange={({ target }) => setLeaveOutBadRows(target.checked)}
           />
         )}
+        <Failure error={failure} />
         <Button label={t('importing.import')} disabled={!preview} onClick={start} />
         {share !== null && (
           <Progress

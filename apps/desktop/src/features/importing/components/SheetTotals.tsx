@@ -1,6 +1,6 @@
 import { Card, FigureRow } from '@/components';
 import { useText } from '@/providers/text';
-import { formatRupees } from '@bahi/core/money';
+import { formatCount, formatRupees } from '@bahi/core/money';
 
 import type { SheetKind, SheetPreview } from '@bahi/core/importing';
 import type { ReactNode } from 'react';
@@ -18,7 +18,7 @@ export function SheetTotals({
   return (
     <Card>
       {COUNTS.map((count) => (
-        <FigureRow key={count} label={t(`importing.${count}`)} value={String(totals[count])} />
+        <FigureRow key={count} label={t(`importing.${count}`)} value={formatCount(totals[count])} />
       ))}
       <FigureRow
         strong

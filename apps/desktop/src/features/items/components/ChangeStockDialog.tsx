@@ -132,6 +132,7 @@ export function ChangeStockDialog({
   return (
     <FormDialog
       title={`${t(`stock.actions.${kind}`)} · ${stock.item.name}`}
+      size={800}
       form={form}
       beforeSave={confirmIfShort}
       onSave={save}

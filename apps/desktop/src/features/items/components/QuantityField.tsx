@@ -13,9 +13,16 @@ export function QuantityField<Values extends FieldValues, Output>({
 }: Bound<Values, Output> & { unit: string; label: string; description?: string }): ReactNode {
   const t = useText();
   const suffix = (
-    <Text size="sm" c="dimmed" truncate>
+    <Text size="sm" c="dimmed" ml="auto" pr="sm" truncate>
       {unitLabel(t, unit)}
     </Text>
   );
-  return <TextField {...field} rightSection={suffix} rightSectionWidth={56} />;
+  return (
+    <TextField
+      {...field}
+      rightSection={suffix}
+      rightSectionWidth={84}
+      rightSectionPointerEvents="none"
+    />
+  );
 }

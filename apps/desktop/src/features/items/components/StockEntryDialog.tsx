@@ -57,7 +57,7 @@ function UndoButton({ entry, onClose }: EntryProps): ReactNode {
 
   return (
     <Button
-      variant="light"
+      variant="subtle"
       tone="bad"
       icon={IoArrowUndoOutline}
       label={label}
@@ -122,8 +122,9 @@ function Entry({ entry, onClose }: EntryProps): ReactNode {
             value={`${changeText(qty)} ${unitLabel(t, item.unit, qty)}`}
           />
         ))}
-        <Group justify="flex-end">
+        <Group justify="space-between" mt="xs">
           <UndoButton entry={entry} onClose={onClose} />
+          <Button variant="default" label={t('common.close')} data-autofocus onClick={onClose} />
         </Group>
       </Stack>
     </Dialog>

@@ -1,3 +1,4 @@
+import { Text } from '@mantine/core';
 import { IoCubeOutline } from 'react-icons/io5';
 import { useParams } from 'react-router';
 
@@ -101,8 +102,17 @@ function Movements({ itemId }: { itemId: string }): ReactNode {
 
   const columns: Column<Movement>[] = [
     { title: t('common.date'), width: 110, cell: (row) => formatDay(row.date) },
-    { title: t('stock.movements'), cell: (row) => [movementTitle(row, t), row.number].join(' ') },
-    { title: t('reports.columns.party'), cell: (row) => row.partyName },
+    {
+      title: t('stock.movements'),
+      cell: (row) => (
+        <>
+          {movementTitle(row, t)} {row.number}
+          <Text size="xs" c="dimmed">
+            {row.partyName}
+          </Text>
+        </>
+      ),
+    },
     { title: t('common.quantity'), numeric: true, cell: quantityOf },
     { title: t('items.inStock'), numeric: true, cell: (row) => formatQuantity(row.balance) },
   ];

@@ -34,10 +34,11 @@ import { formatPercent } from '@bahi/core/money';
 
 import { ItemDialog } from '../components/ItemDialog';
 
-function Pills({ level, expiring: [batch] }: ListedItem): ReactNode {
+function NameAndStanding({ item, level, expiring: [batch] }: ListedItem): ReactNode {
   const t = useText();
   return (
-    <Group gap={4}>
+    <Group gap="2px 8px">
+      <Strong>{item.name}</Strong>
       {level === null && <Pill tone="neutral" label={t('items.service')} />}
       {level === 'low' && <Pill tone="warning" label={t('items.filters.low')} />}
       {level === 'out' && <Pill tone="bad" label={t('items.filters.out')} />}
@@ -74,7 +75,7 @@ export function ItemsScreen(): ReactNode {
   const add = { icon: IoAdd, label: t('items.add'), onClick: () => setAdding(true) };
 
   const columns: Column<ListedItem>[] = [
-    { title: t('reports.columns.item'), cell: ({ item }) => <Strong>{item.name}</Strong> },
+    { title: t('reports.columns.item'), cell: (listed) => <NameAndStanding {...listed} /> },
     { title: t('reports.columns.hsn'), width: 100, cell: ({ item }) => item.hsn },
     {
       title: t('items.fields.gstRate'),
@@ -103,7 +104,6 @@ export function ItemsScreen(): ReactNode {
           <Strong tone={qty < 0 ? 'bad' : undefined}>{stockLabel(t, item, qty)}</Strong>
         ),
     },
-    { title: '', width: 150, cell: (listed) => <Pills {...listed} /> },
   ];
 
   return (

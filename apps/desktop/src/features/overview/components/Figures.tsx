@@ -27,7 +27,8 @@ export function Figures({
 }: Overview): ReactNode {
   const t = useText();
   return (
-    <SimpleGrid cols={{ base: 3, lg: 5 }} spacing="sm">
+    // A card grows past its fifth of the row for a long figure.
+    <SimpleGrid spacing="sm" style={{ gridTemplateColumns: 'repeat(5, 1fr)' }}>
       <LeadsTo to="/bills">
         <HeroCard
           label={t('home.salesToday')}

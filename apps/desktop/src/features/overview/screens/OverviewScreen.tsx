@@ -12,10 +12,10 @@ import { useNavigate } from 'react-router';
 import { Button, Card, EmptyState, Loaded, Notice, Page } from '@/components';
 import { BillNotices } from '@/features/documents/components/BillNotices';
 import { BillsTable } from '@/features/documents/components/BillsTable';
+import { entryLink, NEW_SALE } from '@/features/documents/links';
 import { ExpenseDialog } from '@/features/expenses/components/ExpenseDialog';
 import { PaymentDialog } from '@/features/payments/components/PaymentDialog';
 import { ChangedAfterFiling } from '@/features/reports/components/ChangedAfterFiling';
-import { NEW_SALE } from '@/navigation/links';
 import { useBooksQuery } from '@/providers/queries';
 import { useToday } from '@/providers/session';
 import { useText } from '@/providers/text';
@@ -41,7 +41,7 @@ function QuickActions(): ReactNode {
         variant="default"
         icon={IoCartOutline}
         label={t('home.quick.purchase')}
-        onClick={() => navigate('/edit-document?kind=purchaseBill')}
+        onClick={() => navigate(entryLink({ kind: 'purchaseBill' }))}
       />
       <Button
         variant="default"

@@ -10,6 +10,7 @@ import {
 import { useNavigate } from 'react-router';
 
 import { Button, MoreMenu } from '@/components';
+import { entryLink } from '@/features/documents/links';
 import { PaymentDialog } from '@/features/payments/components/PaymentDialog';
 import { useBooksAction } from '@/providers/queries';
 import { useText } from '@/providers/text';
@@ -45,7 +46,7 @@ export function KhataActions({
         variant="default"
         icon={IoReceiptOutline}
         label={t('parties.newBill')}
-        onClick={() => navigate(`/edit-document?kind=${trade.bill}&partyId=${id}`)}
+        onClick={() => navigate(entryLink({ kind: trade.bill, partyId: id }))}
       />
       <Button
         icon={IoCashOutline}

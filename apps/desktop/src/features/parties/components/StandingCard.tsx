@@ -6,7 +6,7 @@ import { Button, Card, Pill } from '@/components';
 import { GaveOrGotDialog } from '@/features/payments/components/GaveOrGotDialog';
 import { useBooksAction } from '@/providers/queries';
 import { useText } from '@/providers/text';
-import { sendMessage } from '@/services/paper';
+import { sendMessage } from '@/services/whatsapp';
 import { formatRupees } from '@bahi/core/money';
 import {
   BALANCE_TONES,

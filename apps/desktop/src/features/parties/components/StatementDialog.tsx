@@ -14,7 +14,7 @@ import {
 import { useBooksQuery } from '@/providers/queries';
 import { useBooks } from '@/providers/session';
 import { useText } from '@/providers/text';
-import { printHtml } from '@/services/paper';
+import { printHtml } from '@/services/print';
 import { STATEMENT_PERIODS, statementPeriods, type StatementPeriods } from '@bahi/core/parties';
 import { partyStatementTable, reportHtml } from '@bahi/core/reports';
 
@@ -31,6 +31,7 @@ function StatementDates({
   const t = useText();
   const books = useBooks();
   const [period, setPeriod] = useState(periods.thisYear);
+  const isBackwards = period.to < period.from;
   const { press, busy } = usePress(async () =>
     printHtml(reportHtml(await partyStatementTable(books, { partyId, period }, t))),
   );
@@ -55,6 +56,7 @@ function StatementDates({
           <DateInput
             label={t('common.to')}
             value={period.to}
+            error={isBackwards && t('parties.problems.periodBackwards')}
             onChange={(to) => setPeriod({ ...period, to })}
           />
         </FieldRow>
@@ -65,6 +67,7 @@ function StatementDates({
           icon={IoPrintOutline}
           label={t('desktop.printOrPdf')}
           loading={busy}
+          disabled={isBackwards}
           data-autofocus
         />
       </Form>

@@ -101,6 +101,7 @@ export function PartiesScreen(): ReactNode {
         />
         <Select
           ml="auto"
+          w={200}
           aria-label={t('parties.sort')}
           searchable={false}
           leftSection={<IoSwapVertical aria-hidden />}
@@ -117,6 +118,7 @@ export function PartiesScreen(): ReactNode {
         columns={[
           {
             title: t('common.name'),
+            width: '24%',
             cell: (party) => <Strong>{party.name}</Strong>,
             total: listsAll && t('common.total'),
           },

@@ -2,12 +2,12 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { useForm } from 'react-hook-form';
 
 import { DateField, FieldRow, FormDialog, LoadedDialog, MoneyField, TextField } from '@/components';
+import { AccountField } from '@/features/banking/components/AccountField';
 import { useBooksAction, useBooksQuery } from '@/providers/queries';
 import { useText } from '@/providers/text';
 import { getRecord, type Saved, saveRecord } from '@bahi/core/books';
 import { khataEntryFormSchema, khataEntryFormValues } from '@bahi/core/payments';
 
-import { AccountField } from '@/features/banking/components/AccountField';
 import { DeleteButton } from './DeleteButton';
 
 import type { RecordDialogProps } from '@/navigation/useOpenRecord';

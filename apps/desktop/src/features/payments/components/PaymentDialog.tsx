@@ -12,6 +12,7 @@ import {
   TextField,
   useField,
 } from '@/components';
+import { AccountField } from '@/features/banking/components/AccountField';
 import { PartyLookup } from '@/features/parties/components/PartyLookup';
 import { useBooksAction, useBooksQuery } from '@/providers/queries';
 import { useBooks } from '@/providers/session';
@@ -31,7 +32,6 @@ import {
   usualParty,
 } from '@bahi/core/payments';
 
-import { AccountField } from '@/features/banking/components/AccountField';
 import { PaymentPlanView } from './PaymentPlanView';
 
 import type { PaymentMode } from '@bahi/core/records';

@@ -6,7 +6,8 @@ import { useNavigate, useParams } from 'react-router';
 import { Button, Card, FigureRow, LoadedPage, Page } from '@/components';
 import { useBooksQuery } from '@/providers/queries';
 import { useText } from '@/providers/text';
-import { printHtml, sendMessage } from '@/services/paper';
+import { printHtml } from '@/services/print';
+import { sendMessage } from '@/services/whatsapp';
 import {
   getPaymentReceipt,
   type PaymentReceipt,

@@ -2,10 +2,8 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { useForm } from 'react-hook-form';
 
 import { DateField, FieldRow, FormDialog, LoadedDialog, MoneyField, TextField } from '@/components';
-import { useCashAccountId } from '@/features/employees/hooks/useCashAccountId';
 import { AccountField } from '@/features/banking/components/AccountField';
-import { useBooksAction } from '@/providers/queries';
-import { useBooks } from '@/providers/session';
+import { useBooksAction, useBooksQuery } from '@/providers/queries';
 import { useText } from '@/providers/text';
 import {
   payEveryone,
@@ -15,6 +13,7 @@ import {
   type SalaryForm,
   salaryFormSchema,
   salaryFormValues,
+  type SalaryFormValues,
 } from '@bahi/core/payroll';
 
 import type { ReactNode } from 'react';
@@ -27,20 +26,19 @@ interface PayDialogProps {
 }
 
 function PayForm({
-  payroll: { month, totals },
+  payroll: { month },
   row,
-  cashId,
+  values,
   onClose,
-}: PayDialogProps & { cashId: string }): ReactNode {
+}: PayDialogProps & { values: SalaryFormValues }): ReactNode {
   const t = useText();
-  const books = useBooks();
   const pay = useBooksAction(async (books, payment: SalaryForm) => {
     if (row) await paySalary(books, month, row.employee.id, payment);
     else await payEveryone(books, month, payment);
   });
   const form = useForm({
     resolver: zodResolver(salaryFormSchema),
-    defaultValues: salaryFormValues(books, (row ?? totals).due, cashId),
+    defaultValues: values,
   });
   const { control } = form;
 
@@ -70,9 +68,11 @@ function PayForm({
 }
 
 export function PayDialog(props: PayDialogProps): ReactNode {
+  const { due } = props.row ?? props.payroll.totals;
+  const query = useBooksQuery(['salaryForm', due], (books) => salaryFormValues(books, due));
   return (
-    <LoadedDialog query={useCashAccountId()} onClose={props.onClose}>
-      {(cashId) => <PayForm {...props} cashId={cashId} />}
+    <LoadedDialog query={query} onClose={props.onClose}>
+      {(values) => <PayForm {...props} values={values} />}
     </LoadedDialog>
   );
 }

@@ -36,7 +36,7 @@ export function PayrollMonth({ payroll }: { payroll: Payroll }): ReactNode {
           tone={totals.due > 0 ? 'warning' : undefined}
         />
       </SimpleGrid>
-      <Group gap="xs">
+      <Group gap="xs" justify="flex-end">
         <Box mr="auto">
           {hasDrafts ? (
             <Segments

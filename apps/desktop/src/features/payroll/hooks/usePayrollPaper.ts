@@ -1,6 +1,6 @@
 import { useBooks } from '@/providers/session';
 import { useText } from '@/providers/text';
-import { printHtml } from '@/services/paper';
+import { printHtml } from '@/services/print';
 import { getBusiness } from '@bahi/core/business';
 import { type PayrollSource, payslipsHtml, salaryRegister } from '@bahi/core/payslips';
 import { reportHtml } from '@bahi/core/reports';

@@ -1,55 +1,17 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import { NavLink, Text } from '@mantine/core';
 import { type PropsWithChildren, type ReactNode, useState } from 'react';
-import { useForm } from 'react-hook-form';
 import { IoChevronForward, IoSync } from 'react-icons/io5';
 
-import { Button, Card, FormDialog, Notice, Pill, TextField } from '@/components';
+import { Button, Card, Notice, Pill } from '@/components';
 import { useOpenRecord } from '@/navigation/useOpenRecord';
-import { useBooksAction } from '@/providers/queries';
 import { useSync } from '@/providers/session';
 import { useText } from '@/providers/text';
-import {
-  type Check,
-  type Finding,
-  findingTexts,
-  hsnFormSchema,
-  supplyHsn,
-} from '@bahi/core/reports';
+import { type Check, type Finding, findingTexts } from '@bahi/core/reports';
 import { dotted } from '@bahi/core/text';
 
+import { HsnDialog } from './HsnDialog';
+
 import type { Period } from '@bahi/core/dates';
-
-function HsnDialog({
-  period,
-  finding,
-  onClose,
-}: {
-  period: Period;
-  finding: Finding;
-  onClose: () => void;
-}): ReactNode {
-  const t = useText();
-  const supply = useBooksAction(supplyHsn);
-  const form = useForm({ resolver: zodResolver(hsnFormSchema), defaultValues: { hsn: '' } });
-
-  return (
-    <FormDialog
-      title={finding.name}
-      size="md"
-      form={form}
-      onSave={({ hsn }) => supply(period, finding, hsn)}
-      onClose={onClose}
-    >
-      <TextField
-        control={form.control}
-        name="hsn"
-        label={t('reports.columns.hsn')}
-        data-autofocus
-      />
-    </FormDialog>
-  );
-}
 
 /** One thing to put right before filing: what it is, where it is, and the way to fix it. */
 export function CheckCard({

@@ -20,7 +20,7 @@ function Comparison({ points }: { points: ChartPoint[] }): ReactNode {
     >
       {points.map(({ label, amount, share }, index) => (
         <Fragment key={index}>
-          <Text size="sm" c="dimmed" truncate>
+          <Text size="sm" c="dimmed" lineClamp={2}>
             {label}
           </Text>
           <Progress

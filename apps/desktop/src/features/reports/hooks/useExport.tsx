@@ -4,8 +4,9 @@ import { type ReactNode, useEffect, useRef, useState } from 'react';
 import { Notice } from '@/components';
 import { useBooks } from '@/providers/session';
 import { useText } from '@/providers/text';
-import { download, printHtml } from '@/services/paper';
+import { download } from '@/services/download';
 import { letPageDraw } from '@/services/pause';
+import { printHtml } from '@/services/print';
 
 import type { Books } from '@bahi/core/books';
 import type { ExportFile, ExportJob, ExportProgress } from '@bahi/core/reports';

@@ -1,5 +1,4 @@
-import { Group, NavLink, SimpleGrid, Text, ThemeIcon } from '@mantine/core';
-import { type ReactNode, useState } from 'react';
+import { NavLink, SimpleGrid, ThemeIcon } from '@mantine/core';
 import {
   IoBusinessOutline,
   IoCalculatorOutline,
@@ -7,7 +6,6 @@ import {
   IoChevronForward,
   IoCloudUploadOutline,
   IoCubeOutline,
-  IoDownloadOutline,
   IoGitCompareOutline,
   IoHourglassOutline,
   IoPieChartOutline,
@@ -20,28 +18,23 @@ import {
 } from 'react-icons/io5';
 import { Link } from 'react-router';
 
-import { Button, Card, Loaded, Page, Select } from '@/components';
+import { Card, Loaded, Page } from '@/components';
 import { useBusiness } from '@/features/account/hooks/useBusiness';
-import { useToday } from '@/providers/session';
 import { useText } from '@/providers/text';
 import { schemesOf } from '@bahi/core/records';
 import {
-  exportForAccountant,
   filesGstr1,
-  periodText,
-  type Preset,
-  presetPeriod,
-  PRESETS,
   REPORT_SUBJECTS,
   type ReportGroup,
   reportMenu,
   type ReportSubject,
 } from '@bahi/core/reports';
 
+import { AccountantCard } from '../components/AccountantCard';
 import { ChangedAfterFiling } from '../components/ChangedAfterFiling';
-import { useExport } from '../hooks/useExport';
 
 import type { Tone } from '@bahi/theme';
+import type { ReactNode } from 'react';
 import type { IconType } from 'react-icons';
 
 type Subject = ReportSubject | 'gstr1';
@@ -84,40 +77,6 @@ function SubjectLink({ subject, tone }: { subject: Subject; tone: Tone }): React
       }
       rightSection={<IoChevronForward aria-hidden />}
     />
-  );
-}
-
-function AccountantCard(): ReactNode {
-  const t = useText();
-  const { run, status } = useExport();
-  const [preset, setPreset] = useState<Preset>('lastMonth');
-  const period = presetPeriod(preset, useToday());
-  const options = PRESETS.filter((value) => value !== 'today').map((value) => ({
-    value,
-    label: t(`reports.presets.${value}`),
-  }));
-
-  return (
-    <Card title={t('reports.export.accountantHint')}>
-      <Group gap="sm">
-        <Select<Preset>
-          aria-label={t('reports.chooseDates')}
-          searchable={false}
-          options={options}
-          value={preset}
-          onChange={setPreset}
-        />
-        <Text size="sm" c="dimmed" flex={1}>
-          {periodText(period)}
-        </Text>
-        <Button
-          icon={IoDownloadOutline}
-          label={t('reports.export.accountant')}
-          onClick={() => run(exportForAccountant, period)}
-        />
-      </Group>
-      {status}
-    </Card>
   );
 }
 

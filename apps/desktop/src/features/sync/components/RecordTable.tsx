@@ -49,7 +49,7 @@ export function RecordTable({ title, records, inBooks = true }: RecordTableProps
           ),
         },
         { title: t('common.date'), width: 120, cell: ({ date }) => date && formatDay(date) },
-        { title: t('common.phone'), width: 160, cell: ({ author }) => formatPhone(author) },
+        { title: t('entry.savedBy'), width: 160, cell: ({ author }) => formatPhone(author) },
         {
           title: t('common.amount'),
           numeric: true,

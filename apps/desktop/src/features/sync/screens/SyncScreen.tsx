@@ -1,58 +1,20 @@
 import { IoSync } from 'react-icons/io5';
-import { useNavigate } from 'react-router';
 
-import { Button, DataTable, Loaded, Notice, Page } from '@/components';
-import { useBooksAction, useBooksQuery } from '@/providers/queries';
+import { Button, Loaded, Notice, Page } from '@/components';
+import { useBooksQuery } from '@/providers/queries';
 import { useSync, useSyncStatus } from '@/providers/session';
 import { i18n, useText } from '@/providers/text';
 import { formatInstant } from '@bahi/core/dates';
-import { dismissCopyToSend, listCopiesToSend, listPending } from '@bahi/core/sync';
+import { listPending } from '@bahi/core/sync';
 import { describeError } from '@bahi/i18n';
 
 import { ConcernCard } from '../components/ConcernCard';
+import { CopiesToSend } from '../components/CopiesToSend';
 import { RecordTable } from '../components/RecordTable';
 import { useBackupSummary } from '../hooks/useBackupSummary';
 import { useConcerns } from '../hooks/useConcerns';
 
 import type { ReactNode } from 'react';
-
-/** Bills that a buyer was given before their numbers were final. */
-function CopiesToSend(): ReactNode {
-  const t = useText();
-  const navigate = useNavigate();
-  const dismiss = useBooksAction(dismissCopyToSend);
-  const copies = useBooksQuery(['copiesToSend'], listCopiesToSend).data;
-  if (!copies?.length) return null;
-
-  return (
-    <DataTable
-      label={t('backup.copies')}
-      rows={copies}
-      keyOf={(copy) => copy.id}
-      onOpen={(copy) => navigate(`/document/${copy.id}`)}
-      columns={[
-        {
-          title: t('backup.copies'),
-          cell: (copy) =>
-            t('backup.firstIssued', { number: copy.number, provisional: copy.provisionalNumber }),
-        },
-        { title: t('reports.columns.party'), cell: (copy) => copy.partyName },
-        {
-          title: '',
-          numeric: true,
-          cell: (copy) => (
-            <Button
-              variant="subtle"
-              size="compact-sm"
-              label={t('backup.noNeed')}
-              onClick={() => dismiss(copy.id)}
-            />
-          ),
-        },
-      ]}
-    />
-  );
-}
 
 export function SyncScreen(): ReactNode {
   const t = useText();

@@ -5,10 +5,10 @@
     'head save' auto
     'lines save' minmax(200px, 1fr)
     'keys keys' auto
-    / minmax(0, 1fr) 296px;
+    / minmax(0, 1fr) calc(var(--aside) - 44px);
   gap: 12px;
   min-height: 0;
-  margin-bottom: -12px;
+  margin-bottom: calc(12px - var(--edge));
 }
 
 .head {
@@ -25,6 +25,10 @@
 
 .save > * {
   flex-shrink: 0;
+}
+
+.save button {
+  text-align: left;
 }
 
 .keys {

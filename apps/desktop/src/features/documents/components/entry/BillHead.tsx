@@ -81,6 +81,8 @@ function DateBox({
     <DateInput
       {...input}
       w={136}
+      miw="min-content"
+      styles={{ label: { whiteSpace: 'nowrap' } }}
       value={unread ?? value}
       error={unread !== null && !isTyping && t('common.problems.notADate')}
       onChange={read}

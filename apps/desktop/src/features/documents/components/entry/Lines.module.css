@@ -9,7 +9,7 @@
 
 .lines table {
   width: 100%;
-  min-width: 680px;
+  min-width: 620px;
   border-collapse: collapse;
   table-layout: fixed;
 }
@@ -31,7 +31,7 @@
 }
 
 .lines td:last-child {
-  padding-right: 12px;
+  padding-inline: 0 8px;
 }
 
 .lines th {

@@ -60,14 +60,14 @@ export function Lines(props: LinesProps): ReactNode {
         <thead>
           <tr>
             <th>{count > 0 ? t('documents.editor.lines', { count }) : t('common.tabs.items')}</th>
-            <th style={{ width: 84 }}>{t('common.quantity')}</th>
+            <th style={{ width: 76 }}>{t('common.quantity')}</th>
             <th style={{ width: 92 }} className={classes.unit}>
               {t('items.fields.unit')}
             </th>
-            <th style={{ width: 104 }}>{t('documents.line.rate')}</th>
-            <th style={{ width: 96 }}>{t('documents.line.discount')} %</th>
-            <th style={{ width: 112 }}>{t('common.amount')}</th>
-            <th style={{ width: 76 }} aria-label={t('common.more')} />
+            <th style={{ width: 92 }}>{t('documents.line.rate')}</th>
+            <th style={{ width: 84 }}>{t('documents.line.discount')} %</th>
+            <th style={{ width: 104 }}>{t('common.amount')}</th>
+            <th style={{ width: 64 }} aria-label={t('common.more')} />
           </tr>
         </thead>
         <tbody>

@@ -1,9 +1,3 @@
-.shell {
-  display: flex;
-  height: 100vh;
-  min-width: 960px;
-}
-
 .sidebar {
   display: flex;
   flex: 0 0 228px;
@@ -19,11 +13,12 @@
   flex-shrink: 0;
 }
 
+/* In a short window the links close up before the sidebar scrolls. */
 .link {
   display: flex;
+  flex: 0 1 40px;
   align-items: center;
   gap: 12px;
-  min-height: 40px;
   padding: 4px 12px;
   border-radius: var(--mantine-radius-md);
   color: var(--secondary);
@@ -48,4 +43,16 @@
   background: var(--tint-brand);
   color: var(--brand);
   font-weight: 600;
+}
+
+@media (width < 80em) {
+  .sidebar {
+    flex-basis: auto;
+    align-items: center;
+    padding-inline: 8px;
+  }
+
+  .link {
+    padding-inline: 10px;
+  }
 }

@@ -1,15 +1,10 @@
 import { Center } from '@mantine/core';
 import { type ReactNode, useEffect } from 'react';
 import { IoWarningOutline } from 'react-icons/io5';
-import { Navigate, Outlet, useRouteError } from 'react-router';
+import { useRouteError } from 'react-router';
 
 import { EmptyState } from '@/components';
-import { useIsOwner } from '@/providers/session';
 import { useText } from '@/providers/text';
-
-export function OwnerOnly(): ReactNode {
-  return useIsOwner() ? <Outlet /> : <Navigate to="/bills" replace />;
-}
 
 /** Takes the place of a page that threw, and leaves the sidebar standing. */
 export function CrashScreen(): ReactNode {
