@@ -31,7 +31,7 @@ export const wideScriptTypography = StyleSheet.create({
 });
 
 export const layout = StyleSheet.create({
-  fill: { flex: 1 },
+  fill: { flex: 1, minWidth: 0 },
   shrink: { flexShrink: 1, minWidth: 0 },
   centre: { alignItems: 'center', justifyContent: 'center' },
   /** The screen's left and right margins. */

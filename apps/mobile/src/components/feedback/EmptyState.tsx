@@ -31,11 +31,16 @@ export function EmptyState({ icon, title, message, action, tone }: EmptyStatePro
           {message}
         </Text>
       </Column>
-      {action && <Button {...action} />}
+      {action && (
+        <Column style={styles.action}>
+          <Button {...action} />
+        </Column>
+      )}
     </Column>
   );
 }
 
 const styles = StyleSheet.create({
   state: { paddingHorizontal: space.lg, paddingVertical: space.xl },
+  action: { minWidth: 160, maxWidth: '100%' },
 });

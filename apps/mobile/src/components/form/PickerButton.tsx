@@ -42,7 +42,11 @@ export function PickerButton({
           aria-valuetext={text}
           accessibilityHint={labels.error ?? labels.hint}
           onPress={onPress}
-          style={[controlStyle(colors, { invalid: !!labels.error }), clear && styles.clearable]}
+          style={[
+            controlStyle(colors, { invalid: !!labels.error }),
+            styles.box,
+            clear && styles.clearable,
+          ]}
         >
           <Text tone={text ? 'text' : 'placeholder'} numberOfLines={2} style={layout.fill}>
             {text || (placeholder ?? t('common.choose'))}
@@ -65,6 +69,7 @@ export function PickerButton({
 }
 
 const styles = StyleSheet.create({
+  box: { gap: space.xs, paddingRight: space.sm },
   clearable: { paddingRight: TOUCH_SIZE - space.md },
   clear: { position: 'absolute', top: 0, right: 0, bottom: 0, width: TOUCH_SIZE },
 });

@@ -4,6 +4,7 @@ import { layout, space, type Tone } from '@/theme';
 
 import { Icon, type IconName } from '../Icon';
 import { Text } from '../Text';
+import { useIsNarrow } from '../useIsNarrow';
 import { Card } from './Card';
 import { Row } from './Stacks';
 
@@ -22,10 +23,11 @@ const LONG_FIGURE = 10;
 
 /** A small card with one figure. They come in a `Pair`. */
 export function FigureCard({ label, value, icon, tone, onPress }: FigureCardProps): ReactNode {
+  const isNarrow = useIsNarrow();
   return (
     <Card label={`${label} ${value}`} onPress={onPress} style={styles.card}>
       <Row gap="xs">
-        {icon && <Icon name={icon} tone={tone} size={16} />}
+        {icon && !isNarrow && <Icon name={icon} tone={tone} size={16} />}
         <Text variant="label" tone="secondary" style={layout.shrink}>
           {label}
         </Text>

@@ -1,4 +1,4 @@
-import { StyleSheet, View } from 'react-native';
+import { type ScrollViewProps, StyleSheet, View } from 'react-native';
 
 import { useSync } from '@/providers/session';
 import { useText } from '@/providers/text';
@@ -22,7 +22,7 @@ interface ListProps<Row> {
   filtered?: boolean;
   /** Scrolls away with the rows. */
   header?: ReactElement;
-  onScroll?: () => void;
+  onScroll?: ScrollViewProps['onScroll'];
 }
 
 function Gap(): ReactNode {
