@@ -19,7 +19,7 @@ test('check 4: an estimate converts to an invoice in one tap, and only once', as
   await see('Unpaid');
   await see('LED bulb');
   await seeFigure('Total', '₹236.00');
-  await tap(/Estimate EST-0001/);
+  await tap(/EST-0001/);
   await see('Converted');
   await seeNo('Convert to invoice');
   await phone.open(`/edit-document?convertId=${estimate.id}`);
@@ -36,7 +36,7 @@ test('a return starts from its bill, lessens the due, and the next offers what i
   await tap('One more LED bulb');
   await tap('Save');
 
-  await tap(/Invoice INV-0001/);
+  await tap(/INV-0001/);
   await see('₹472 due by 07/01/2027');
   await choose('More', 'Return');
   await see('Up to 4 pcs');
@@ -121,11 +121,11 @@ test('the list is searched by name and by number', async () => {
   await shop.sell(bulb, 1, { party: await shop.addParty({ name: 'Asha Patil' }) });
   await phone.launch('/books');
 
-  await type('Name or number', 'asha');
+  await type('Name or no.', 'asha');
   await seeNo('Ganesh Stores');
   await see('Asha Patil');
 
-  await type('Name or number', '1');
+  await type('Name or no.', '1');
   await seeNo('Asha Patil');
   await see('Ganesh Stores');
 });

@@ -105,6 +105,7 @@ async function ordersALoadAndReceivesItInTheYard() {
   await seeFigure('IGST', '₹12,420.00');
   await save();
   await tap('Convert to purchase bill');
+  await tap('Keep old prices');
   await see('Unpaid');
 }
 

@@ -12,7 +12,8 @@ const LETTER_WIDTHS: [letters: RegExp, width: number][] = [
   [/[aceksvxyz]/, 0.54],
   [/[a-z0-9₹]/, 0.6],
   [/[!-~]/, 0.76],
-  // Tamil and Malayalam, then the other Indian scripts.
+  // Tamil and Malayalam's double vowel signs, their other letters, then the other Indian scripts.
+  [/[\u0bc8-\u0bcc]|[\u0d48-\u0d4c]/, 1.6],
   [/[\u0b80-\u0bff\u0d00-\u0d7f]/, 0.88],
   [/[\u0900-\u0cff]/, 0.66],
 ];

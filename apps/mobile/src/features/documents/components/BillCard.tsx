@@ -1,7 +1,8 @@
-import { IconTile, ListCard, Text } from '@/components';
+import { IconTile, ListCard, Text, useIsNarrow } from '@/components';
 import { useText } from '@/providers/text';
 import { formatDay } from '@bahi/core/dates';
 import { formatRupees } from '@bahi/core/money';
+import { dotted } from '@bahi/core/text';
 
 import { openDocument } from '../links';
 import { KIND_ICONS } from './kind-icons';
@@ -15,11 +16,15 @@ export function BillCard({ bill }: { bill: BillRow }): ReactNode {
   const kind = t(`common.kinds.${bill.kind}`);
   const showsInitials = bill.kind === 'invoice' && bill.partyName !== '';
   const isPartlyDue = bill.due > 0 && bill.due < bill.total;
+  const date = formatDay(bill.date);
+  // A narrow card has no icon to tell a challan from a purchase.
+  const namesKind = useIsNarrow() && bill.kind !== 'invoice' && bill.partyName !== '';
+  const lines = namesKind ? [kind, dotted(bill.number, date)] : [bill.number || kind, date];
 
   return (
     <ListCard
       title={bill.partyName || kind}
-      subtitle={`${bill.number || kind}\n${formatDay(bill.date)}`}
+      subtitle={lines.join('\n')}
       leading={showsInitials ? undefined : <IconTile icon={KIND_ICONS[bill.kind]} size={44} />}
       value={formatRupees(bill.total)}
       valueTone={bill.status === 'cancelled' ? 'neutral' : undefined}

@@ -48,7 +48,9 @@ function StandingCard({ document, standing }: StandingProps): ReactNode {
     <Card style={styles.card}>
       <Row gap="sm">
         <Row gap="sm" wrap fill style={styles.figure}>
-          <Text variant="title">{formatRupees(total)}</Text>
+          <Text variant="title" numberOfLines={1} adjustsFontSizeToFit>
+            {formatRupees(total)}
+          </Text>
           <StatusPill status={status} />
         </Row>
         {others.includes('edit') && <IconButton {...actions.edit} tone="neutral" />}
@@ -88,8 +90,8 @@ function Ties({ standing: { linked, payments } }: Pick<StandingProps, 'standing'
         <MenuRow
           key={bill.id}
           icon={KIND_ICONS[bill.kind]}
-          label={`${t(`common.kinds.${bill.kind}`)} ${bill.number}`}
-          hint={dotted(formatDay(bill.date), formatRupees(bill.total))}
+          label={t(`common.kinds.${bill.kind}`)}
+          hint={dotted(bill.number, formatDay(bill.date), formatRupees(bill.total))}
           onPress={() => openDocument(bill)}
         />
       ))}

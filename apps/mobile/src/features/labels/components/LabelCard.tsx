@@ -1,5 +1,3 @@
-import { View } from 'react-native';
-
 import { Button, Card, Column, IconButton, Loaded, Row, TextField } from '@/components';
 import { Code } from '@/features/printing/components/paper/Code';
 import { Paper } from '@/features/printing/components/paper/Paper';
@@ -15,7 +13,7 @@ import type { Control } from 'react-hook-form';
 function Sticker({ name, price, barcode, modules }: Label): ReactNode {
   return (
     <Paper maxWidth={220}>
-      <View>
+      <Column gap="xs">
         <PaperText align="center" numberOfLines={1}>
           {name}
         </PaperText>
@@ -26,7 +24,7 @@ function Sticker({ name, price, barcode, modules }: Label): ReactNode {
         <PaperText kind="faint" align="center">
           {barcode}
         </PaperText>
-      </View>
+      </Column>
     </Paper>
   );
 }

@@ -1,14 +1,6 @@
 import { type ReactNode, useState } from 'react';
 
-import {
-  type Action,
-  ActionSheet,
-  Button,
-  IconButton,
-  type MenuRowProps,
-  Row,
-  useIsOneColumn,
-} from '@/components';
+import { ActionSheet, Button, IconButton, type MenuRowProps, Row } from '@/components';
 import { usePrinterSetup } from '@/features/printing/hooks/usePrinterSetup';
 import { useText } from '@/providers/text';
 import { isRoll, type PaperSize, type PrintModel } from '@bahi/core/printing';
@@ -25,12 +17,6 @@ export function SendBar({ model, size, sending }: SendBarProps): ReactNode {
   const t = useText();
   const [{ device }] = usePrinterSetup();
   const [isChoosing, setChoosing] = useState(false);
-  const isOneColumn = useIsOneColumn();
-  const print = {
-    icon: 'print-outline',
-    label: t('common.print'),
-    onPress: sending.print,
-  } satisfies Action;
 
   const otherWays: MenuRowProps[] = [
     {
@@ -65,11 +51,13 @@ export function SendBar({ model, size, sending }: SendBarProps): ReactNode {
         label={t('printing.preview.otherWays')}
         onPress={() => setChoosing(true)}
       />
-      {isOneColumn ? (
-        <IconButton tone="brand" {...print} />
-      ) : (
-        <Button fill variant="tinted" {...print} />
-      )}
+      <Button
+        fill
+        variant="tinted"
+        icon="print-outline"
+        label={t('common.print')}
+        onPress={sending.print}
+      />
       <Button
         fill
         icon="share-social-outline"

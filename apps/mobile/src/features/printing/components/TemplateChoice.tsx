@@ -85,7 +85,13 @@ export function TemplateChoice({ template, chosen, onPress }: TemplateChoiceProp
       </View>
       <Row gap="xs" justify="center">
         {chosen && <Icon name="checkmark-circle" tone="brand" size={16} />}
-        <Text variant="smallStrong" tone={chosen ? 'brand' : 'secondary'} style={layout.shrink}>
+        <Text
+          variant="smallStrong"
+          tone={chosen ? 'brand' : 'secondary'}
+          numberOfLines={1}
+          adjustsFontSizeToFit
+          style={layout.shrink}
+        >
           {name}
         </Text>
       </Row>

@@ -7,7 +7,7 @@ import { useText } from '@/providers/text';
 import { type Day, formatDay } from '@bahi/core/dates';
 import { type Editing, withDate } from '@bahi/core/documents';
 
-/** It shares the header with the title, so on a narrow screen it says as little as it can. */
+/** It shares the header with the title, so it says as little as it can. */
 export function DateChip({ bill, change }: Editing): ReactNode {
   const t = useText();
   const { DatePicker } = useServices();
@@ -24,7 +24,7 @@ export function DateChip({ bill, change }: Editing): ReactNode {
     <>
       <Chip
         icon={isNarrow && !isToday ? undefined : 'calendar-outline'}
-        label={isNarrow && isToday ? t('common.today') : formatDay(bill.date)}
+        label={isToday ? t('common.today') : formatDay(bill.date)}
         onPress={() => setOpen(true)}
       />
       {open && (

@@ -49,7 +49,6 @@ export function LineList({ lines, renderLine, above, below }: LineListProps): Re
       ListHeaderComponent={<Column gap="sm">{above}</Column>}
       ListFooterComponent={<Column>{below}</Column>}
       contentContainerStyle={styles.content}
-      keyboardDismissMode="on-drag"
       onContentSizeChange={followNewLine}
     />
   );

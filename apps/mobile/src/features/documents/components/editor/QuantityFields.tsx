@@ -21,19 +21,20 @@ export function UnitSwitch({ line, rework, item }: LineForm & { item: Item | nul
   );
 }
 
-/** On a narrow screen a long unit would leave no room for the digits. */
+/** On a narrow screen a long unit would crowd out the digits, so it joins the label. */
 export function QuantityField({ form, line }: LineForm): ReactNode {
   const t = useText();
   const isNarrow = useIsNarrow();
+  const quantity = t('common.quantity');
   const unit = unitLabel(t, line.unit);
   return (
     <TextField
       control={form.control}
       name="qty"
       kind="quantity"
-      label={t('common.quantity')}
+      label={isNarrow ? `${quantity} (${unit})` : quantity}
+      aria-label={quantity}
       suffix={isNarrow ? undefined : unit}
-      hint={isNarrow ? unit : undefined}
       autoFocus={line.name !== ''}
     />
   );

@@ -48,7 +48,9 @@ function Signature({ forShop, image, caption }: PrintModel['signature']): ReactN
         {forShop}
       </PaperText>
       <Image source={image} contentFit="contain" contentPosition="right" style={styles.signature} />
-      <PaperText kind="faint">{caption}</PaperText>
+      <PaperText kind="faint" align="right">
+        {caption}
+      </PaperText>
     </Column>
   );
 }
@@ -83,7 +85,9 @@ export function BillPaper({ model, ref }: { model: PrintModel; ref?: Ref<View> }
       {upi && (
         <Column gap="none" align="center">
           <UpiQr link={upi.link} size={144} />
-          <PaperText kind="strong">{upi.caption}</PaperText>
+          <PaperText kind="strong" align="center">
+            {upi.caption}
+          </PaperText>
           <PaperText>{upi.id}</PaperText>
         </Column>
       )}
