@@ -8,6 +8,8 @@ import { useBackupState } from '../hooks/useBackupState';
 
 import type { ReactNode } from 'react';
 
+const unbroken = (text: string): string => text.replaceAll(' ', '\u00a0');
+
 export function BackupCard(): ReactNode {
   const t = useText();
   const sync = useSync();
@@ -23,7 +25,7 @@ export function BackupCard(): ReactNode {
           <Text variant="small" tone="secondary">
             {lastSyncedAt === null
               ? t('backup.never')
-              : t('backup.lastBackup', { time: formatInstant(lastSyncedAt) })}
+              : t('backup.lastBackup', { time: unbroken(formatInstant(lastSyncedAt)) })}
           </Text>
         </Column>
       </Row>

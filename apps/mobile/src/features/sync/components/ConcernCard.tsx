@@ -20,9 +20,19 @@ export function ConcernCard({ concern }: { concern: Concern }): ReactNode {
     await settle(concern, choice);
   }
 
+  const buttons = concern.choices.map((choice) => (
+    <Button
+      key={choice}
+      variant="tinted"
+      tone={choice === 'discard' ? 'bad' : 'brand'}
+      label={t(`sync.choices.${choice}`)}
+      onPress={() => choose(choice)}
+    />
+  ));
+
   return (
     <Card>
-      <Text variant="strong" tone="warning">
+      <Text role="heading" variant="strong" tone="warning">
         {t(`sync.concerns.${kind}`)}
       </Text>
       {reason && <Text variant="small">{describeCode(i18n, reason)}</Text>}
@@ -34,6 +44,8 @@ export function ConcernCard({ concern }: { concern: Concern }): ReactNode {
         />
       ))}
       <RecordCard record={subject} opens={!wasReplaced} showsAuthor />
+      {/* Of two versions, "this one" must be the one right above the button. */}
+      {wasReplaced && buttons}
       {others.length > 0 && (
         <Text variant="label" tone="secondary">
           {t('backup.inTheBooks')}
@@ -42,15 +54,7 @@ export function ConcernCard({ concern }: { concern: Concern }): ReactNode {
       {others.map((other) => (
         <RecordCard key={other.id} record={other} showsAuthor />
       ))}
-      {concern.choices.map((choice) => (
-        <Button
-          key={choice}
-          variant="tinted"
-          tone={choice === 'discard' ? 'bad' : 'brand'}
-          label={t(`sync.choices.${choice}`)}
-          onPress={() => choose(choice)}
-        />
-      ))}
+      {!wasReplaced && buttons}
     </Card>
   );
 }

@@ -1,6 +1,6 @@
 import { router } from 'expo-router';
 
-import { FigureRow, ListCard, Pill } from '@/components';
+import { FigureRow, ListCard, Pill, Row } from '@/components';
 import { recordLink } from '@/navigation/record-link';
 import { useText } from '@/providers/text';
 import { formatDay } from '@bahi/core/dates';
@@ -11,17 +11,6 @@ import { recordTitle } from '@bahi/i18n';
 import type { RecordSummary } from '@bahi/core/sync';
 import type { ReactNode } from 'react';
 
-function Standing({ state, moneyTaken }: RecordSummary): ReactNode {
-  const t = useText();
-  if (state === 'cancelled' || state === 'deleted')
-    return <Pill tone="neutral" label={t(`sync.actions.${state}`)} />;
-  return (
-    moneyTaken > 0 && (
-      <Pill tone="good" label={t('backup.moneyTaken', { amount: formatRupees(moneyTaken) })} />
-    )
-  );
-}
-
 interface RecordCardProps {
   record: RecordSummary;
   /** False for a version that is not the one in the books. */
@@ -31,7 +20,9 @@ interface RecordCardProps {
 
 export function RecordCard({ record, opens = true, showsAuthor }: RecordCardProps): ReactNode {
   const t = useText();
-  const link = opens && record.state !== 'deleted' ? recordLink(record) : null;
+  const { state, moneyTaken } = record;
+  const isGone = state === 'cancelled' || state === 'deleted';
+  const link = opens && state !== 'deleted' ? recordLink(record) : null;
 
   return (
     <ListCard
@@ -39,9 +30,14 @@ export function RecordCard({ record, opens = true, showsAuthor }: RecordCardProp
       title={recordTitle(t, record)}
       subtitle={dotted(record.date && formatDay(record.date), record.kind && record.name)}
       value={record.amount === null ? undefined : formatRupees(record.amount)}
-      trailing={<Standing {...record} />}
+      trailing={isGone && <Pill tone="neutral" label={t(`sync.actions.${state}`)} />}
       onPress={link ? () => router.push(link) : undefined}
     >
+      {!isGone && moneyTaken > 0 && (
+        <Row>
+          <Pill tone="good" label={t('backup.moneyTaken', { amount: formatRupees(moneyTaken) })} />
+        </Row>
+      )}
       {showsAuthor && <FigureRow label={t('entry.savedBy')} value={formatPhone(record.author)} />}
     </ListCard>
   );
