@@ -3,7 +3,7 @@ import type { Tour } from '../tour.mts';
 export { DEMO_OWNER as ownLogin } from '@bahi/server/dev/logins';
 
 /** The pictures in docs/images, which are taken with `--scale 2`. */
-export async function walk({ open, tap, idOf, shot }: Tour) {
+export async function walk({ open, tap, scroll, idOf, shot }: Tour) {
   await open('/');
   await shot('home');
   await open(`/document/${await idOf('document', '"kind":"invoice","state":"issued"')}`);
@@ -12,5 +12,6 @@ export async function walk({ open, tap, idOf, shot }: Tour) {
   await shot('khata');
   await open('/cash-sale');
   for (const name of ['Wheat Atta 5 kg', 'LED Bulb 9 W', 'Cow Ghee 500 ml']) await tap(name);
+  await scroll(-10_000);
   await shot('counter');
 }

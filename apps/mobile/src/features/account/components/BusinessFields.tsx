@@ -63,7 +63,7 @@ export function BusinessFields({ form, underShopType }: BusinessFieldsProps): Re
       <GstinField
         control={control}
         name="gstin"
-        hint={t('account.business.gstinHint')}
+        hint={isRegistered ? undefined : t('account.business.gstinHint')}
         onState={(stateCode) => form.setValue('stateCode', stateCode, { shouldValidate: true })}
       />
       {isRegistered && (

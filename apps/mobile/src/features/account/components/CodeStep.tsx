@@ -58,6 +58,7 @@ export function CodeStep({
         label={t('account.signIn.code')}
         maxLength={CODE_LENGTH}
         autoFocus
+        selectTextOnFocus
         autoComplete="one-time-code"
         style={{ fontSize: typography.title.fontSize, letterSpacing: space.sm }}
       />

@@ -2,7 +2,7 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { type ReactNode, useState } from 'react';
 import { useForm } from 'react-hook-form';
 
-import { Button, Column, Row, Screen, Select, TextField } from '@/components';
+import { Button, Column, Row, Screen, Select, TextField, useIsOneColumn } from '@/components';
 import { useServices } from '@/providers/services';
 import { useSessionState } from '@/providers/session';
 import { useText } from '@/providers/text';
@@ -28,6 +28,7 @@ export function MobileStep({
   const t = useText();
   const { session } = useServices();
   const whySignedOut = useSessionState((state) => state.problem);
+  const isOneColumn = useIsOneColumn();
   const [country, setCountry] = useState(COUNTRY_CODE);
   const form = useForm({
     resolver: zodResolver(mobileFormSchema),
@@ -49,7 +50,7 @@ export function MobileStep({
       }
     >
       <Intro title={t('account.signIn.title')} message={t('account.signIn.message')} />
-      <Row align="flex-start">
+      <Row align="flex-start" wrap={isOneColumn}>
         <Column style={{ minWidth: 96 }}>
           <Select
             label={t('account.signIn.country')}
@@ -58,11 +59,12 @@ export function MobileStep({
             onChange={setCountry}
           />
         </Column>
-        <Column fill>
+        <Column fill style={isOneColumn && { minWidth: '100%' }}>
           <TextField
             control={form.control}
             name="phone"
             kind="phone"
+            autoFocus={knownPhone === ''}
             autoComplete="tel-national"
             label={t('account.signIn.mobile')}
           />

@@ -4,7 +4,7 @@ import { StyleSheet } from 'react-native';
 import { Button, Icon, Labelled, Tappable } from '@/components';
 import { useServices } from '@/providers/services';
 import { useText } from '@/providers/text';
-import { layout, lightColors, radius, useTheme } from '@/theme';
+import { layout, lightColors, radius, space, useTheme } from '@/theme';
 import { NO_PICTURE, type Picture } from '@bahi/core/business';
 
 import type { ReactNode } from 'react';
@@ -19,6 +19,8 @@ export function PictureInput({ label, value, onChange }: PictureInputProps): Rea
   const t = useText();
   const services = useServices();
   const { colors } = useTheme();
+  // A picture is shown on white, as it will be printed.
+  const ground = value.dataUri ? lightColors.card : colors.card;
 
   async function pick(): Promise<void> {
     const dataUri = await services.pickPicture();
@@ -33,11 +35,11 @@ export function PictureInput({ label, value, onChange }: PictureInputProps): Rea
         style={[
           styles.frame,
           layout.centre,
-          { borderColor: colors.border, backgroundColor: colors.card },
+          { borderColor: colors.border, backgroundColor: ground },
         ]}
       >
         {value.dataUri ? (
-          <Image source={{ uri: value.dataUri }} contentFit="contain" style={styles.onPaper} />
+          <Image source={{ uri: value.dataUri }} contentFit="contain" style={styles.picture} />
         ) : (
           <Icon name="image-outline" tone="brand" size={28} />
         )}
@@ -52,10 +54,10 @@ export function PictureInput({ label, value, onChange }: PictureInputProps): Rea
 const styles = StyleSheet.create({
   frame: {
     height: 88,
+    padding: space.sm,
     borderRadius: radius.control,
     borderWidth: 1,
     borderStyle: 'dashed',
-    overflow: 'hidden',
   },
-  onPaper: { width: '100%', height: '100%', backgroundColor: lightColors.card },
+  picture: { width: '100%', height: '100%' },
 });

@@ -1,10 +1,10 @@
 import { router } from 'expo-router';
 import { StyleSheet } from 'react-native';
 
-import { Card, IconTile, Tappable, Text } from '@/components';
+import { Card, IconTile, Tappable, Text, useIsNarrow } from '@/components';
 import { useIsOwner } from '@/providers/session';
 import { useText } from '@/providers/text';
-import { space, TOUCH_SIZE } from '@/theme';
+import { layout, space, TOUCH_SIZE } from '@/theme';
 
 import type { ReactNode } from 'react';
 
@@ -33,10 +33,11 @@ function wordToALine(label: string): string {
 export function QuickButtons(): ReactNode {
   const t = useText();
   const isOwner = useIsOwner();
+  const isCrowded = useIsNarrow() && isOwner;
   const buttons = isOwner ? FOR_OWNERS : FOR_EVERYONE;
 
   return (
-    <Card style={styles.card}>
+    <Card style={[styles.card, isCrowded && styles.toEdges]}>
       {buttons.map(({ name, icon, tone, href }) => {
         const label = t(`home.quick.${name}`);
         return (
@@ -44,7 +45,7 @@ export function QuickButtons(): ReactNode {
             key={name}
             aria-label={label}
             onPress={() => router.push(href)}
-            style={styles.button}
+            style={[styles.button, !isOwner && layout.fill]}
           >
             <IconTile icon={icon} tone={tone} size={44} />
             <Text variant="label" align="center">
@@ -64,6 +65,12 @@ const styles = StyleSheet.create({
     columnGap: 0,
     paddingHorizontal: space.xs,
     paddingVertical: space.md,
+  },
+  toEdges: {
+    marginHorizontal: -space.lg,
+    borderRadius: 0,
+    borderLeftWidth: 0,
+    borderRightWidth: 0,
   },
   button: {
     flexGrow: 1,

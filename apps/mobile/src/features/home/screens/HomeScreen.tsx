@@ -27,8 +27,8 @@ export function HomeScreen(): ReactNode {
       <FirstInvoice />
       {isOwner && <Figures />}
       <QuickButtons />
-      <PendingBanner />
       <AttentionNotices />
+      <PendingBanner />
       <UnfinishedBills />
       {isOwner && (
         <>

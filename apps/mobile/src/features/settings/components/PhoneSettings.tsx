@@ -7,13 +7,7 @@ import { useLockMode } from '@/features/lock/hooks/useLockMode';
 import { useText } from '@/providers/text';
 import { useSetting } from '@/stores/settings';
 import { THEME_CHOICES, THEME_SETTING } from '@/theme';
-import { LANGUAGE_CODES, LANGUAGES } from '@bahi/i18n';
-
-const LANGUAGE_OPTIONS = LANGUAGE_CODES.map((code) => ({
-  value: code,
-  label: LANGUAGES[code].name,
-  hint: LANGUAGES[code].englishName,
-}));
+import { LANGUAGE_OPTIONS, LANGUAGES } from '@bahi/i18n';
 
 /** What belongs to the phone and not to the business. Billers have these too. */
 export function PhoneSettings(): ReactNode {
