@@ -26,6 +26,7 @@ const SHOP_GROUPS: Record<ShopType, GroupId[]> = {
   bakery: ['bakery', 'snacks', 'dairy', 'drinks'],
   cafe: ['menu', 'drinks', 'snacks'],
   services: ['trades', 'repairs', 'personalServices'],
+  other: ['household', 'personalCare', 'snacks', 'drinks'],
 };
 
 export interface CatalogueGood {

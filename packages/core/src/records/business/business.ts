@@ -19,6 +19,7 @@ export const SHOP_TYPES = [
   'bakery',
   'cafe',
   'services',
+  'other',
 ] as const;
 
 export type ShopType = (typeof SHOP_TYPES)[number];

@@ -6,7 +6,7 @@ import { useRecentBills } from '../hooks/useHome';
 
 import type { ReactNode } from 'react';
 
-/** Leads Home until there is a bill. */
+/** Shown until there is a bill. */
 export function FirstInvoice(): ReactNode {
   const t = useText();
   if (useRecentBills().data?.length !== 0) return null;

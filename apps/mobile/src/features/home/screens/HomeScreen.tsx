@@ -14,17 +14,20 @@ import { LowStockNotice } from '../components/LowStockNotice';
 import { QuickButtons } from '../components/QuickButtons';
 import { RecentBills } from '../components/RecentBills';
 import { RecentCustomers } from '../components/RecentCustomers';
+import { useRecentCustomers } from '../hooks/useHome';
 
 import type { ReactNode } from 'react';
 
 /** Notices come and go, so they sit below the quick buttons, which then never move under a thumb. */
 export function HomeScreen(): ReactNode {
   const isOwner = useIsOwner();
+  // A shop that has customers and no bills may only want the khata, so its figures come first.
+  const isNew = useRecentCustomers().data?.length === 0;
   useCatalogueOffer();
 
   return (
     <Screen top={<HomeHeader />}>
-      <FirstInvoice />
+      {isNew && <FirstInvoice />}
       {isOwner && <Figures />}
       <QuickButtons />
       <AttentionNotices />
@@ -38,6 +41,7 @@ export function HomeScreen(): ReactNode {
           <RecentCustomers />
         </>
       )}
+      {!isNew && <FirstInvoice />}
       <RecentBills />
     </Screen>
   );
