@@ -1,7 +1,7 @@
-import { listRecords } from '@bahi/core/books';
+import { inTransaction, listRecords } from '@bahi/core/books';
 
 import { ownersPhone } from '../phone';
-import { see, seeFigure, tap } from '../user';
+import { choose, see, seeFigure, tap } from '../user';
 
 async function chooseFile(phone, bytes) {
   phone.files.nextPick = { name: 'old-app.csv', bytes };
@@ -20,6 +20,7 @@ test('items are imported once the question is answered and the bad row is left o
   await tap('Import');
 
   await see('Import finished');
+  await see('1 row could not be read');
   expect(await listRecords(shop.books, 'item')).toMatchObject([
     { name: 'Fan', barcode: '0123', gstRate: 1800 },
   ]);
@@ -49,6 +50,22 @@ test('an exported sheet is shared, and changes nothing when it comes back', asyn
   await chooseFile(phone, phone.sharing.sharedFiles[0].content);
 
   await seeFigure('Already the same', '1');
+});
+
+test('Back waits while an import is being saved', async () => {
+  const { phone, shop } = await ownersPhone();
+  await phone.launch('/items');
+  await choose('More', 'Import or export');
+  await chooseFile(phone, Buffer.from('Item,GST\nFan,18'));
+  await seeFigure('New', '1');
+  let freeTheBooks;
+  void inTransaction(shop.books, () => new Promise((resolve) => (freeTheBooks = resolve)));
+
+  await tap('Import');
+  await tap('Back');
+  freeTheBooks();
+
+  await see('Import finished');
 });
 
 test('a file over 20 MB is refused', async () => {

@@ -17,10 +17,10 @@ function Fault({ row, text, reason, details }: BadRow): ReactNode {
       <Text variant="label" tone="secondary">
         {t('importing.row', { row })}
       </Text>
-      <Text variant="small" numberOfLines={2}>
+      <Text variant="smallStrong" numberOfLines={2}>
         {text}
       </Text>
-      <Text variant="smallStrong" tone="bad">
+      <Text variant="small" tone="bad">
         {describeCode(i18n, reason, details)}
       </Text>
     </Column>

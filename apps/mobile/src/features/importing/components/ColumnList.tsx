@@ -1,9 +1,9 @@
 import { type ReactNode, useState } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { Column, Icon, Menu, OptionSheet, Row, Tappable, Text } from '@/components';
+import { Column, Icon, Menu, OptionSheet, Row, Tappable, Text, useIsOneColumn } from '@/components';
 import { useText } from '@/providers/text';
-import { space, TOUCH_SIZE } from '@/theme';
+import { layout, space, TOUCH_SIZE } from '@/theme';
 import {
   type Columns,
   FIELD_LABELS,
@@ -28,6 +28,7 @@ export function ColumnList<Field extends keyof typeof FIELD_LABELS>({
   onChange,
 }: ColumnListProps<Field>): ReactNode {
   const t = useText();
+  const isOneColumn = useIsOneColumn();
   const [open, setOpen] = useState<TableColumn | null>(null);
 
   function labelOf(field: Field | null): string {
@@ -41,8 +42,8 @@ export function ColumnList<Field extends keyof typeof FIELD_LABELS>({
           const field = fieldAt(columns, each.column);
           return (
             <Tappable key={each.column} onPress={() => setOpen(each)}>
-              <Row gap="sm" style={styles.row}>
-                <Column gap="none" fill>
+              <Row gap="sm" wrap={isOneColumn} style={styles.row}>
+                <Column gap="none" style={isOneColumn ? styles.wholeLine : layout.fill}>
                   <Text numberOfLines={2}>{each.name}</Text>
                   {!!each.example && (
                     <Text variant="small" tone="secondary" numberOfLines={1}>
@@ -54,7 +55,7 @@ export function ColumnList<Field extends keyof typeof FIELD_LABELS>({
                   variant={field ? 'smallStrong' : 'small'}
                   tone={field ? 'brand' : 'secondary'}
                   align="right"
-                  style={styles.field}
+                  style={!isOneColumn && styles.field}
                 >
                   {labelOf(field)}
                 </Text>
@@ -79,5 +80,6 @@ export function ColumnList<Field extends keyof typeof FIELD_LABELS>({
 
 const styles = StyleSheet.create({
   row: { minHeight: TOUCH_SIZE, paddingHorizontal: space.lg, paddingVertical: space.sm },
-  field: { maxWidth: '45%' },
+  wholeLine: { width: '100%' },
+  field: { maxWidth: '52%' },
 });

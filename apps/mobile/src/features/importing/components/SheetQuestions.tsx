@@ -1,5 +1,6 @@
-import { Card, Chips } from '@/components';
+import { Card, Chip, Row, Text } from '@/components';
 import { useText } from '@/providers/text';
+import { space } from '@/theme';
 import { type Asked, CHOICES, type Sheet, withAnswer } from '@bahi/core/importing';
 import { formatPercent } from '@bahi/core/money';
 
@@ -14,16 +15,20 @@ interface SheetQuestionsProps {
 export function SheetQuestions({ sheet, questions, onChange }: SheetQuestionsProps): ReactNode {
   const t = useText();
   return questions.map(({ question, name }) => (
-    <Card key={question}>
-      <Chips
-        label={t(`importing.questions.${question}`, { name })}
-        options={CHOICES[question].map((value) => ({
-          value,
-          label: typeof value === 'number' ? formatPercent(value) : t(`importing.answers.${value}`),
-        }))}
-        value={sheet.answers[question]}
-        onChange={(answer) => onChange(withAnswer(sheet, question, answer))}
-      />
+    <Card key={question} style={{ gap: space.xs, paddingVertical: space.md }}>
+      <Text variant="strong">{t(`importing.questions.${question}`, { name })}</Text>
+      <Row gap="sm" wrap style={{ rowGap: 0 }}>
+        {CHOICES[question].map((answer) => (
+          <Chip
+            key={answer}
+            label={
+              typeof answer === 'number' ? formatPercent(answer) : t(`importing.answers.${answer}`)
+            }
+            selected={answer === sheet.answers[question]}
+            onPress={() => onChange(withAnswer(sheet, question, answer))}
+          />
+        ))}
+      </Row>
     </Card>
   ));
 }

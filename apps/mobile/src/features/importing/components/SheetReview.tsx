@@ -1,3 +1,4 @@
+import { usePreventRemove } from 'expo-router/react-navigation';
 import { type ReactNode, useState } from 'react';
 
 import { Button, IconButton, Loaded, Notice, Screen, Toggle } from '@/components';
@@ -39,12 +40,18 @@ export default function SheetReview({
   const t = useText();
   const [sheet, setSheet] = useState(file.sheet);
   const [leaveOutBadRows, setLeaveOutBadRows] = useState(false);
+  const [importing, setImporting] = useState(false);
   const progress = useProgress();
   const query = useSheetPreview(file.id, sheet, progress);
   const save = useBooksAction(importSheet);
 
+  // Leaving would look like cancelling, while the import went on unseen.
+  usePreventRemove(importing, () => {});
+
   async function start(): Promise<void> {
-    onImported(await progress.track((onProgress) => save(sheet, { leaveOutBadRows, onProgress })));
+    setImporting(true);
+    const saving = progress.track((onProgress) => save(sheet, { leaveOutBadRows, onProgress }));
+    onImported(await saving.finally(() => setImporting(false)));
   }
 
   function renderPreview(preview: SheetPreview | null): ReactNode {
@@ -66,6 +73,7 @@ export default function SheetReview({
         <IconButton
           icon="folder-open-outline"
           label={t('importing.chooseFile')}
+          disabled={importing}
           onPress={onChooseAnother}
         />
       }

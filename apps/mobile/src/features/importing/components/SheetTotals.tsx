@@ -1,6 +1,6 @@
 import { Card, Column, Divider, FigureRow } from '@/components';
 import { useText } from '@/providers/text';
-import { formatRupees } from '@bahi/core/money';
+import { formatCount, formatRupees } from '@bahi/core/money';
 
 import type { SheetKind, SheetPreview } from '@bahi/core/importing';
 import type { ReactNode } from 'react';
@@ -17,9 +17,9 @@ export function SheetTotals({
   return (
     <Card>
       <Column gap="sm">
-        <FigureRow strong label={t('importing.added')} value={String(totals.added)} />
-        <FigureRow label={t('importing.updated')} value={String(totals.updated)} />
-        <FigureRow label={t('importing.unchanged')} value={String(totals.unchanged)} />
+        <FigureRow strong label={t('importing.added')} value={formatCount(totals.added)} />
+        <FigureRow label={t('importing.updated')} value={formatCount(totals.updated)} />
+        <FigureRow label={t('importing.unchanged')} value={formatCount(totals.unchanged)} />
         <Divider />
         {kind === 'items' ? (
           <FigureRow strong label={t('importing.fields.openingValue')} value={worth} />

@@ -6,6 +6,7 @@ import { goBack } from '@/navigation/go-back';
 import { useBooks } from '@/providers/session';
 import { useText } from '@/providers/text';
 
+import { BadRows } from '../components/BadRows';
 import { SheetTotals } from '../components/SheetTotals';
 import { useExportSheet } from '../hooks/useExportSheet';
 import { usePickFile } from '../hooks/usePickFile';
@@ -43,6 +44,7 @@ export function ImportScreen(): ReactNode {
           message={file?.name ?? ''}
         />
         <SheetTotals kind={kind} totals={imported} />
+        <BadRows rows={imported.badRows} />
       </Screen>
     );
   }
@@ -68,7 +70,7 @@ export function ImportScreen(): ReactNode {
 
   return (
     <Screen title={title}>
-      <Card>
+      <Card style={{ padding: 0 }}>
         <EmptyState
           icon="document-attach-outline"
           title={t(`importing.intro.${kind}`)}
