@@ -102,7 +102,8 @@ export async function addPurchaseLine(name, texts) {
 }
 
 export async function showBarcode(code) {
-  fireEvent(await screen.findByTestId('viewfinder'), 'code', code);
+  // The camera goes on seeing under an open sheet.
+  fireEvent(await screen.findByTestId('viewfinder', { includeHiddenElements: true }), 'code', code);
   await settle();
 }
 

@@ -9,9 +9,10 @@ import { billersPhone, ownersPhone, signedInPhone } from '../phone';
 import { choose, countTaps, see, seeFigure, seeNo, tap, type } from '../user';
 
 // Every word on a screen is drawn by Text, so its calls tell what a tap has drawn again.
-jest.mock('@/components/Text', () => ({
-  Text: jest.fn(jest.requireActual('@/components/Text').Text),
-}));
+jest.mock('@/components/Text', () => {
+  const real = jest.requireActual('@/components/Text');
+  return { ...real, Text: jest.fn(real.Text) };
+});
 
 const SOAP_CODE = '8901030000011';
 

@@ -60,6 +60,11 @@ export function withUnitWords(t: Labels<UnitKey>, details: ProblemDetails): Prob
   return { ...details, unit: unitLabel(t, unit) };
 }
 
+/** Keeps a pack size such as "5 kg" on one line. */
+export function withSizeUnbroken(name: string): string {
+  return name.replace(/(\d) (?=[a-z]{1,2}\b)/gi, '$1\u00a0');
+}
+
 /** `₹33.70 / strip` */
 export function priceText(
   item: Item,

@@ -1,6 +1,6 @@
-import { Divider, LongList } from '@/components';
+import { Divider, LongList, Text } from '@/components';
 import { useText } from '@/providers/text';
-import { layout } from '@/theme';
+import { layout, space } from '@/theme';
 import { formatPercent } from '@bahi/core/money';
 import { unitLabel } from '@bahi/i18n';
 
@@ -60,6 +60,11 @@ export function CatalogueList({ groups, ticked, onChange }: CatalogueListProps):
     <LongList
       data={entriesOf(groups, t)}
       keyExtractor={(entry) => entry.key}
+      ListHeaderComponent={
+        <Text variant="small" tone="secondary" style={{ paddingTop: space.sm }}>
+          {t('catalogues.intro')}
+        </Text>
+      }
       ItemSeparatorComponent={Divider}
       contentContainerStyle={layout.gutter}
       renderItem={({ item: { label, hint, heading, ids } }) => (

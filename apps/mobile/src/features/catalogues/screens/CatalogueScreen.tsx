@@ -37,7 +37,6 @@ function Catalogue({ ownType }: { ownType: ShopType }): ReactNode {
   const top = (
     <Select
       label={t('catalogues.shopType')}
-      hint={t('catalogues.intro')}
       options={SHOP_TYPES.map((value) => ({ value, label: t(`catalogues.shopTypes.${value}`) }))}
       value={shopType}
       onChange={setShopType}

@@ -1,7 +1,7 @@
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 
-import { Column, Icon, Text } from '@/components';
+import { BAR_TEXT_SCALE, Column, Icon, Text, TextScaleLimit } from '@/components';
 import { useText } from '@/providers/text';
 import { radius, space, useTheme } from '@/theme';
 
@@ -36,7 +36,9 @@ export function BillPanel({ till }: { till: Till }): ReactNode {
   const isEmpty = useStore(till.state, ({ cart }) => cart.lines.length === 0);
   return (
     <View style={[styles.panel, { backgroundColor: colors.card, borderColor: colors.border }]}>
-      {isEmpty ? <Waiting till={till} /> : <Cart till={till} />}
+      <TextScaleLimit value={BAR_TEXT_SCALE}>
+        {isEmpty ? <Waiting till={till} /> : <Cart till={till} />}
+      </TextScaleLimit>
     </View>
   );
 }

@@ -7,6 +7,7 @@ import { useText } from '@/providers/text';
 import { layout, space, TOUCH_SIZE } from '@/theme';
 import { countText, lineTotal, stepInCart, type Till } from '@bahi/core/counter';
 import { type BillLine, taxSplitOf } from '@bahi/core/documents';
+import { withSizeUnbroken } from '@bahi/core/items';
 import { formatRupees } from '@bahi/core/money';
 import { dotted } from '@bahi/core/text';
 
@@ -35,7 +36,7 @@ export function CartLine({ till, lineKey, onOpen }: CartLineProps): ReactNode {
     <Row gap="sm" style={styles.line}>
       <Tappable onPress={() => onOpen(line)} style={[layout.fill, styles.name]}>
         <Text variant="smallStrong" numberOfLines={2}>
-          {line.name}
+          {withSizeUnbroken(line.name)}
         </Text>
         <Text variant="small" tone="secondary" numberOfLines={1}>
           {dotted(formatRupees(lineTotal(line, tax)), line.batch?.code)}

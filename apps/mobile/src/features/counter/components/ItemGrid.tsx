@@ -6,7 +6,7 @@ import { Card, LongList, Text } from '@/components';
 import { useText } from '@/providers/text';
 import { radius, space, useTheme } from '@/theme';
 import { isLoose, type Till } from '@bahi/core/counter';
-import { priceUnit } from '@bahi/core/items';
+import { priceUnit, withSizeUnbroken } from '@bahi/core/items';
 import { formatRupees } from '@bahi/core/money';
 import { unitLabel } from '@bahi/i18n';
 
@@ -16,11 +16,6 @@ import type { FlashListRef } from '@shopify/flash-list';
 
 /** The least width of a tile at the usual text size. */
 const TILE_WIDTH = 116;
-
-/** Keeps a pack size such as "5 kg" on one line. */
-function withSizeUnbroken(name: string): string {
-  return name.replace(/(\d) (?=[a-z]{1,2}\b)/gi, '$1\u00a0');
-}
 
 interface TileProps {
   till: Till;

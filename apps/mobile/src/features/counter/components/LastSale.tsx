@@ -1,6 +1,6 @@
 import { router } from 'expo-router';
 
-import { Button, Column, Icon, IconTile, Row, Tappable, Text } from '@/components';
+import { Button, Column, Icon, IconTile, Row, Tappable, Text, useAnnouncement } from '@/components';
 import { useReceipt } from '@/features/printing/hooks/useReceipt';
 import { useText } from '@/providers/text';
 import { layout } from '@/theme';
@@ -18,14 +18,16 @@ export function LastSale({ sale }: { sale: Saved<Document> }): ReactNode {
   const t = useText();
   const receipt = useReceipt();
   const change = changeGiven(sale);
+  const sold = t('counter.sold', { amount: formatRupees(sale.grandTotal) });
+  useAnnouncement(sold);
 
   return (
-    <Column gap="sm" aria-live="polite">
+    <Column gap="sm">
       <Tappable onPress={() => router.push(`/document/${sale.id}`)}>
         <Row>
           <IconTile icon="checkmark" tone="good" size={48} />
           <Text variant="strong" style={layout.fill}>
-            {t('counter.sold', { amount: formatRupees(sale.grandTotal) })}
+            {sold}
           </Text>
           <Icon name="chevron-forward" />
         </Row>

@@ -3,10 +3,12 @@ import { type ReactNode, useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { useStore } from 'zustand';
 
-import { Button, Pair, Row, Sheet, TextField, usePress } from '@/components';
+import { Button, FormSheet, Pair, Row, showError, TextField, usePress } from '@/components';
+import { QuantityField } from '@/features/items/components/QuantityField';
 import { useText } from '@/providers/text';
 import {
   commonMeasures,
+  type Measure,
   measureFormSchema,
   measureFormValues,
   type Till,
@@ -30,17 +32,18 @@ export function MeasureSheet({ till, opened, onClose }: MeasureSheetProps): Reac
   const cart = useStore(till.state, (state) => state.cart);
   const [line, setLine] = useState(opened);
   const measures = commonMeasures(t, line.unit);
-  const { control, handleSubmit, setValue } = useForm({
+  const form = useForm({
     resolver: zodResolver(measureFormSchema),
     defaultValues: measureFormValues(opened),
   });
+  const { control, setValue } = form;
 
-  const { press: submit } = usePress(
-    handleSubmit(async (measure) => {
-      await till.change((bill) => withMeasure(bill, line, measure));
-      onClose();
-    }),
-  );
+  function apply(measure: Measure): Promise<void> {
+    return till.change((bill) => withMeasure(bill, line, measure));
+  }
+
+  // A common weight and the keypad's Enter both stand in for Done.
+  const { press: submit } = usePress(form.handleSubmit((measure) => apply(measure).then(onClose)));
 
   function take(qty: Quantity): Promise<void> {
     setValue('qty', quantityText(qty));
@@ -53,20 +56,12 @@ export function MeasureSheet({ till, opened, onClose }: MeasureSheetProps): Reac
     if (changed.rate !== line.rate) setValue('rate', moneyText(changed.rate));
   }
 
-  function remove(): Promise<void> {
-    onClose();
-    return till.change((bill) => withoutLine(bill, line.key));
+  function remove(): void {
+    till.change((bill) => withoutLine(bill, line.key)).catch(showError);
   }
 
-  const footer = (
-    <Row>
-      <Button fill variant="tinted" tone="bad" label={t('common.remove')} onPress={remove} />
-      <Button fill label={t('common.done')} onPress={submit} />
-    </Row>
-  );
-
   return (
-    <Sheet title={line.name} onClose={onClose} footer={footer}>
+    <FormSheet title={line.name} form={form} onDone={apply} onRemove={remove} onClose={onClose}>
       {measures.length > 0 && (
         <Row gap="sm" align="stretch">
           {measures.map(({ label, qty }) => (
@@ -75,12 +70,11 @@ export function MeasureSheet({ till, opened, onClose }: MeasureSheetProps): Reac
         </Row>
       )}
       <Pair>
-        <TextField
+        <QuantityField
           control={control}
           name="qty"
-          kind="quantity"
           label={t('common.quantity')}
-          suffix={unitLabel(t, line.unit)}
+          unit={line.unit}
           autoFocus
           onChangeText={() => setValue('worth', '')}
           onSubmitEditing={submit}
@@ -102,6 +96,6 @@ export function MeasureSheet({ till, opened, onClose }: MeasureSheetProps): Reac
         label={t('counter.picker.pricePer', { unit: unitLabel(t, rateUnit(line).unit) })}
         onSubmitEditing={submit}
       />
-    </Sheet>
+    </FormSheet>
   );
 }

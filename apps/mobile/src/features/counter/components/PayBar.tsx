@@ -1,7 +1,7 @@
 import { useWindowDimensions } from 'react-native';
 import { useStore } from 'zustand';
 
-import { Button, Column, Row, Text } from '@/components';
+import { BAR_TEXT_SCALE, Button, Column, Row, Text, useIsNarrow } from '@/components';
 import { useBusiness } from '@/providers/business';
 import { useText } from '@/providers/text';
 import { exactCash, type Till } from '@bahi/core/counter';
@@ -13,7 +13,7 @@ import { useSell } from '../hooks/useSell';
 import type { ReactNode } from 'react';
 
 /** More characters than this would squeeze the buttons at headline size. */
-const LONG_TOTAL = 6;
+const LONG_TOTAL = { usual: 6, narrow: 4 };
 
 /** With less room than this, at the usual text size, the buttons go under the total. */
 const BUTTONS_WIDTH = 176;
@@ -27,7 +27,8 @@ interface PayBarProps {
 /** The total, one tap for exact cash, and the way to every other kind of payment. */
 export function PayBar({ till, paying, onPaying }: PayBarProps): ReactNode {
   const t = useText();
-  const { fontScale } = useWindowDimensions();
+  const scale = Math.min(useWindowDimensions().fontScale, BAR_TEXT_SCALE);
+  const longTotal = useIsNarrow() ? LONG_TOTAL.narrow : LONG_TOTAL.usual;
   const firstWay = useBusiness().data?.upiId ? 'upi' : 'cash';
   const sell = useSell(till);
   const total = useStore(till.state, ({ priced }) => priced.grandTotal);
@@ -40,17 +41,17 @@ export function PayBar({ till, paying, onPaying }: PayBarProps): ReactNode {
         gap="none"
         accessible
         aria-label={`${t('common.total')} ${amount}`}
-        style={{ minWidth: 76 }}
+        style={{ minWidth: 68 }}
       >
         <Text variant="label" tone="secondary">
           {t('common.total')}
         </Text>
-        <Text variant={amount.length > LONG_TOTAL ? 'title' : 'headline'}>{amount}</Text>
+        <Text variant={amount.length > longTotal ? 'title' : 'headline'}>{amount}</Text>
       </Column>
       <Row
         gap="sm"
         align="stretch"
-        style={{ flexGrow: 1, flexShrink: 1, flexBasis: BUTTONS_WIDTH * fontScale }}
+        style={{ flexGrow: 1, flexShrink: 1, flexBasis: BUTTONS_WIDTH * scale }}
       >
         <Button
           fill

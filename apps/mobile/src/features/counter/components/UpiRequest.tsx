@@ -16,8 +16,10 @@ export function UpiRequest({ amount }: { amount: Paise }): ReactNode {
   const { upiId, name } = business;
   if (upiId === '') return <Notice tone="neutral" message={t('counter.pay.noUpiId')} />;
   return (
-    <Column gap="xs" align="center">
-      <UpiQr link={upiLink({ upiId, payee: name, amount })} />
+    <Column gap="xs">
+      <Column align="center">
+        <UpiQr link={upiLink({ upiId, payee: name, amount })} />
+      </Column>
       <Text variant="strong" align="center">
         {formatRupees(amount)} · {upiId}
       </Text>

@@ -2,7 +2,14 @@ import { router } from 'expo-router';
 
 import { Divider, FigureRow, ListCard, Text } from '@/components';
 import { useText } from '@/providers/text';
-import { expiryText, type ListedItem, priceText, stockLabel } from '@bahi/core/items';
+import {
+  type ExpiringBatch,
+  expiryText,
+  type ListedItem,
+  priceText,
+  stockLabel,
+  withSizeUnbroken,
+} from '@bahi/core/items';
 import { formatQuantity } from '@bahi/core/money';
 import { dotted } from '@bahi/core/text';
 
@@ -15,9 +22,14 @@ export function ItemCard({ listed }: { listed: ListedItem }): ReactNode {
   const { item, qty, level, godowns, expiring } = listed;
   const onlyGodown = godowns.length === 1 && godowns[0]?.name;
 
+  function batchLabel(batch: ExpiringBatch): string {
+    const name = `${t('stock.batch')} ${batch.code}`;
+    return batch.qty === qty ? name : `${name}: ${formatQuantity(batch.qty)}`;
+  }
+
   return (
     <ListCard
-      title={item.name}
+      title={withSizeUnbroken(item.name)}
       subtitle={dotted(priceText(item, item.salePrice, t), onlyGodown)}
       value={item.stocked ? stockLabel(t, item, qty) : undefined}
       valueTone={qty < 0 ? 'bad' : undefined}
@@ -33,7 +45,7 @@ export function ItemCard({ listed }: { listed: ListedItem }): ReactNode {
       {expiring.map((batch) => (
         <FigureRow
           key={batch.id}
-          label={`${batch.code}: ${formatQuantity(batch.qty)}`}
+          label={batchLabel(batch)}
           value={
             batch.expired
               ? t('items.expired')

@@ -1,8 +1,10 @@
 import { useWatch } from 'react-hook-form';
 
-import { ChipsField, Pair, SelectField, TextField } from '@/components';
+import { ChipsField, Pair, SelectField } from '@/components';
 import { useText } from '@/providers/text';
 import { unitLabel, unitOptions } from '@bahi/i18n';
+
+import { QuantityField } from './QuantityField';
 
 import type { ItemFormProps } from './item-form';
 import type { ReactNode } from 'react';
@@ -23,12 +25,11 @@ export function SecondUnitFields({ control }: ItemFormProps): ReactNode {
           options={[{ value: '', label: t('items.none') }, ...unitOptions(t, altUnit)]}
         />
         {hasOne && (
-          <TextField
+          <QuantityField
             control={control}
             name="altFactor"
-            kind="quantity"
             label={t('items.fields.altFactor', { unit: unitLabel(t, altUnit) })}
-            suffix={unitLabel(t, unit)}
+            unit={unit}
           />
         )}
       </Pair>

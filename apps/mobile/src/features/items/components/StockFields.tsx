@@ -1,10 +1,10 @@
 import { useWatch } from 'react-hook-form';
 
-import { Pair, TextField, ToggleField } from '@/components';
+import { Pair, ToggleField } from '@/components';
 import { useText } from '@/providers/text';
-import { unitLabel } from '@bahi/i18n';
 
 import { NewBatchFields } from './NewBatchFields';
+import { QuantityField } from './QuantityField';
 
 import type { ItemFormProps } from './item-form';
 import type { ReactNode } from 'react';
@@ -20,22 +20,20 @@ export function StockFields({ control, takesOpening }: StockFieldsProps): ReactN
   return (
     <Pair>
       {takesOpening && (
-        <TextField
+        <QuantityField
           control={control}
           name="openingQty"
-          kind="quantity"
           label={t('items.fields.opening')}
           hint={t('items.hints.opening')}
-          suffix={unitLabel(t, (perAltUnit && altUnit) || unit)}
+          unit={(perAltUnit && altUnit) || unit}
         />
       )}
-      <TextField
+      <QuantityField
         control={control}
         name="reorderLevel"
-        kind="quantity"
         label={t('items.fields.reorderLevel')}
         hint={t('items.hints.reorderLevel')}
-        suffix={unitLabel(t, unit)}
+        unit={unit}
       />
     </Pair>
   );

@@ -1,6 +1,6 @@
 import { router } from 'expo-router';
 
-import { Button, Card, FigureRow, HeroCard, Notice, Row } from '@/components';
+import { Button, Card, Column, FigureRow, HeroCard, Notice, Row } from '@/components';
 import { useIsOwner } from '@/providers/session';
 import { useText } from '@/providers/text';
 import { packsText, stockLabel } from '@bahi/core/items';
@@ -27,15 +27,15 @@ export function StockSummary({ stock }: { stock: ItemStock }): ReactNode {
         <Notice tone="warning" icon="alert-circle-outline" message={t('items.filters.low')} />
       )}
       {isOwner && (
-        <Row gap="sm" align="stretch">
+        <Row gap="sm" wrap>
           {changes.map((kind) => (
-            <Button
-              key={kind}
-              fill
-              variant="tinted"
-              label={t(`stock.actions.${kind}`)}
-              onPress={() => router.push(`/change-stock?itemId=${item.id}&kind=${kind}`)}
-            />
+            <Column key={kind} style={{ flexGrow: 1 }}>
+              <Button
+                variant="tinted"
+                label={t(`stock.actions.${kind}`)}
+                onPress={() => router.push(`/change-stock?itemId=${item.id}&kind=${kind}`)}
+              />
+            </Column>
           ))}
         </Row>
       )}

@@ -26,6 +26,7 @@ import {
   newItemFormValues,
   saveItem,
 } from '@bahi/core/items';
+import { unitLabel } from '@bahi/i18n';
 
 import { FindingFields } from '../components/FindingFields';
 import { GstRateField } from '../components/GstRateField';
@@ -45,7 +46,11 @@ function ItemForm({ item, moved, business, categories }: ItemToEdit): ReactNode 
     defaultValues: item ? itemFormValues(item) : newItemFormValues(business),
   });
   const { control } = form;
-  const stocked = useWatch({ control, name: 'stocked' });
+  const [stocked, altUnit, perAltUnit] = useWatch({
+    control,
+    name: ['stocked', 'altUnit', 'pricedPerAltUnit'],
+  });
+  const perPack = t('counter.picker.pricePer', { unit: unitLabel(t, altUnit) });
   const chargesGst = business.scheme === 'regular';
   const needsRate = mustChooseGstRate(business.scheme);
   const kinds = [
@@ -75,6 +80,7 @@ function ItemForm({ item, moved, business, categories }: ItemToEdit): ReactNode 
           name="salePrice"
           kind="money"
           label={t('items.fields.salePrice')}
+          hint={perAltUnit && altUnit !== '' ? perPack : undefined}
         />
         <UnitField control={control} />
       </Pair>

@@ -5,6 +5,7 @@ import { useItemStock, useMovements } from '@/features/stock/hooks/useStock';
 import { useRouteId } from '@/navigation/useRouteId';
 import { useIsOwner } from '@/providers/session';
 import { useText } from '@/providers/text';
+import { space } from '@/theme';
 
 import { ItemActions } from '../components/ItemActions';
 import { ItemDetails } from '../components/ItemDetails';
@@ -22,7 +23,7 @@ function StockAndHistory({ stock }: { stock: ItemStock }): ReactNode {
       <StockSummary stock={stock} />
       <ItemDetails stock={stock} />
       <Batches stock={stock} />
-      <Text role="heading" variant="strong">
+      <Text role="heading" variant="strong" style={{ paddingTop: space.sm }}>
         {t('stock.movements')}
       </Text>
     </Column>

@@ -62,7 +62,7 @@ export function ItemsScreen(): ReactNode {
         onChange={(filter) => router.setParams({ filter })}
       />
       {filter === 'expiring' && (
-        <Row gap="sm" wrap>
+        <Row gap="sm" wrap style={{ rowGap: 0 }}>
           {EXPIRY_WINDOWS.map((days) => (
             <Chip
               key={days}

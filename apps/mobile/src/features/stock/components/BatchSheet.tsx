@@ -35,7 +35,7 @@ export function BatchSheet({ batch, onClose }: BatchSheetProps): ReactNode {
 
   return (
     <FormSheet
-      title={batch.code}
+      title={`${t('stock.batch')} ${batch.code}`}
       form={form}
       doneLabel={t('common.save')}
       onDone={save}

@@ -1,6 +1,6 @@
 import { type ReactNode, useState } from 'react';
 
-import { ActionSheet, Icon, IconTile, ListCard, type MenuRowProps, Pill } from '@/components';
+import { ActionSheet, Icon, IconTile, ListCard, type MenuRowProps, Pill, Row } from '@/components';
 import { useBooksAction } from '@/providers/queries';
 import { useText } from '@/providers/text';
 import {
@@ -34,7 +34,7 @@ function Standing({ godown }: { godown: ListedGodown }): ReactNode {
   const t = useText();
   if (godown.archived) return <Pill tone="neutral" label={t('common.archived')} />;
   if (godown.isDefault) return <Pill tone="brand" label={t('stock.godowns.default')} />;
-  return <Icon name="ellipsis-vertical" />;
+  return null;
 }
 
 export function GodownCard({ godown }: { godown: ListedGodown }): ReactNode {
@@ -52,7 +52,12 @@ export function GodownCard({ godown }: { godown: ListedGodown }): ReactNode {
         leading={<IconTile icon="business-outline" tone={godown.archived ? 'neutral' : 'brand'} />}
         title={godown.name}
         subtitle={t('stock.godowns.items', { count: godown.items })}
-        trailing={<Standing godown={godown} />}
+        trailing={
+          <Row gap="xs">
+            <Standing godown={godown} />
+            <Icon name="ellipsis-vertical" />
+          </Row>
+        }
         onPress={() => setSheet('actions')}
       />
       {sheet === 'actions' && <ActionSheet title={godown.name} actions={actions} onClose={close} />}

@@ -15,13 +15,14 @@ import type { ReactNode } from 'react';
 export function MovementCard({ movement }: { movement: Movement }): ReactNode {
   const t = useText();
   const { date, number, partyName, change, moved, balance } = movement;
+  const dateAndNumber = dotted(formatDay(date), number);
   const link = recordLink(movement);
 
   return (
     <ListCard
       leading={null}
       title={movementTitle(movement, t)}
-      subtitle={dotted(formatDay(date), number, partyName)}
+      subtitle={partyName ? `${dateAndNumber}\n${partyName}` : dateAndNumber}
       value={change === 0 ? formatQuantity(moved) : changeText(change)}
       valueTone={toneOfChange(change)}
       trailing={

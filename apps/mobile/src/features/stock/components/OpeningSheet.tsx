@@ -2,6 +2,7 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { useForm } from 'react-hook-form';
 
 import { DateField, FormSheet, showToast, TextField } from '@/components';
+import { QuantityField } from '@/features/items/components/QuantityField';
 import { useBooksAction } from '@/providers/queries';
 import { useText } from '@/providers/text';
 import {
@@ -12,7 +13,6 @@ import {
   type StockEntry,
   type StockEntryLine,
 } from '@bahi/core/stock';
-import { unitLabel } from '@bahi/i18n';
 
 import type { ReactNode } from 'react';
 
@@ -44,12 +44,11 @@ export function OpeningSheet({ entry, line, onClose }: OpeningSheetProps): React
       onDone={save}
       onClose={onClose}
     >
-      <TextField
+      <QuantityField
         control={control}
         name="qty"
-        kind="quantity"
         label={t('common.quantity')}
-        suffix={unitLabel(t, line.item.unit)}
+        unit={line.item.unit}
       />
       <TextField
         control={control}

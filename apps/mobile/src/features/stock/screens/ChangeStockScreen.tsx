@@ -4,6 +4,7 @@ import { useForm, useWatch } from 'react-hook-form';
 import { z } from 'zod';
 
 import { ChipsField, DateField, FormScreen, LoadedScreen, TextField } from '@/components';
+import { QuantityField } from '@/features/items/components/QuantityField';
 import { useBooksAction } from '@/providers/queries';
 import { useToday } from '@/providers/session';
 import { useText } from '@/providers/text';
@@ -12,6 +13,7 @@ import { WRITE_OFF_REASONS } from '@bahi/core/records';
 import {
   changeStock,
   type ItemStock,
+  NEW_BATCH,
   overdrawsShelf,
   STOCK_CHANGES,
   type StockChange,
@@ -35,10 +37,8 @@ function ChangeForm({ kind, stock }: { kind: StockChange['kind']; stock: ItemSto
   const t = useText();
   const save = useBooksAction(changeStock);
   const confirmBelowZero = useConfirmBelowZero();
-  const form = useForm({
-    resolver: zodResolver(stockChangeSchema(kind, stock)),
-    defaultValues: stockChangeValues(kind, stock, useToday()),
-  });
+  const defaultValues = stockChangeValues(kind, stock, useToday());
+  const form = useForm({ resolver: zodResolver(stockChangeSchema(kind, stock)), defaultValues });
   const { control } = form;
   const unit = useWatch({ control, name: 'unit' });
   const units = unitsOf(stock.item).map(({ unit }) => ({ value: unit, label: unitLabel(t, unit) }));
@@ -53,19 +53,18 @@ function ChangeForm({ kind, stock }: { kind: StockChange['kind']; stock: ItemSto
       onSave={save}
     >
       <ShelfFields control={control} kind={kind} stock={stock} />
-      <TextField
+      {kind === 'writeOff' && (
+        <ChipsField control={control} name="reason" label={t('stock.reason')} options={reasons} />
+      )}
+      <QuantityField
         control={control}
         name="qty"
-        kind="quantity"
         label={t(kind === 'count' ? 'stock.counted' : 'common.quantity')}
-        suffix={unitLabel(t, unit)}
-        autoFocus
+        unit={unit}
+        autoFocus={defaultValues.batchId !== NEW_BATCH}
       />
       {units.length > 1 && (
         <ChipsField control={control} name="unit" label={t('items.fields.unit')} options={units} />
-      )}
-      {kind === 'writeOff' && (
-        <ChipsField control={control} name="reason" label={t('stock.reason')} options={reasons} />
       )}
       {kind === 'opening' && (
         <TextField

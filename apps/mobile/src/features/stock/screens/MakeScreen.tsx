@@ -15,10 +15,9 @@ import {
   Section,
   SelectField,
   showToast,
-  Text,
-  TextField,
 } from '@/components';
 import { NewBatchFields } from '@/features/items/components/NewBatchFields';
+import { QuantityField } from '@/features/items/components/QuantityField';
 import { useBooksAction } from '@/providers/queries';
 import { useToday } from '@/providers/session';
 import { useText } from '@/providers/text';
@@ -33,12 +32,10 @@ import {
   type RecipeStock,
   steppedByRecipe,
 } from '@bahi/core/stock';
-import { unitLabel } from '@bahi/i18n';
 
 import { useConfirmBelowZero } from '../hooks/useConfirmBelowZero';
 import { useRecipeStock } from '../hooks/useRecipes';
 
-import type { Item } from '@bahi/core/records';
 import type { ReactNode } from 'react';
 
 function Material({ need: { item, qty, available, short } }: { need: MaterialNeed }): ReactNode {
@@ -55,15 +52,11 @@ function Material({ need: { item, qty, available, short } }: { need: MaterialNee
   );
 }
 
-/** Ends a quantity's box with its unit and a button each for less and more. */
-function Steps({ item, onStep }: { item: Item; onStep: (step: 1 | -1) => void }): ReactNode {
+/** Ends a quantity's box with a button each for less and more. */
+function Steps({ name, onStep }: { name: string; onStep: (step: 1 | -1) => void }): ReactNode {
   const t = useText();
-  const { name, unit } = item;
   return (
     <Row gap="xs" style={{ marginRight: -space.sm, paddingVertical: space.xs }}>
-      <Text tone="secondary" style={{ paddingRight: space.xs }}>
-        {unitLabel(t, unit)}
-      </Text>
       <IconButton
         icon="remove"
         tone="brand"
@@ -119,12 +112,12 @@ function MakeForm({ stock }: { stock: RecipeStock }): ReactNode {
         />
       }
     >
-      <TextField
+      <QuantityField
         control={control}
         name="qty"
-        kind="quantity"
         label={t('stock.make.qty')}
-        after={<Steps item={output.item} onStep={stepQty} />}
+        unit={output.item.unit}
+        after={<Steps name={output.item.name} onStep={stepQty} />}
       />
       {output.item.batchTracked && (
         <NewBatchFields control={control} codeName="batchCode" expiryName="expiry" />

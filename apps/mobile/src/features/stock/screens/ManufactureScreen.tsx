@@ -1,6 +1,6 @@
 import { router } from 'expo-router';
 
-import { EmptyState, Icon, IconButton, ListCard, Loaded, Screen, Section } from '@/components';
+import { EmptyState, IconButton, ListCard, Loaded, Screen, Section, Text } from '@/components';
 import { useText } from '@/providers/text';
 import { formatDay } from '@bahi/core/dates';
 import { stockLabel } from '@bahi/core/items';
@@ -33,7 +33,11 @@ function Recipes({ recipes }: { recipes: FullRecipe[] }): ReactNode {
           key={id}
           title={output.item.name}
           subtitle={materials.map(({ item }) => item.name).join(', ')}
-          trailing={<Icon name="chevron-forward" />}
+          trailing={
+            <Text variant="smallStrong" tone="brand">
+              {t('stock.make.action')}
+            </Text>
+          }
           onPress={() => router.push(`/make?recipeId=${id}`)}
         />
       ))}

@@ -14,9 +14,9 @@ import {
   Section,
   showToast,
   Text,
-  TextField,
 } from '@/components';
 import { ItemPicker } from '@/features/item-picker/components/ItemPicker';
+import { QuantityField } from '@/features/items/components/QuantityField';
 import { goBack } from '@/navigation/go-back';
 import { useEditedId } from '@/navigation/useRouteId';
 import { useBooksAction } from '@/providers/queries';
@@ -30,7 +30,7 @@ import {
   recipePartValues,
   saveRecipe,
 } from '@bahi/core/stock';
-import { unitLabel } from '@bahi/i18n';
+import { dotted } from '@bahi/core/text';
 
 import { useRecipe } from '../hooks/useRecipes';
 
@@ -93,25 +93,27 @@ function RecipeForm({ recipe }: { recipe: FullRecipe | null }): ReactNode {
         error={errorText(errors.output?.itemId)}
         onPress={() => setPicking('output')}
       />
-      <TextField
+      <QuantityField
         control={control}
         name="output.qty"
-        kind="quantity"
         label={t('stock.recipes.outputQty')}
-        suffix={unitLabel(t, output.unit)}
+        unit={output.unit}
       />
       <Section title={t('stock.recipes.materials')}>
         {lines.map((line, index) => (
-          <TextField
+          <QuantityField
             key={line.id}
             control={control}
             name={`lines.${index}.qty`}
-            kind="quantity"
             label={line.name}
+            unit={line.unit}
             after={
-              <Row gap="none" style={{ marginRight: -space.md }}>
-                <Text tone="secondary">{unitLabel(t, line.unit)}</Text>
-                <IconButton icon="close" label={t('common.remove')} onPress={() => remove(index)} />
+              <Row style={{ marginRight: -space.md }}>
+                <IconButton
+                  icon="trash-outline"
+                  label={dotted(t('common.remove'), line.name)}
+                  onPress={() => remove(index)}
+                />
               </Row>
             }
           />

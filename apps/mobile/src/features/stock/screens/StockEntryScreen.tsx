@@ -17,6 +17,7 @@ import { useRouteId } from '@/navigation/useRouteId';
 import { useBooksAction } from '@/providers/queries';
 import { useText } from '@/providers/text';
 import { formatDay } from '@bahi/core/dates';
+import { withSizeUnbroken } from '@bahi/core/items';
 import { formatRupees } from '@bahi/core/money';
 import { changeText, movementTitle, type StockEntry, undoStockEntry } from '@bahi/core/stock';
 import { dotted } from '@bahi/core/text';
@@ -77,7 +78,8 @@ function Entry({ entry }: { entry: StockEntry }): ReactNode {
       {entry.lines.map(({ item, godown, batch, qty }, position) => (
         <ListCard
           key={position}
-          title={item.name}
+          leading={null}
+          title={withSizeUnbroken(item.name)}
           subtitle={dotted(godown, batch)}
           value={`${changeText(qty)} ${unitLabel(t, item.unit, qty)}`}
           valueTone={toneOfChange(qty)}
