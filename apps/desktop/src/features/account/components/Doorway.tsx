@@ -17,7 +17,7 @@ export function Doorway({
       <Stack
         visibleFrom="md"
         w="36%"
-        p={56}
+        p={{ base: 32, lg: 56 }}
         justify="center"
         gap="sm"
         bg="var(--hero)"

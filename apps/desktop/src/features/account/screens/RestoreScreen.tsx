@@ -3,6 +3,7 @@ import { Center, Progress, Text } from '@mantine/core';
 import { Button, Failure, Spinner } from '@/components';
 import { useSession, useSessionState } from '@/providers/session';
 import { useText } from '@/providers/text';
+import { shareOf } from '@bahi/core/money';
 
 import { Doorway } from '../components/Doorway';
 import { SignOutButton } from '../components/SignOutButton';
@@ -42,14 +43,12 @@ export function RestoreScreen(): ReactNode {
     );
   }
 
+  const percent = shareOf(100, restore.done, restore.total);
   return (
     <Doorway title={t('account.restore.title')} message={t('account.restore.message')}>
-      <Progress
-        aria-label={t('account.restore.title')}
-        value={(100 * restore.done) / restore.total}
-      />
+      <Progress aria-label={t('account.restore.title')} value={percent} />
       <Text size="sm" c="dimmed">
-        {t('account.restore.progress', restore)}
+        {percent}%
       </Text>
     </Doorway>
   );

@@ -1,5 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { Divider, Group } from '@mantine/core';
+import { Divider, Group, Text } from '@mantine/core';
 import { useInterval } from '@mantine/hooks';
 import { type ReactNode, useState } from 'react';
 import { useForm } from 'react-hook-form';
@@ -108,14 +108,13 @@ function CodeStep({
           label={t('account.signIn.changeNumber')}
           onClick={onChangeNumber}
         />
-        <Button
-          variant="subtle"
-          disabled={seconds > 0}
-          label={
-            seconds > 0 ? t('account.signIn.resendIn', { seconds }) : t('account.signIn.resend')
-          }
-          onClick={resend}
-        />
+        {seconds > 0 ? (
+          <Text size="sm" c="dimmed" px={19}>
+            {t('account.signIn.resendIn', { seconds })}
+          </Text>
+        ) : (
+          <Button variant="subtle" label={t('account.signIn.resend')} onClick={resend} />
+        )}
       </Group>
     </Doorway>
   );

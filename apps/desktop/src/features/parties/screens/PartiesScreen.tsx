@@ -69,7 +69,7 @@ export function PartiesScreen(): ReactNode {
   const balanceColumns = BALANCE_SIDES.map((side): Column<PartyRow> => ({
     title: t(`common.${side}`),
     numeric: true,
-    width: 160,
+    width: '13%',
     cell: ({ balance }) =>
       balance !== 0 &&
       sideOfBalance(balance) === side && (
@@ -122,13 +122,12 @@ export function PartiesScreen(): ReactNode {
             cell: (party) => <Strong>{party.name}</Strong>,
             total: listsAll && t('common.total'),
           },
-          { title: t('common.phone'), width: 160, cell: (party) => formatPhone(party.phone) },
+          { title: t('common.phone'), cell: (party) => formatPhone(party.phone) },
           {
             title: t('reports.columns.type'),
-            width: 120,
             cell: (party) => t(`parties.types.${party.type}`),
           },
-          { title: t('parties.orders.age'), width: 170, cell: ageOfDue },
+          { title: t('parties.orders.age'), cell: ageOfDue },
           ...balanceColumns,
         ]}
         empty={

@@ -1,4 +1,4 @@
-import { Group } from '@mantine/core';
+import { Divider, Group } from '@mantine/core';
 
 import { Button, Card, confirm, Notice } from '@/components';
 import { useBooksAction } from '@/providers/queries';
@@ -47,6 +47,7 @@ export function ConcernCard({ concern }: { concern: Concern }): ReactNode {
           />
         ))}
       </Group>
+      {others.length > 0 && <Divider my="xs" />}
       <RecordTable title={t('backup.inTheBooks')} records={others} />
     </Card>
   );
