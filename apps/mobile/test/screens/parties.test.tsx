@@ -19,6 +19,11 @@ async function keyIn(amount) {
   for (const key of amount) await tap(key);
 }
 
+async function scrollKhata() {
+  const entry = await screen.findByText('Opening balance');
+  fireEvent.scroll(entry, { nativeEvent: { contentOffset: { y: 100 } } });
+}
+
 test('₹250 of udhaar takes five taps from Home', async () => {
   const { phone, shop } = await ownersPhone();
   const party = await shop.addParty();
@@ -33,6 +38,18 @@ test('₹250 of udhaar takes five taps from Home', async () => {
   await see('To get ₹250');
   expect(await shop.balanceOf(party)).toBe(rupees(250));
   expect(taps).toBe(5);
+});
+
+test('a shop that keeps only khata sees its figures before the first-invoice prompt', async () => {
+  const { phone, shop } = await ownersPhone();
+  await shop.addParty(OWES_900);
+
+  await phone.launch();
+  await see('Ganesh Stores');
+  await see('Create your first invoice');
+
+  const [first] = screen.getAllByText(/You will get|Create your first invoice/);
+  expect(first).toHaveTextContent('You will get');
 });
 
 test('collecting all that is due takes three taps from Home', async () => {
@@ -70,7 +87,7 @@ test('the keypad takes a mode, a note and an earlier date', async () => {
 test('the keypad makes way while the khata is read, and "You got" brings it back', async () => {
   await openKhata(OWES_900);
 
-  fireEvent.scroll(await screen.findByText('Opening balance'));
+  await scrollKhata();
   await seeNo('All due ₹900');
   await tap('You got');
 
@@ -81,7 +98,7 @@ test('a begun amount stays in sight while the khata is read', async () => {
   await openKhata(OWES_900);
   await keyIn('1250');
 
-  fireEvent.scroll(screen.getByText('Opening balance'));
+  await scrollKhata();
 
   await see('₹1,250');
 });

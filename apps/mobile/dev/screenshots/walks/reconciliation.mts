@@ -1,3 +1,5 @@
+import { formatDay } from '@bahi/core/dates';
+
 import { chooseFile } from '../choose-file.mts';
 
 import type { Tour } from '../tour.mts';
@@ -22,7 +24,7 @@ async function statementOf({ page }: Tour, accountId: string): Promise<string[]>
   const rows = [...latest.reverse(), fee].map(({ date, debit, credit, narration }) => {
     balance += debit - credit;
     const words = narration ?? 'UPI/900000000001/demo.one@examplebank/Payment';
-    return [date, words, credit / 100, debit / 100, balance / 100].join();
+    return [formatDay(date), words, credit / 100, debit / 100, balance / 100].join();
   });
   return ['Txn Date,Narration,Withdrawal,Deposit,Closing Balance', ...rows];
 }

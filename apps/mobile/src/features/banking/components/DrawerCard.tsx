@@ -7,12 +7,13 @@ import {
   Divider,
   FigureRow,
   Labelled,
-  Row,
+  Pair,
   Section,
   Text,
   TextBox,
 } from '@/components';
 import { useText } from '@/providers/text';
+import { TOUCH_SIZE } from '@/theme';
 import { checkCount, type Drawer } from '@bahi/core/banking';
 import { formatRupees } from '@bahi/core/money';
 
@@ -38,24 +39,22 @@ export function DrawerCard({ drawer }: { drawer: Drawer }): ReactNode {
         />
         {/* The result is beside the input, where the keyboard cannot cover it. */}
         <Labelled label={t('banking.dayClose.counted')}>
-          <Row>
-            <Column fill>
-              <TextBox
-                aria-label={t('banking.dayClose.counted')}
-                keyboardType="decimal-pad"
-                before={<Text tone="secondary">₹</Text>}
-                value={counted}
-                onChangeText={setCounted}
-              />
-            </Column>
-            <Column fill>
+          <Pair>
+            <TextBox
+              aria-label={t('banking.dayClose.counted')}
+              keyboardType="decimal-pad"
+              before={<Text tone="secondary">₹</Text>}
+              value={counted}
+              onChangeText={setCounted}
+            />
+            <Column justify="center" style={{ minHeight: TOUCH_SIZE }}>
               {count && (
                 <Text aria-live="polite" variant="smallStrong" tone={COUNT_TONES[count.result]}>
                   {t(`banking.dayClose.counts.${count.result}`, { amount: formatRupees(count.by) })}
                 </Text>
               )}
             </Column>
-          </Row>
+          </Pair>
         </Labelled>
       </Card>
     </Section>

@@ -1,4 +1,5 @@
 import { Column, ProgressBar, Row, Text } from '@/components';
+import { TitleAndAmount } from '@/features/banking/components/TitleAndAmount';
 import { useText } from '@/providers/text';
 import { layout, type Tone } from '@/theme';
 import { formatRupees } from '@bahi/core/money';
@@ -13,12 +14,7 @@ export function BudgetBar({ category, spent, budget }: CategorySpending): ReactN
   const t = useText();
   return (
     <Column gap="xs">
-      <Row align="flex-start">
-        <Text variant="smallStrong" style={layout.fill}>
-          {category.name}
-        </Text>
-        <Text variant="smallStrong">{formatRupees(spent)}</Text>
-      </Row>
+      <TitleAndAmount title={category.name} amount={spent} />
       {budget && (
         <>
           <ProgressBar

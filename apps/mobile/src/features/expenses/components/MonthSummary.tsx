@@ -29,15 +29,17 @@ export function MonthSummary({ month }: { month: Month }): ReactNode {
         label={t('expenses.add')}
         onPress={() => router.push('/expense/new')}
       />
-      <Section title={t('expenses.categories')} action={setBudgets}>
-        {spending.categories.length > 0 && (
+      {spending.categories.length > 0 ? (
+        <Section title={t('expenses.categories')} action={setBudgets}>
           <Card style={{ gap: space.lg }}>
             {spending.categories.map((row) => (
               <BudgetBar key={row.category.id} {...row} />
             ))}
           </Card>
-        )}
-      </Section>
+        </Section>
+      ) : (
+        <Button variant="plain" {...setBudgets} />
+      )}
       {spending.total > 0 && (
         <Text role="heading" variant="strong">
           {t('expenses.entries')}

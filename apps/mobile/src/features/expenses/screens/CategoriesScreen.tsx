@@ -1,6 +1,6 @@
 import { type ReactNode, useState } from 'react';
 
-import { Icon, IconButton, ListCard, Loaded, Pill, Screen } from '@/components';
+import { IconButton, Loaded, Menu, MenuRow, Screen } from '@/components';
 import { useText } from '@/providers/text';
 import { formatRupees } from '@bahi/core/money';
 
@@ -17,23 +17,16 @@ export function CategoriesScreen(): ReactNode {
 
   function renderCategory(category: Saved<ExpenseCategory>): ReactNode {
     const { id, name, monthlyBudget, archived } = category;
+    const budget = monthlyBudget
+      ? t('expenses.perMonth', { amount: formatRupees(monthlyBudget) })
+      : t('expenses.noBudget');
     return (
-      <ListCard
+      <MenuRow
         key={id}
-        title={name}
-        leading={null}
-        subtitle={
-          monthlyBudget
-            ? t('expenses.perMonth', { amount: formatRupees(monthlyBudget) })
-            : t('expenses.noBudget')
-        }
-        trailing={
-          archived ? (
-            <Pill tone="neutral" label={t('common.archived')} />
-          ) : (
-            <Icon name="chevron-forward" />
-          )
-        }
+        icon={archived ? 'archive-outline' : 'wallet-outline'}
+        tone={archived ? 'neutral' : 'brand'}
+        label={name}
+        hint={archived ? t('common.archived') : budget}
         onPress={() => setEditing({ category })}
       />
     );
@@ -51,7 +44,7 @@ export function CategoriesScreen(): ReactNode {
         />
       }
     >
-      <Loaded query={query}>{(categories) => categories.map(renderCategory)}</Loaded>
+      <Loaded query={query}>{(categories) => <Menu>{categories.map(renderCategory)}</Menu>}</Loaded>
       {editing && <CategorySheet category={editing.category} onClose={() => setEditing(null)} />}
     </Screen>
   );

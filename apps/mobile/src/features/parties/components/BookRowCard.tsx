@@ -115,7 +115,7 @@ const styles = StyleSheet.create({
   details: { flexDirection: 'row', flexWrap: 'wrap', columnGap: space.sm },
   plain: { fontWeight: '400' },
   column: {
-    minWidth: '26%',
+    minWidth: '23%',
     justifyContent: 'center',
     paddingLeft: space.xs,
     paddingRight: space.sm,

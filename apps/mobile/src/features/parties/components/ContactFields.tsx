@@ -23,14 +23,14 @@ export function ContactFields({ form }: { form: PartyFormHandle }): ReactNode {
 
   return (
     <>
-      <TextField control={form.control} name="name" kind="name" label={t('common.name')} />
-      <TextField control={form.control} name="phone" kind="phone" label={t('common.phone')} />
       <Button
         variant="tinted"
         icon="person-circle-outline"
         label={t('parties.fromContacts')}
         onPress={fillFromContacts}
       />
+      <TextField control={form.control} name="name" kind="name" label={t('common.name')} />
+      <TextField control={form.control} name="phone" kind="phone" label={t('common.phone')} />
     </>
   );
 }

@@ -24,7 +24,7 @@ export function PartyCard({ party }: { party: PartyRow }): ReactNode {
     balance === 0 ? (
       <Pill label={t('parties.settled')} tone="neutral" />
     ) : (
-      <Text variant="label" tone="secondary" align="right">
+      <Text variant="label" tone="secondary" align="right" style={{ fontWeight: '400' }}>
         {t(`common.${side}`)}
       </Text>
     );

@@ -48,7 +48,9 @@ export function KhataScreen(): ReactNode {
             keyOf={(row) => row.id}
             renderRow={(row) => <KhataRow row={row} />}
             empty={empty}
-            onScroll={() => setIsReading(true)}
+            onScroll={({ nativeEvent }) => {
+              if (nativeEvent.contentOffset.y > 0) setIsReading(true);
+            }}
             header={
               <Column>
                 <StandingCard standing={standing} />

@@ -2,6 +2,7 @@ import { type ReactNode, useState } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { Button, CheckRow, Column, Labelled, Menu, Text } from '@/components';
+import { TitleAndAmount } from '@/features/banking/components/TitleAndAmount';
 import { useText } from '@/providers/text';
 import { space } from '@/theme';
 import { PAGE_SIZE } from '@bahi/core/books';
@@ -26,16 +27,11 @@ function DebtRow({ debt, chosen, paying, onPress }: DebtRowProps): ReactNode {
   return (
     <CheckRow checked={chosen} onPress={onPress} style={styles.row}>
       <Column gap="none" fill>
-        <Text variant="smallStrong">{entryHeading(debt, t)}</Text>
+        <TitleAndAmount title={entryHeading(debt, t)} amount={paying} amountTone="good" />
         <Text variant="small" tone="secondary">
           {dotted(formatDay(debt.date), t('payments.due', { amount: formatRupees(debt.due) }))}
         </Text>
       </Column>
-      {paying !== undefined && (
-        <Text variant="smallStrong" tone="good">
-          {formatRupees(paying)}
-        </Text>
-      )}
     </CheckRow>
   );
 }

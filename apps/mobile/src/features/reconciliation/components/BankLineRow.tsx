@@ -17,8 +17,8 @@ export function BankLineRow({ line, pill }: { line: BankLine; pill?: ReactNode }
   const isIn = line.amount > 0;
   return (
     <Column gap="xs">
-      <Row gap="sm" align="flex-start" justify="space-between" wrap={isOneColumn}>
-        <Row gap="sm" wrap style={layout.shrink}>
+      <Row gap="sm" align="baseline" justify="space-between" wrap={isOneColumn}>
+        <Row gap="sm" wrap style={isOneColumn ? layout.shrink : layout.fill}>
           <Text variant="small" tone="secondary">
             {formatDay(line.date)}
           </Text>

@@ -1,11 +1,12 @@
 import { CheckRow, Column, Divider, EmptyState, LongList, Text } from '@/components';
+import { TitleAndAmount } from '@/features/banking/components/TitleAndAmount';
 import { useText } from '@/providers/text';
 import { layout, useTheme } from '@/theme';
 import { formatDay } from '@bahi/core/dates';
-import { formatRupees, type Paise } from '@bahi/core/money';
 import { entryRemarks } from '@bahi/core/parties';
 import { dotted } from '@bahi/core/text';
 
+import type { Paise } from '@bahi/core/money';
 import type { DayOfPostings, PostingChoice } from '@bahi/core/reconciliation';
 import type { ReactElement, ReactNode } from 'react';
 
@@ -49,7 +50,6 @@ export function PostingChecklist({
 
   function renderRow({ title, hint, amount, postings, isDay }: Tickable): ReactElement {
     const checked = postings.every((posting) => ticked.has(posting.key));
-    const variant = isDay ? 'strong' : 'body';
     return (
       <CheckRow
         checked={checked}
@@ -57,14 +57,13 @@ export function PostingChecklist({
         style={[layout.gutter, !isDay && { backgroundColor: colors.card }]}
       >
         <Column gap="none" fill>
-          <Text variant={variant}>{title}</Text>
+          <TitleAndAmount title={title} amount={amount} variant={isDay ? 'strong' : 'body'} />
           {!!hint && (
-            <Text variant="small" tone="secondary" numberOfLines={1}>
+            <Text variant="small" tone="secondary" numberOfLines={2}>
               {hint}
             </Text>
           )}
         </Column>
-        <Text variant={variant}>{formatRupees(amount)}</Text>
       </CheckRow>
     );
   }

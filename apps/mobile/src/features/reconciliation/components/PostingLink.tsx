@@ -2,11 +2,11 @@ import { router } from 'expo-router';
 import { StyleSheet } from 'react-native';
 
 import { Column, Icon, Row, Tappable, Text } from '@/components';
+import { TitleAndAmount } from '@/features/banking/components/TitleAndAmount';
 import { recordLink } from '@/navigation/record-link';
 import { useText } from '@/providers/text';
 import { radius, space, useTheme } from '@/theme';
 import { formatDay } from '@bahi/core/dates';
-import { formatRupees } from '@bahi/core/money';
 import { dotted } from '@bahi/core/text';
 
 import type { NamedPosting } from '@bahi/core/reconciliation';
@@ -22,12 +22,7 @@ export function PostingLink({ posting }: { posting: NamedPosting }): ReactNode {
     <Row gap="sm" style={[styles.posting, { backgroundColor: colors.page }]}>
       <Icon name="link-outline" tone="brand" />
       <Column gap="none" fill>
-        <Row wrap gap="none" justify="space-between">
-          <Text variant="smallStrong" style={styles.title}>
-            {t(posting.title)}
-          </Text>
-          <Text variant="smallStrong">{formatRupees(posting.amount)}</Text>
-        </Row>
+        <TitleAndAmount title={t(posting.title)} amount={posting.amount} />
         <Text variant="small" tone="secondary">
           {dotted(posting.number, formatDay(posting.date), posting.name)}
         </Text>
@@ -38,6 +33,5 @@ export function PostingLink({ posting }: { posting: NamedPosting }): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  title: { flexShrink: 1, paddingRight: space.sm },
   posting: { borderRadius: radius.control, paddingHorizontal: space.md, paddingVertical: space.sm },
 });

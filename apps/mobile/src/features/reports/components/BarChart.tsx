@@ -19,11 +19,11 @@ export function BarChart({ points }: { points: ChartPoint[] }): ReactNode {
     <Column gap="sm">
       {points.map(({ label, amount, share }, index) => (
         <Column key={index} gap="xs" accessible>
-          <Row wrap gap="none" justify="space-between">
+          <Row wrap gap="none">
             <Text variant="small" tone="onHero" numberOfLines={1} style={styles.label}>
               {label}
             </Text>
-            <Text variant="smallStrong" tone="onHero">
+            <Text variant="smallStrong" tone="onHero" align="right" style={styles.figure}>
               {share === undefined ? formatMoney(amount) : formatPercent(share)}
             </Text>
           </Row>
@@ -39,6 +39,7 @@ export function BarChart({ points }: { points: ChartPoint[] }): ReactNode {
 
 const styles = StyleSheet.create({
   label: { flexShrink: 1, paddingRight: space.sm },
+  figure: { flexGrow: 1 },
   bar: { height: space.xs, borderRadius: radius.round },
   track: { opacity: 0.25 },
 });

@@ -1,7 +1,7 @@
 import { IconButton, Row, Segments, Text } from '@/components';
 import { useToday } from '@/providers/session';
 import { useText } from '@/providers/text';
-import { layout } from '@/theme';
+import { layout, space } from '@/theme';
 import { periodAfter, periodBefore, RETURN_SPANS, returnPeriod, spanOf } from '@bahi/core/reports';
 import { monthsName } from '@bahi/i18n';
 
@@ -25,7 +25,7 @@ export function ReturnPeriodPicker({ period, onChange }: ReturnPeriodPickerProps
         value={spanOf(period)}
         onChange={(span) => onChange(returnPeriod(span, period.to < today ? period.to : today))}
       />
-      <Row gap="none">
+      <Row gap="none" style={{ marginHorizontal: -space.md }}>
         <IconButton
           icon="chevron-back"
           label={t('reports.gstr1.earlier')}

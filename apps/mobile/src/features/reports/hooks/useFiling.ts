@@ -3,12 +3,12 @@ import { type Query, useBooksAction, useBooksQuery } from '@/providers/queries';
 import { useText } from '@/providers/text';
 import {
   markFiled,
-  periodText,
   periodToFile,
   reopenPeriod,
   type ReturnReview,
   reviewReturn,
 } from '@bahi/core/reports';
+import { monthsName } from '@bahi/i18n';
 
 import type { Period } from '@bahi/core/dates';
 
@@ -32,7 +32,8 @@ export function useFiling(): {
 
   function asking(action: FilingAction, confirmLabel: string, message: string): FilingAction {
     return async (period) => {
-      if (await confirm({ title: periodText(period), message, confirmLabel })) await action(period);
+      if (await confirm({ title: monthsName(t, period), message, confirmLabel }))
+        await action(period);
     };
   }
   return {
