@@ -3,6 +3,7 @@ import { ActivityIndicator, StyleSheet } from 'react-native';
 import { layout, radius, space, type Tone, TOUCH_SIZE, useTheme } from '@/theme';
 
 import { Icon, type IconName } from './Icon';
+import { Row } from './layout/Stacks';
 import { Tappable } from './Tappable';
 import { Text } from './Text';
 import { useIsNarrow, useIsOneColumn } from './useIsNarrow';
@@ -53,11 +54,13 @@ export function Button({
     >
       {(working) => (
         <>
-          {working && <ActivityIndicator color={colors[ink]} />}
-          {!working && !isCramped && icon && <Icon name={icon} tone={ink} />}
-          <Text variant="strong" tone={ink} align="center" style={layout.shrink}>
-            {label}
-          </Text>
+          <Row gap="sm" style={[layout.shrink, working && styles.unseen]}>
+            {!isCramped && icon && <Icon name={icon} tone={ink} />}
+            <Text variant="strong" tone={ink} align="center" style={layout.shrink}>
+              {label}
+            </Text>
+          </Row>
+          {working && <ActivityIndicator color={colors[ink]} style={StyleSheet.absoluteFill} />}
         </>
       )}
     </Tappable>
@@ -67,11 +70,12 @@ export function Button({
 const styles = StyleSheet.create({
   button: {
     flexDirection: 'row',
-    gap: space.sm,
     minHeight: TOUCH_SIZE,
     paddingHorizontal: space.md,
     paddingVertical: space.xs,
     borderRadius: radius.control,
   },
+  // The label keeps its room, so that the button stays the same size while it works.
+  unseen: { opacity: 0 },
   sharing: { flex: 1, paddingHorizontal: space.xs },
 });

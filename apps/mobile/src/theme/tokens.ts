@@ -11,7 +11,7 @@ export const TOUCH_SIZE = 48;
 // Line heights are generous because Indian scripts stack marks above and below their letters.
 export const typography = StyleSheet.create({
   headline: { fontSize: 28, lineHeight: 38, fontWeight: '700' },
-  title: { fontSize: 20, lineHeight: 28, fontWeight: '600' },
+  title: { fontSize: 20, lineHeight: 32, fontWeight: '600' },
   strong: { fontSize: 16, lineHeight: 24, fontWeight: '600' },
   body: { fontSize: 16, lineHeight: 24 },
   smallStrong: { fontSize: 14, lineHeight: 20, fontWeight: '600' },
