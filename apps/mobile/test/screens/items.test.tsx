@@ -106,7 +106,7 @@ test('an item archived after a warning about its stock moves to the Archived lis
 
   await tap(/LED bulb/);
   await choose('More', 'Archive');
-  await see(/3 pcs is still in stock/);
+  await see(/You still have 3 pcs in stock/);
   await tap('Archive');
   await tap('Back');
 

@@ -46,9 +46,7 @@ export function BillPanel({ till }: { till: Till }): ReactNode {
 const styles = StyleSheet.create({
   panel: {
     height: '35%',
-    marginHorizontal: -1,
-    borderWidth: 1,
-    borderBottomWidth: 0,
+    borderTopWidth: 1,
     borderTopLeftRadius: radius.card,
     borderTopRightRadius: radius.card,
   },

@@ -2,7 +2,17 @@ import { router } from 'expo-router';
 import { type ReactNode, useState } from 'react';
 import { Keyboard } from 'react-native';
 
-import { Button, Column, EmptyState, Loaded, SearchBox, showError, Text } from '@/components';
+import {
+  BAR_TEXT_SCALE,
+  Button,
+  Column,
+  EmptyState,
+  Loaded,
+  SearchBox,
+  showError,
+  Text,
+  TextScaleLimit,
+} from '@/components';
 import { NewItemSheet } from '@/features/item-picker/components/NewItemSheet';
 import { useItemSearch } from '@/features/item-picker/hooks/useItemSearch';
 import { useServices } from '@/providers/services';
@@ -81,13 +91,15 @@ export function ItemShelf({ till, onItem, onUnlisted }: ItemShelfProps): ReactNo
   return (
     <Column gap="xs" fill>
       <Column style={layout.gutter}>
-        <SearchBox
-          placeholder={t('items.search')}
-          value={search}
-          onChangeText={setSearch}
-          submitBehavior="submit"
-          onSubmitEditing={(event) => void enter(event.nativeEvent.text).catch(showError)}
-        />
+        <TextScaleLimit value={BAR_TEXT_SCALE}>
+          <SearchBox
+            placeholder={t('items.search')}
+            value={search}
+            onChangeText={setSearch}
+            submitBehavior="submit"
+            onSubmitEditing={(event) => void enter(event.nativeEvent.text).catch(showError)}
+          />
+        </TextScaleLimit>
       </Column>
       <Loaded query={items}>
         {(rows) => (

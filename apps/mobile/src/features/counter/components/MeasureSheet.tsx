@@ -3,7 +3,17 @@ import { type ReactNode, useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { useStore } from 'zustand';
 
-import { Button, FormSheet, Pair, Row, showError, TextField, usePress } from '@/components';
+import {
+  BAR_TEXT_SCALE,
+  Button,
+  FormSheet,
+  Pair,
+  Row,
+  showError,
+  TextField,
+  TextScaleLimit,
+  usePress,
+} from '@/components';
 import { QuantityField } from '@/features/items/components/QuantityField';
 import { useText } from '@/providers/text';
 import {
@@ -63,11 +73,13 @@ export function MeasureSheet({ till, opened, onClose }: MeasureSheetProps): Reac
   return (
     <FormSheet title={line.name} form={form} onDone={apply} onRemove={remove} onClose={onClose}>
       {measures.length > 0 && (
-        <Row gap="sm" align="stretch">
-          {measures.map(({ label, qty }) => (
-            <Button key={qty} fill variant="tinted" label={label} onPress={() => take(qty)} />
-          ))}
-        </Row>
+        <TextScaleLimit value={BAR_TEXT_SCALE}>
+          <Row gap="sm" align="stretch">
+            {measures.map(({ label, qty }) => (
+              <Button key={qty} fill variant="tinted" label={label} onPress={() => take(qty)} />
+            ))}
+          </Row>
+        </TextScaleLimit>
       )}
       <Pair>
         <QuantityField

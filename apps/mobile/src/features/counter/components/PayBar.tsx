@@ -1,7 +1,6 @@
-import { useWindowDimensions } from 'react-native';
 import { useStore } from 'zustand';
 
-import { BAR_TEXT_SCALE, Button, Column, Row, Text, useIsNarrow } from '@/components';
+import { Button, Column, Row, Text, useIsNarrow, useIsOneColumn } from '@/components';
 import { useBusiness } from '@/providers/business';
 import { useText } from '@/providers/text';
 import { exactCash, type Till } from '@bahi/core/counter';
@@ -15,7 +14,7 @@ import type { ReactNode } from 'react';
 /** More characters than this would squeeze the buttons at headline size. */
 const LONG_TOTAL = { usual: 6, narrow: 4 };
 
-/** With less room than this, at the usual text size, the buttons go under the total. */
+/** With less room than this, the buttons go under the total. */
 const BUTTONS_WIDTH = 176;
 
 interface PayBarProps {
@@ -27,7 +26,7 @@ interface PayBarProps {
 /** The total, one tap for exact cash, and the way to every other kind of payment. */
 export function PayBar({ till, paying, onPaying }: PayBarProps): ReactNode {
   const t = useText();
-  const scale = Math.min(useWindowDimensions().fontScale, BAR_TEXT_SCALE);
+  const buttonsWidth = useIsOneColumn() ? '100%' : BUTTONS_WIDTH;
   const longTotal = useIsNarrow() ? LONG_TOTAL.narrow : LONG_TOTAL.usual;
   const firstWay = useBusiness().data?.upiId ? 'upi' : 'cash';
   const sell = useSell(till);
@@ -48,11 +47,7 @@ export function PayBar({ till, paying, onPaying }: PayBarProps): ReactNode {
         </Text>
         <Text variant={amount.length > longTotal ? 'title' : 'headline'}>{amount}</Text>
       </Column>
-      <Row
-        gap="sm"
-        align="stretch"
-        style={{ flexGrow: 1, flexShrink: 1, flexBasis: BUTTONS_WIDTH * scale }}
-      >
+      <Row gap="sm" align="stretch" style={{ flexGrow: 1, flexShrink: 1, flexBasis: buttonsWidth }}>
         <Button
           fill
           variant="tinted"

@@ -2,7 +2,15 @@ import { useIsFocused } from 'expo-router';
 import { type ReactNode, useState } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { Column, IconButton, LoadedScreen, Screen, showError } from '@/components';
+import {
+  BAR_TEXT_SCALE,
+  Column,
+  IconButton,
+  LoadedScreen,
+  Screen,
+  showError,
+  TextScaleLimit,
+} from '@/components';
 import { ItemScanner } from '@/features/item-picker/components/ItemScanner';
 import { PriceSheet } from '@/features/item-picker/components/PriceSheet';
 import { useText } from '@/providers/text';
@@ -56,11 +64,13 @@ function Counter({ till }: { till: Till }): ReactNode {
     >
       {scanning && isFocused ? (
         <Column fill style={styles.scanner}>
-          <ItemScanner
-            onItem={add}
-            onUnlisted={sellUnlisted}
-            paused={paying || unpriced !== null}
-          />
+          <TextScaleLimit value={BAR_TEXT_SCALE}>
+            <ItemScanner
+              onItem={add}
+              onUnlisted={sellUnlisted}
+              paused={paying || unpriced !== null}
+            />
+          </TextScaleLimit>
         </Column>
       ) : (
         <ItemShelf till={till} onItem={add} onUnlisted={sellUnlisted} />

@@ -47,8 +47,13 @@ function Material({ need: { item, qty, available, short } }: { need: MaterialNee
       title={item.name}
       subtitle={t('stock.make.available', { stock: stockLabel(t, item, available) })}
       value={stockLabel(t, item, qty)}
-      trailing={short > 0 && <Pill tone="bad" label={shortage} />}
-    />
+    >
+      {short > 0 && (
+        <Row>
+          <Pill tone="bad" label={shortage} />
+        </Row>
+      )}
+    </ListCard>
   );
 }
 
