@@ -22,6 +22,7 @@ export * from './form/option';
 export * from './form/OptionSheet';
 export * from './form/PickerButton';
 export * from './form/PickerList';
+export * from './form/refusal';
 export * from './form/SearchBox';
 export * from './form/Select';
 export * from './form/Stepper';

@@ -78,6 +78,10 @@ test('a repeated barcode names the item that has it, and keeps what was typed', 
   await tap('Save');
 
   await see('LED bulb already has this barcode.');
+  expect(screen.getByLabelText('Barcode')).toHaveProp(
+    'accessibilityHint',
+    'LED bulb already has this barcode.',
+  );
   expect(screen.getByLabelText('Item name')).toHaveDisplayValue('Tube light');
 });
 

@@ -4,6 +4,7 @@ import { goBack } from '@/navigation/go-back';
 import { useText } from '@/providers/text';
 
 import { Button } from '../Button';
+import { submitForm } from './refusal';
 import { useLeaveGuard } from './useLeaveGuard';
 import { showToast } from '../feedback/toast';
 import { Screen, type ScreenProps } from '../layout/Screen';
@@ -63,7 +64,7 @@ export function FormScreen<Values extends FieldValues, Output, Result>({
     <>
       {summary}
       {reminder}
-      <Button label={saveLabel ?? t('common.save')} onPress={form.handleSubmit(save)} />
+      <Button label={saveLabel ?? t('common.save')} onPress={() => submitForm(form, save)} />
     </>
   );
   return <Screen exit="close" footer={footer} {...screen} />;

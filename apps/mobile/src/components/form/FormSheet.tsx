@@ -4,6 +4,7 @@ import { useText } from '@/providers/text';
 import { leaveQuestion } from '@bahi/i18n';
 
 import { Button } from '../Button';
+import { submitForm } from './refusal';
 import { confirm } from '../feedback/Dialog';
 import { Row } from '../layout/Stacks';
 import { Sheet, type SheetProps } from '../sheet/Sheet';
@@ -52,7 +53,7 @@ export function FormSheet<Values extends FieldValues, Output>({
         {onRemove && (
           <Button fill variant="tinted" tone="bad" label={t('common.remove')} onPress={remove} />
         )}
-        <Button fill label={doneLabel ?? t('common.done')} onPress={form.handleSubmit(done)} />
+        <Button fill label={doneLabel ?? t('common.done')} onPress={() => submitForm(form, done)} />
       </Row>
     </>
   );

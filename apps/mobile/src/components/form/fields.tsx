@@ -1,17 +1,9 @@
-import {
-  type Control,
-  type FieldError,
-  type FieldPath,
-  type FieldValues,
-  useController,
-} from 'react-hook-form';
-
-import { i18n } from '@/providers/text';
-import { describeCode } from '@bahi/i18n';
+import { type Control, type FieldPath, type FieldValues, useController } from 'react-hook-form';
 
 import { Chips, type ChipsProps } from './Chips';
 import { DateInput, type DateInputProps } from './DateInput';
 import { Input, type InputProps } from './Input';
+import { errorText } from './refusal';
 import { Select, type SelectProps } from './Select';
 import { Toggle, type ToggleProps } from './Toggle';
 
@@ -25,11 +17,6 @@ export interface Bound<Values extends FieldValues, Output> {
 }
 
 type Unbound<Props> = Omit<Props, 'value' | 'onChange' | 'onClear' | 'error'>;
-
-/** The words for a field's error, whose message is a problem code. */
-export function errorText(error: Pick<FieldError, 'message'> | undefined): string | undefined {
-  return error && describeCode(i18n, error.message ?? '');
-}
 
 export function TextField<Values extends FieldValues, Output>({
   control,
