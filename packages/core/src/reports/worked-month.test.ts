@@ -249,7 +249,7 @@ test('the expense shows under its category and as an entry', async () => {
 test('IGST credit of 999.00 leaves 496.16 of the tax to pay', async () => {
   expect((await linesOf('gstr3b')).slice(-3)).toEqual([
     'Tax on sales | 270.00 | 612.58 | 612.58 | 1,495.16',
-    'Credit used | 999.00 | 0.00 | 0.00 | 999.00',
+    'Credit used | 270.00 | 612.58 | 116.42 | 999.00',
     'Tax to pay | 0.00 | 0.00 | 496.16 | 496.16',
   ]);
 });

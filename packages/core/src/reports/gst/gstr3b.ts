@@ -113,7 +113,11 @@ export async function gstr3b(request: ReportRequest): Promise<ReportBody> {
         byHead((head) => charged[head]),
       ),
       ...(taxOf(earlier.tax) < 0 ? [row(t('reports.lines.earlierReturns'), earlier.tax)] : []),
-      row(t('reports.lines.creditUsed'), creditUsed),
+      // Under the tax that it paid, whichever credit it came from, so that each column adds up.
+      row(
+        t('reports.lines.creditUsed'),
+        byHead((head) => Math.max(0, tax[head]) - toPay[head]),
+      ),
       { ...row(t('reports.lines.taxToPay'), toPay), style: 'total' },
     ]),
     note: t('reports.notes.gstr3b'),
