@@ -156,6 +156,15 @@ test('a filed month is locked until the owner reopens it', async () => {
   await seeNo('Filed. Bills of these dates are locked.');
 });
 
+test('a month that is not over cannot be marked as filed', async () => {
+  const { phone } = await shopWithASale('2027-01-05');
+
+  await phone.launch('/gst-return?from=2027-01-01&to=2027-01-31');
+
+  await see('Share');
+  await seeNo('Mark as filed');
+});
+
 test("a second phone's bill that syncs after filing is kept and flagged", async () => {
   const { phone, bulb } = await shopWithASale('2026-12-10');
   await phone.launch('/gst-return');

@@ -9,7 +9,7 @@ import {
   type Saved,
   saveRecord,
 } from '../../books';
-import { formatDay, type Period, today } from '../../dates';
+import { type Day, formatDay, type Period, today } from '../../dates';
 import { checked, Problem } from '../../problems';
 import { periodBefore, returnPeriod, returnPeriodSchema, spanOf } from '../gstr1/periods';
 import { readGstr1 } from '../gstr1/return';
@@ -58,12 +58,16 @@ export async function reviewReturn(books: Books, period: Period): Promise<Return
   };
 }
 
+/** Only a period that is over, since its guard would otherwise stop today's billing. */
+export function canBeFiledOn(day: Day, period: Period): boolean {
+  return period.to < day;
+}
+
 /** Guards the period from edits. Marking it again accepts whatever has changed since. */
 export function markFiled(books: Books, dates: Period): Promise<void> {
   return inTransaction(books, async (books) => {
     const period = checked(returnPeriodSchema, dates);
-    // The guard would otherwise stop today's billing.
-    if (period.to >= today(books.clock))
+    if (!canBeFiledOn(today(books.clock), period))
       throw new Problem('reports.notOver', { date: formatDay(period.to) });
     refuseIfBlocked(await checkNumbers(books, period));
 

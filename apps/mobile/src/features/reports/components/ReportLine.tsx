@@ -107,9 +107,15 @@ const styles = StyleSheet.create({
     borderWidth: 1,
     borderTopWidth: 0,
   },
-  first: { borderTopWidth: 1, borderTopLeftRadius: radius.card, borderTopRightRadius: radius.card },
+  // Its extra border comes out of its padding, since the list overlooks a difference of one point.
+  first: {
+    paddingTop: space.md - 1,
+    borderTopWidth: 1,
+    borderTopLeftRadius: radius.card,
+    borderTopRightRadius: radius.card,
+  },
   last: { borderBottomLeftRadius: radius.card, borderBottomRightRadius: radius.card },
-  heading: { minHeight: 0, paddingVertical: space.sm },
+  heading: { minHeight: 0, paddingTop: space.sm, paddingBottom: space.sm },
   sideBySide: { flexDirection: 'row', gap: space.md },
   details: { flexDirection: 'row', flexWrap: 'wrap', columnGap: space.md },
 });

@@ -1,8 +1,10 @@
 import { type ReactNode, useState } from 'react';
 
 import { ActionSheet, Button, type MenuRowProps, Row } from '@/components';
+import { useToday } from '@/providers/session';
 import { useText } from '@/providers/text';
 import {
+  canBeFiledOn,
   exportForAccountant,
   exportGstr1Json,
   exportGstr1Workbook,
@@ -15,6 +17,7 @@ import { useFiling } from '../hooks/useFiling';
 
 export function ReturnActions({ period, filed }: ReturnReview): ReactNode {
   const t = useText();
+  const today = useToday();
   const exporter = useExport();
   const filing = useFiling();
   const [sharing, setSharing] = useState(false);
@@ -40,14 +43,15 @@ export function ReturnActions({ period, filed }: ReturnReview): ReactNode {
   return (
     <ExportStatus exporter={exporter}>
       <Row align="stretch">
-        {filed ? (
+        {filed && (
           <Button
             fill
             variant="tinted"
             label={t('reports.gstr1.reopen')}
             onPress={() => filing.reopen(filed)}
           />
-        ) : (
+        )}
+        {!filed && canBeFiledOn(today, period) && (
           <Button
             fill
             variant="tinted"

@@ -32,8 +32,10 @@ import type { ReactNode } from 'react';
 function Checks({ period, filed, checks }: ReturnReview): ReactNode {
   const t = useText();
   const filing = useFiling();
+  if (filed && checks.length === 0) return null;
+
   return (
-    <Section title={t('reports.gstr1.check')}>
+    <Section title={t(filed ? 'backup.needsAttention' : 'reports.gstr1.check')}>
       {checks.length === 0 && (
         <Notice tone="good" icon="checkmark-circle-outline" message={t('reports.gstr1.allClear')} />
       )}
@@ -82,7 +84,9 @@ export function GstReturnScreen(): ReactNode {
   return (
     <LoadedScreen query={query}>
       {(review) => (
+        // Another period starts from the top.
         <Screen
+          key={review.period.from + review.period.to}
           title={t('reports.titles.gstr1')}
           top={
             <ReturnPeriodPicker
