@@ -73,8 +73,8 @@ describe('setting up', () => {
 
 describe('receipts', () => {
   test.each([
-    ['58 mm', '1 pcs x 100.00 + GST      118.00'],
-    ['80 mm', '1 pcs x 100.00 + GST                      118.00'],
+    ['58 mm', '1 pc x 100.00 + GST       118.00'],
+    ['80 mm', '1 pc x 100.00 + GST                       118.00'],
   ])('a cash sale prints itself on %s and opens the drawer', async (paper, line) => {
     const { phone } = await shopWithPrinter({ paper, drawer: true });
 

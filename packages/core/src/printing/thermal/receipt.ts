@@ -86,9 +86,9 @@ export async function receiptRows(model: PrintModel): Promise<ReceiptRow[]> {
     rule,
     ...model.sums.map(figureRow),
     { ...figureRow(model.total), weight: 'large' },
+    ...say(model.inWords.value),
     ...model.settlement.map(figureRow),
     SPACE,
-    ...say(model.inWords.value),
     ...(await upiRows(model)),
     ...model.remarks.flatMap(({ label, value }) => [
       ...say(label, { weight: 'bold' }),

@@ -33,10 +33,10 @@ function Totals({ model }: { model: PrintModel }): ReactNode {
       <Band template={model.template}>
         <FactRow {...model.total} kind="title" color={TEMPLATE_STYLES[model.template].band.ink} />
       </Band>
-      <Facts facts={model.settlement} />
       <PaperText kind="faint" style={styles.inset}>
         {model.inWords.value}
       </PaperText>
+      <Facts facts={model.settlement} />
     </Column>
   );
 }
