@@ -160,6 +160,19 @@ test('a customer and an item are added without leaving the bill', async () => {
   await seeFigure('Total', '₹150');
 });
 
+test('a discount on the bill shows what it came off', async () => {
+  const { phone } = await stockedShop();
+  await phone.launch();
+  await writeTwoBulbs();
+
+  await tap('Discount on the bill');
+  await type('Discount', '30');
+  await tap('Done');
+
+  await seeFigure('Subtotal', '₹200.00');
+  await seeFigure('Taxable value', '₹170.00');
+});
+
 test('discounts, a charge and a part payment all reach the books', async () => {
   const { phone, shop, party } = await stockedShop();
   await phone.launch();
@@ -203,7 +216,7 @@ test('a shop with one godown never sees the word', async () => {
 
   await tap('LED bulb');
 
-  await see('Rate per pcs');
+  await see('Rate per pc');
   await seeNo(/godown/i);
 });
 

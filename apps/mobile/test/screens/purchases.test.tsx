@@ -18,7 +18,7 @@ test('a purchase makes a batch and offers its price, and the next sale takes tha
   await tap('Nandini Dairy');
   await tap('Ghee');
   await type('Quantity', '10');
-  await type('Rate per pcs', '70');
+  await type('Rate per pc', '70');
   await type('Batch number', 'G-77');
   await type('Expiry', '08/27');
   await tap('Done');

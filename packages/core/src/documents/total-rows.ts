@@ -1,8 +1,9 @@
 import { stateTaxName } from '../gst';
+import { type Paise, sumOf } from '../money';
 import { type Bill, taxSplitOf } from './bill';
+import { lineAmount } from './pricing';
 import { paidNowLabel } from './wording';
 
-import type { Paise } from '../money';
 import type { Labels } from '../text';
 import type { BillTotals } from './figures';
 
@@ -12,7 +13,14 @@ type TotalLabels = Labels<
   | `documents.totals.${'discount' | 'taxable' | 'roundOff' | 'advance'}`
   | `documents.money.${'paid' | 'refunded' | 'adjust'}`
   | 'common.amount'
+  | 'printing.paper.subtotal'
 >;
+
+/** What a discount on the whole bill comes off. Without it the rows below would not add up. */
+export function subtotalRows(t: TotalLabels, bill: Bill, totals: BillTotals): TotalRow[] {
+  if (totals.billDiscount === 0) return [];
+  return [[t('printing.paper.subtotal'), sumOf(bill.lines, lineAmount)]];
+}
 
 /** What an editor lists above the total. */
 export function figureRows(t: TotalLabels, bill: Bill, totals: BillTotals): TotalRow[] {

@@ -17,10 +17,26 @@ interface StepperProps {
   onStep: (step: 1 | -1) => unknown;
   /** Tapping the number, to type one instead. */
   onPressText?: () => unknown;
+  /** There can be no more. */
+  isFull?: boolean;
 }
 
-export function Stepper({ name, text, onStep, onPressText }: StepperProps): ReactNode {
+type StepButtonProps = Pick<StepperProps, 'name' | 'onStep'> & { step: 1 | -1; disabled?: boolean };
+
+export function StepButton({ name, step, onStep, disabled }: StepButtonProps): ReactNode {
   const t = useText();
+  return (
+    <IconButton
+      icon={step > 0 ? 'add' : 'remove'}
+      tone="brand"
+      label={t(step > 0 ? 'common.oneMore' : 'common.oneLess', { name })}
+      disabled={disabled}
+      onPress={() => onStep(step)}
+    />
+  );
+}
+
+export function Stepper({ name, text, onStep, onPressText, isFull }: StepperProps): ReactNode {
   const count = (
     <Text variant="strong" align="center" style={styles.count}>
       {text}
@@ -28,12 +44,7 @@ export function Stepper({ name, text, onStep, onPressText }: StepperProps): Reac
   );
   return (
     <Row gap="none">
-      <IconButton
-        icon="remove"
-        tone="brand"
-        label={t('common.oneLess', { name })}
-        onPress={() => onStep(-1)}
-      />
+      <StepButton name={name} step={-1} onStep={onStep} />
       {onPressText ? (
         <Tappable onPress={onPressText} style={[layout.centre, styles.target]}>
           {count}
@@ -41,12 +52,7 @@ export function Stepper({ name, text, onStep, onPressText }: StepperProps): Reac
       ) : (
         count
       )}
-      <IconButton
-        icon="add"
-        tone="brand"
-        label={t('common.oneMore', { name })}
-        onPress={() => onStep(1)}
-      />
+      <StepButton name={name} step={1} onStep={onStep} disabled={isFull} />
     </Row>
   );
 }

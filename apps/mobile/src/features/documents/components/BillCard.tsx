@@ -1,4 +1,4 @@
-import { IconTile, ListCard, Text, useIsNarrow } from '@/components';
+import { IconTile, ListCard, Text } from '@/components';
 import { useText } from '@/providers/text';
 import { formatDay } from '@bahi/core/dates';
 import { formatRupees } from '@bahi/core/money';
@@ -17,8 +17,7 @@ export function BillCard({ bill }: { bill: BillRow }): ReactNode {
   const showsInitials = bill.kind === 'invoice' && bill.partyName !== '';
   const isPartlyDue = bill.due > 0 && bill.due < bill.total;
   const date = formatDay(bill.date);
-  // A narrow card has no icon to tell a challan from a purchase.
-  const namesKind = useIsNarrow() && bill.kind !== 'invoice' && bill.partyName !== '';
+  const namesKind = bill.kind !== 'invoice' && bill.partyName !== '';
   const lines = namesKind ? [kind, dotted(bill.number, date)] : [bill.number || kind, date];
 
   return (

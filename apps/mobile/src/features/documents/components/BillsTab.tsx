@@ -49,6 +49,7 @@ export function BillsTab(): ReactNode {
     value,
     label: t(value === 'all' ? 'common.all' : `documents.statuses.${value}`),
   }));
+  const seeAll = { label: t('common.seeAll'), onPress: () => setFilter('all') };
   const add = {
     label: t('documents.list.new'),
     onPress: () => (onlyKind ? startNew(onlyKind) : setSheet('new')),
@@ -98,7 +99,7 @@ export function BillsTab(): ReactNode {
             message={t(
               filter === 'all' ? 'documents.list.emptyMessage' : 'documents.list.noneSuch',
             )}
-            action={filter === 'all' ? add : undefined}
+            action={filter === 'all' ? add : seeAll}
           />
         }
       />

@@ -13,12 +13,20 @@ interface LineCardProps {
   line: BillLine;
   onStep: (step: 1 | -1) => void;
   onOpen: () => unknown;
+  isFull?: boolean;
   /** Small print beside the stepper. */
   children: ReactNode;
   footnotes?: ReactNode;
 }
 
-export function LineCard({ line, onStep, onOpen, children, footnotes }: LineCardProps): ReactNode {
+export function LineCard({
+  line,
+  onStep,
+  onOpen,
+  isFull,
+  children,
+  footnotes,
+}: LineCardProps): ReactNode {
   const t = useText();
   // The rate names the unit, unless it is quoted for another.
   const count = line.ratePer ? stockLabel(t, line, line.qty) : formatQuantity(line.qty);
@@ -41,7 +49,13 @@ export function LineCard({ line, onStep, onOpen, children, footnotes }: LineCard
         >
           <Column gap="none">{children}</Column>
         </Tappable>
-        <Stepper name={line.name} text={count} onStep={onStep} onPressText={onOpen} />
+        <Stepper
+          name={line.name}
+          text={count}
+          onStep={onStep}
+          onPressText={onOpen}
+          isFull={isFull}
+        />
       </Row>
       {footnotes}
     </Card>

@@ -26,7 +26,7 @@ export function QuantityField({ form, line }: LineForm): ReactNode {
   const t = useText();
   const isNarrow = useIsNarrow();
   const quantity = t('common.quantity');
-  const unit = unitLabel(t, line.unit);
+  const unit = unitLabel(t, line.unit, line.qty);
   return (
     <TextField
       control={form.control}

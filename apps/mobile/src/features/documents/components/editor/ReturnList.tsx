@@ -23,13 +23,20 @@ export function ReturnList({ bill, change, above, below }: LinesProps): ReactNod
   const t = useText();
   const { opened, open, close } = useOpenLine();
   const linesLeft = bill.returnable?.left ?? [];
+  const returning = new Map(bill.lines.map((line) => [line.key, line]));
   const leftOfOpened = linesLeft.find(({ key }) => key === opened?.line.key);
 
+  function isAllBack(left: BillLine): boolean {
+    const line = returning.get(left.key);
+    return line !== undefined && baseQuantity(line) >= baseQuantity(left);
+  }
+
   function renderLine(left: BillLine): ReactElement {
-    const line = bill.lines.find(({ key }) => key === left.key);
+    const line = returning.get(left.key);
     return (
       <LineCard
         line={line ?? { ...left, qty: 0 }}
+        isFull={isAllBack(left)}
         onStep={(step) => change((bill) => withReturnStep(bill, left, step))}
         onOpen={() => open(line ?? left)}
       >
@@ -53,7 +60,10 @@ export function ReturnList({ bill, change, above, below }: LinesProps): ReactNod
         above={
           <>
             {above}
-            <Section title={t('common.tabs.items')} action={returnAll} />
+            <Section
+              title={t('common.tabs.items')}
+              action={linesLeft.every(isAllBack) ? undefined : returnAll}
+            />
           </>
         }
         below={below}

@@ -10,6 +10,7 @@ import {
   figureRows,
   hasDueDate,
   partPaymentRows,
+  subtotalRows,
   type TotalRow,
 } from '@bahi/core/documents';
 import { formatMoney, type Paise } from '@bahi/core/money';
@@ -56,6 +57,7 @@ export function TotalsCard({
   return (
     <>
       <Card style={styles.card}>
+        {totals && <Figures rows={subtotalRows(t, bill, totals)} />}
         {!bill.returnable && (
           <SettableRow
             label={t('documents.totals.discount')}
@@ -65,6 +67,7 @@ export function TotalsCard({
         )}
         {totals && (
           <>
+            {bill.billDiscount > 0 && !bill.returnable && <Divider />}
             <Figures rows={figureRows(t, bill, totals)} />
             <Divider />
             <FigureRow strong label={t('common.total')} value={formatMoney(totals.grandTotal)} />
