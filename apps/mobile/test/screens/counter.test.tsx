@@ -275,7 +275,7 @@ test('a biller sells an unknown code without saving an item', async () => {
 
 async function sellJaggeryAt55() {
   await tap('Jaggery');
-  await type('Price per pcs', '55');
+  await type('Price per pc', '55');
   await tap('Add to bill');
 }
 

@@ -125,7 +125,7 @@ test('ticked catalogue items are added in one tap, and are not offered again', a
 
   await tap('Add catalogue');
   await tap('Cement');
-  await choose('Kind of shop', 'Cafe');
+  await choose('Type of shop', 'Cafe');
   await tap('Tea');
   await tap('Add 2 items');
 

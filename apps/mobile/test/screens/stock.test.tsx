@@ -190,6 +190,16 @@ describe('manufacture', () => {
     await see('3 pcs short');
   });
 
+  test('the question before going below zero names what is short', async () => {
+    const { phone, saveRecipe } = await workshop();
+    await phone.launch(`/make?recipeId=${await saveRecipe()}`);
+
+    await type('Quantity to make', '4');
+    await tap('Make');
+
+    await see(/: 3 pcs short/);
+  });
+
   test('a recipe is deleted', async () => {
     const { phone, saveRecipe } = await workshop();
     await saveRecipe();

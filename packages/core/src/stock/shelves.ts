@@ -1,8 +1,8 @@
 import { type Books, getRecord, listRecords, type Saved, stockValuesOn } from '../books';
 import { getBusiness } from '../business';
-import { type Day, today } from '../dates';
+import { type Day, plusDays, today } from '../dates';
 import { isExpiredOn } from '../documents';
-import { listBatches, type StockLevel, stockLevelOf } from '../items';
+import { EXPIRING_WITHIN_DAYS, listBatches, type StockLevel, stockLevelOf } from '../items';
 import { type Paise, type Quantity, sumOf } from '../money';
 
 import type { Batch, Godown, Item } from '../records';
@@ -15,7 +15,7 @@ export interface Shelf {
 
 type WithQty<Thing> = Thing & { qty: Quantity };
 
-export type StockedBatch = WithQty<Saved<Batch>> & { expired: boolean };
+export type StockedBatch = WithQty<Saved<Batch>> & { expired: boolean; expiring: boolean };
 
 export interface ItemStock {
   item: Saved<Item>;
@@ -69,6 +69,7 @@ export async function getItemStock(books: Books, itemId: string): Promise<ItemSt
     ...batch,
     qty: qtyAt(shelves, { batchId: batch.id }),
     expired: isExpiredOn(day, batch),
+    expiring: batch.expiry !== null && batch.expiry <= plusDays(day, EXPIRING_WITHIN_DAYS),
   }));
 
   const value = await valueOn(books, day, itemId);

@@ -1,6 +1,6 @@
 import { StyleSheet } from 'react-native';
 
-import { space, type Tone } from '@/theme';
+import { space, type Tone, useTheme } from '@/theme';
 
 import { Avatar } from '../Avatar';
 import { Text } from '../Text';
@@ -20,6 +20,8 @@ interface ListCardProps {
   /** Under the value, such as a status pill. */
   trailing?: ReactNode;
   onPress?: () => unknown;
+  /** For one that lies on another card or on a sheet, where the usual outline is lost. */
+  nested?: boolean;
   /** Under the whole row. */
   children?: ReactNode;
 }
@@ -32,8 +34,10 @@ export function ListCard({
   valueTone,
   trailing,
   onPress,
+  nested,
   children,
 }: ListCardProps): ReactNode {
+  const { colors } = useTheme();
   const isNarrow = useIsNarrow();
   const isOneColumn = useIsOneColumn();
   const figure = !!value && (
@@ -43,7 +47,7 @@ export function ListCard({
   );
 
   return (
-    <Card onPress={onPress} style={styles.card}>
+    <Card onPress={onPress} style={[styles.card, nested && { borderColor: colors.border }]}>
       <Row>
         {!isNarrow && leading}
         <Column gap="none" fill>
@@ -51,7 +55,7 @@ export function ListCard({
             {title}
           </Text>
           {!!subtitle && (
-            <Text variant="small" tone="secondary" numberOfLines={2}>
+            <Text variant="small" tone="secondary" numberOfLines={3}>
               {subtitle}
             </Text>
           )}

@@ -2,7 +2,7 @@ import { type ReactNode, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { useStore } from 'zustand';
 
-import { Icon, IconTile, ListCard, Sheet, Tappable, Text } from '@/components';
+import { Icon, ListCard, Row, Sheet, Tappable, Text } from '@/components';
 import { useText } from '@/providers/text';
 import { layout, radius, space, TOUCH_SIZE, useTheme } from '@/theme';
 import { formatTime } from '@bahi/core/dates';
@@ -18,14 +18,18 @@ function HeldCard({ bill, heldAt, onPress }: HeldBill & { onPress: () => unknown
   const names = bill.lines.slice(0, NAMES_SHOWN).map((line) => line.name);
   return (
     <ListCard
-      leading={<IconTile icon="play" />}
+      nested
+      leading={null}
       title={bill.party?.name ?? t('counter.items', { count: bill.lines.length })}
       subtitle={names.join(', ')}
       value={formatRupees(priceBill(bill).grandTotal)}
       trailing={
-        <Text variant="small" tone="secondary">
-          {formatTime(heldAt)}
-        </Text>
+        <Row gap="xs">
+          <Text variant="small" tone="secondary">
+            {formatTime(heldAt)}
+          </Text>
+          <Icon name="play" tone="brand" size={16} />
+        </Row>
       }
       onPress={onPress}
     />

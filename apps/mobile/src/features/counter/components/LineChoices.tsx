@@ -3,8 +3,9 @@ import { type ReactNode, useState } from 'react';
 import { Chips, Select } from '@/components';
 import { useIsOwner } from '@/providers/session';
 import { useText } from '@/providers/text';
-import { type Bill, type BillLine, inBatch, inUnit } from '@bahi/core/documents';
-import { expiryText, stockLabel, unitsOf } from '@bahi/core/items';
+import { type Bill, type BillLine, expiryWords, inBatch, inUnit } from '@bahi/core/documents';
+import { stockLabel, unitsOf } from '@bahi/core/items';
+import { dotted } from '@bahi/core/text';
 import { unitLabel } from '@bahi/i18n';
 
 import { NewBatchSheet } from './NewBatchSheet';
@@ -46,7 +47,7 @@ export function LineChoices({ cart, line, onChange }: LineChoicesProps): ReactNo
           label={t('items.fields.batch')}
           options={batches.map(({ id, code, expiry, qty }) => ({
             value: id,
-            label: expiry ? `${code} · ${expiryText(expiry)}` : code,
+            label: dotted(code, expiryWords(t, { expiry }, cart.date)),
             hint: t('counter.picker.inStock', { stock: stockLabel(t, item, qty) }),
           }))}
           value={line.batch?.id}

@@ -11,6 +11,12 @@ import { BatchSheet } from './BatchSheet';
 
 import type { ItemStock, StockedBatch } from '@bahi/core/stock';
 
+function ExpiryPill({ expired, expiring }: StockedBatch): ReactNode {
+  const t = useText();
+  if (expired) return <Pill tone="bad" label={t('items.expired')} />;
+  return expiring && <Pill tone="warning" label={t('items.filters.expiring')} />;
+}
+
 /** The batches of an item that hold stock. */
 export function Batches({ stock }: { stock: ItemStock }): ReactNode {
   const t = useText();
@@ -34,7 +40,7 @@ export function Batches({ stock }: { stock: ItemStock }): ReactNode {
           title={batch.code}
           subtitle={describe(batch)}
           value={stockLabel(t, stock.item, batch.qty)}
-          trailing={batch.expired && <Pill tone="bad" label={t('items.expired')} />}
+          trailing={<ExpiryPill {...batch} />}
           onPress={isOwner ? () => setEditing(batch) : undefined}
         />
       ))}

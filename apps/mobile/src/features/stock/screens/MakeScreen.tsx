@@ -15,6 +15,7 @@ import {
   Section,
   SelectField,
   showToast,
+  StepButton,
 } from '@/components';
 import { NewBatchFields } from '@/features/items/components/NewBatchFields';
 import { QuantityField } from '@/features/items/components/QuantityField';
@@ -36,11 +37,16 @@ import {
 import { useConfirmBelowZero } from '../hooks/useConfirmBelowZero';
 import { useRecipeStock } from '../hooks/useRecipes';
 
+import type { Translate } from '@bahi/i18n';
 import type { ReactNode } from 'react';
 
-function Material({ need: { item, qty, available, short } }: { need: MaterialNeed }): ReactNode {
+function shortageText(t: Translate, { item, short }: MaterialNeed): string {
+  return t('stock.make.short', { stock: stockLabel(t, item, short) });
+}
+
+function Material({ need }: { need: MaterialNeed }): ReactNode {
   const t = useText();
-  const shortage = t('stock.make.short', { stock: stockLabel(t, item, short) });
+  const { item, qty, available, short } = need;
   return (
     <ListCard
       leading={null}
@@ -50,7 +56,7 @@ function Material({ need: { item, qty, available, short } }: { need: MaterialNee
     >
       {short > 0 && (
         <Row>
-          <Pill tone="bad" label={shortage} />
+          <Pill tone="bad" label={shortageText(t, need)} />
         </Row>
       )}
     </ListCard>
@@ -59,21 +65,10 @@ function Material({ need: { item, qty, available, short } }: { need: MaterialNee
 
 /** Ends a quantity's box with a button each for less and more. */
 function Steps({ name, onStep }: { name: string; onStep: (step: 1 | -1) => void }): ReactNode {
-  const t = useText();
   return (
     <Row gap="xs" style={{ marginRight: -space.sm, paddingVertical: space.xs }}>
-      <IconButton
-        icon="remove"
-        tone="brand"
-        label={t('common.oneLess', { name })}
-        onPress={() => onStep(-1)}
-      />
-      <IconButton
-        icon="add"
-        tone="brand"
-        label={t('common.oneMore', { name })}
-        onPress={() => onStep(1)}
-      />
+      <StepButton name={name} step={-1} onStep={onStep} />
+      <StepButton name={name} step={1} onStep={onStep} />
     </Row>
   );
 }
@@ -96,6 +91,13 @@ function MakeForm({ stock }: { stock: RecipeStock }): ReactNode {
     form.setValue('qty', steppedByRecipe(stock, qty, step), { shouldValidate: true });
   }
 
+  function confirmShortages(): Promise<boolean> {
+    const shortages = needs
+      .filter((need) => need.short > 0)
+      .map((need) => `${need.item.name}: ${shortageText(t, need)}`);
+    return confirmBelowZero(shortages.length > 0, shortages);
+  }
+
   function showMade(id: string): void {
     showToast(t('common.saved'));
     router.replace(`/stock-entry/${id}`);
@@ -106,7 +108,7 @@ function MakeForm({ stock }: { stock: RecipeStock }): ReactNode {
       title={output.item.name}
       form={form}
       saveLabel={t('stock.make.action')}
-      beforeSave={() => confirmBelowZero(needs.some((need) => need.short > 0))}
+      beforeSave={confirmShortages}
       onSave={(order) => make(recipe.id, order)}
       onSaved={showMade}
       actions={
