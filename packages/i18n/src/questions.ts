@@ -23,7 +23,7 @@ export function deleteEntryQuestion(t: Translate): Question {
 /** Before a change that the server refused is thrown away. */
 export function discardChangeQuestion(t: Translate): Question {
   return {
-    title: t('sync.choices.discard'),
+    title: t('backup.discardTitle'),
     message: t('backup.discardWarning'),
     confirmLabel: t('common.delete'),
     danger: true,

@@ -25,7 +25,7 @@ export async function photograph(page: Page, looks: Looks, fileFor: (look: strin
       await page.evaluate(() => new Promise(requestAnimationFrame));
       await page.evaluate(() => new Promise(requestAnimationFrame));
       const file = fileFor(`${theme}-${size}`);
-      await page.screenshot({ path: file });
+      await page.screenshot({ path: file, animations: 'disabled' });
       console.log([file, ...misfits].join(' · '));
     }
   }

@@ -22,7 +22,7 @@ export const typography = StyleSheet.create({
 /** Tamil and Malayalam letters are much wider than the rest, and look as large at these sizes. */
 export const wideScriptTypography = StyleSheet.create({
   headline: { fontSize: 24 },
-  title: { fontSize: 17 },
+  title: { fontSize: 17, lineHeight: 26 },
   strong: { fontSize: 14 },
   body: { fontSize: 14 },
   smallStrong: { fontSize: 13 },

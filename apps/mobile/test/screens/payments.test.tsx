@@ -47,7 +47,7 @@ test('the last few rupees are let go in one tap', async () => {
   await phone.launch(`/edit-payment?direction=in&partyId=${party.id}`);
 
   await type('Amount', '230');
-  await tap('Let go the other ₹6');
+  await tap('Let go of the other ₹6');
   await tap('Save');
 
   await seeFigure('Amount let go', '₹6.00');

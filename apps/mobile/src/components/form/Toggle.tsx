@@ -39,7 +39,7 @@ export function Toggle({ label, hint, value, onChange }: ToggleProps): ReactNode
           <Switch
             value={value}
             thumbColor={colors.onHero}
-            trackColor={{ true: colors.accent, false: colors.border }}
+            trackColor={{ true: colors.accent, false: colors.placeholder }}
           />
         </View>
       </Row>

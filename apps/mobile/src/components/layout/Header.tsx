@@ -6,6 +6,7 @@ import { space } from '@/theme';
 
 import { IconButton } from '../IconButton';
 import { Text } from '../Text';
+import { useIsNarrow } from '../useIsNarrow';
 import { Column, Row } from './Stacks';
 
 import type { ReactNode } from 'react';
@@ -21,7 +22,8 @@ export interface HeaderProps {
 
 export function Header({ title, subtitle, exit = 'back', actions }: HeaderProps): ReactNode {
   const t = useText();
-  const isCrowded = !!subtitle && !!actions;
+  const isNarrow = useIsNarrow();
+  const isCrowded = !!actions && (!!subtitle || (isNarrow && exit !== 'none'));
   return (
     <Row gap="xs" style={[styles.header, { paddingLeft: exit === 'none' ? space.lg : space.xs }]}>
       {exit === 'back' && (

@@ -56,8 +56,8 @@ export function cellsOf(sheet: Sheet, row: TableRow, onAsk: (question: Question)
     read(field, parse) {
       const cell = text(field);
       const value = cell === undefined ? undefined : parse(cell);
-      if (value === null) throw fault('importing.badCell', field);
-      return value;
+      if (value !== null) return value;
+      throw fault(field === 'gstRate' ? 'importing.notAGstRate' : 'importing.badCell', field);
     },
     code(field) {
       const cell = text(field);

@@ -43,7 +43,7 @@ describe('bad rows', () => {
   test.each([
     ['Tea,8.9E+12,10,5', 'importing.lostDigits', { column: 'Barcode', value: '8.9E+12' }],
     ['Tea,,ten,5', 'importing.badCell', { column: 'Price', value: 'ten' }],
-    ['Tea,,10,7', 'importing.badCell', { column: 'GST', value: '7' }],
+    ['Tea,,10,7', 'importing.notAGstRate', { column: 'GST', value: '7' }],
     ['Tea,111,10,5', 'items.barcodeTaken', { name: 'Fan' }],
     ['Fan,111,950,18', 'importing.repeats', { row: 2 }],
     [',222,10,5', 'importing.noName', {}],

@@ -35,7 +35,7 @@ export const businessFields = z.object({
   stateCode: field.stateCode,
   address: field.longText.default(''),
   phone: field.phone.default(''),
-  shopType: z.enum(SHOP_TYPES, 'common.required'),
+  shopType: z.enum(SHOP_TYPES, 'common.chooseShopType'),
   logoKey: mediaKeySchema.nullable().default(null),
   signatureKey: mediaKeySchema.nullable().default(null),
   upiId: field.upiId.default(''),

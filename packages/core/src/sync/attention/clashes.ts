@@ -28,7 +28,7 @@ export async function listClashes(books: Books): Promise<Concern[]> {
       id,
       subject: summaryOf(loser),
       others: winner ? [summaryOf(winner)] : [],
-      choices: canSwap ? ['discard', 'useInstead', 'saveAsNew'] : ['discard', 'saveAsNew'],
+      choices: canSwap ? ['saveAsNew', 'useInstead', 'discard'] : ['saveAsNew', 'discard'],
     };
   });
 }

@@ -7,7 +7,7 @@ import { summariesOf, summaryOf } from '../summary';
 import type { Choice, Concern } from './concern';
 
 function choicesFor(version: Version, isReplaced: boolean): Choice[] {
-  if (isReplaced) return asDeal(version) ? ['discard', 'saveAsNew'] : ['discard'];
+  if (isReplaced) return asDeal(version) ? ['saveAsNew', 'discard'] : ['discard'];
   return RECORD_RULES[version.table].permanent ? ['retry'] : ['retry', 'discard'];
 }
 

@@ -54,7 +54,7 @@ export function LineList({ accountId, state }: LineListProps): ReactNode {
       <EmptyState
         icon="file-tray-outline"
         title={t('reconciliation.noneYet')}
-        message={t('reconciliation.noneYetHint')}
+        message={t(`reconciliation.${state === 'ignored' ? 'noneIgnoredHint' : 'noneYetHint'}`)}
       />
     );
 

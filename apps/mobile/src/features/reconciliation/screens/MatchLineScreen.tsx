@@ -48,7 +48,7 @@ function MatchFooter({
     return confirm({
       title: t('expenses.readyMade.bankCharges'),
       message: t('reconciliation.highCharges', { amount: formatRupees(charges) }),
-      confirmLabel: t('common.save'),
+      confirmLabel: t('documents.warnings.confirm'),
     });
   }
 

@@ -43,7 +43,7 @@ export function ConcernCard({ concern }: { concern: Concern }): ReactNode {
           message={t('backup.excess', { name, qty: stockLabel(t, { unit }, qty) })}
         />
       ))}
-      <RecordCard record={subject} opens={!wasReplaced} showsAuthor />
+      <RecordCard record={subject} opens={!wasReplaced} showsAuthor nested />
       {/* Of two versions, "this one" must be the one right above the button. */}
       {wasReplaced && buttons}
       {others.length > 0 && (
@@ -52,7 +52,7 @@ export function ConcernCard({ concern }: { concern: Concern }): ReactNode {
         </Text>
       )}
       {others.map((other) => (
-        <RecordCard key={other.id} record={other} showsAuthor />
+        <RecordCard key={other.id} record={other} showsAuthor nested />
       ))}
       {!wasReplaced && buttons}
     </Card>

@@ -16,9 +16,15 @@ interface RecordCardProps {
   /** False for a version that is not the one in the books. */
   opens?: boolean;
   showsAuthor?: boolean;
+  nested?: boolean;
 }
 
-export function RecordCard({ record, opens = true, showsAuthor }: RecordCardProps): ReactNode {
+export function RecordCard({
+  record,
+  opens = true,
+  showsAuthor,
+  nested,
+}: RecordCardProps): ReactNode {
   const t = useText();
   const { state, moneyTaken } = record;
   const isGone = state === 'cancelled' || state === 'deleted';
@@ -26,6 +32,7 @@ export function RecordCard({ record, opens = true, showsAuthor }: RecordCardProp
 
   return (
     <ListCard
+      nested={nested}
       leading={null}
       title={recordTitle(t, record)}
       subtitle={dotted(record.date && formatDay(record.date), record.kind && record.name)}
