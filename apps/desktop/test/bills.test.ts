@@ -1,5 +1,6 @@
 import { expect, test } from 'vitest';
 
+import { listRecords } from '@bahi/core/books';
 import { updateBusiness } from '@bahi/core/business';
 import { listBills } from '@bahi/core/documents';
 import { GSTINS, rupees } from '@bahi/core/test/shop';
@@ -56,6 +57,26 @@ test('an estimate converts with one key, and only once', async () => {
   await onPhone(() => listBills(phone.books, { kinds: ['invoice'] })).toMatchObject([
     { total: rupees(236) },
   ]);
+});
+
+test("a purchase converted from an order asks for the supplier's number until it has one", async () => {
+  const { phone, bulb, openDesk, onPhone } = await openShop();
+  const party = await phone.shop.addParty({ type: 'supplier', name: 'Pune Lights' });
+  const order = await phone.shop.issue('purchaseOrder', [[bulb, 2]], { party });
+  const desk = await openDesk();
+  const keys = keyboardAt(desk);
+  const notice = desk.page.getByText("Add the supplier's bill no.").locator('..');
+  await desk.goTo(`/document/${order.id}`);
+  await desk.press(/^Convert/);
+
+  await notice.getByRole('button', { name: 'Edit' }).click();
+  await keys.type("Supplier's bill no.", 'P-9', 'Control+s');
+
+  await desk.see('Unpaid');
+  await notice.waitFor({ state: 'hidden' });
+  await onPhone(() => listRecords(phone.books, 'document')).toContainEqual(
+    expect.objectContaining({ supplierBill: { number: 'P-9', date: order.date } }),
+  );
 });
 
 test('a return takes back no more than was sold, and lessens the due', async () => {

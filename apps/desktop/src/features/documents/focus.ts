@@ -2,6 +2,7 @@ import { flushSync } from 'react-dom';
 
 import { Problem } from '@bahi/core/problems';
 
+import type { Bill } from '@bahi/core/documents';
 import type { KeyboardEvent } from 'react';
 
 // How the keyboard moves through the entry screen. Enter visits each `data-stop` in the order of
@@ -16,6 +17,14 @@ export const BOXES = {
 
 export function quantityBox(lineKey: number): string {
   return `entry-quantity-${lineKey}`;
+}
+
+/** The box that has the focus when a bill opens. */
+export function firstBox(bill: Bill): 'party' | 'supplierNumber' | 'item' {
+  const { kind, party, lines, supplierBill, openedFrom } = bill;
+  if (!party) return kind === 'cashSale' || lines.length > 0 ? 'item' : 'party';
+  const isSavedPurchase = kind === 'purchaseBill' && openedFrom !== undefined;
+  return isSavedPurchase && !supplierBill ? 'supplierNumber' : 'item';
 }
 
 function focusOn(box: HTMLElement | null | undefined): void {

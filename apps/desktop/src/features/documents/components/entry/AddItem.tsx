@@ -20,7 +20,7 @@ import {
 import { findItemByBarcode } from '@bahi/core/items';
 
 import { PriceDialog } from './PriceDialog';
-import { BOXES, focusBox, quantityBox, takeInTyping } from '../../focus';
+import { BOXES, firstBox, focusBox, quantityBox, takeInTyping } from '../../focus';
 import { useScanner } from '../../hooks/useScanner';
 
 import type { OpenLine } from '../../hooks/useOpenLine';
@@ -85,7 +85,7 @@ export function AddItem({ bill, change, onOpen }: Editing & { onOpen: OpenLine }
         aria-label={t('entry.findItem')}
         placeholder={t('entry.findItem')}
         leftSection={<IoBarcodeOutline size={18} aria-hidden />}
-        autoFocus={bill.kind === 'cashSale' || bill.party !== null || bill.lines.length > 0}
+        autoFocus={firstBox(bill) === 'item'}
         price={isPurchase(bill) ? 'purchasePrice' : 'salePrice'}
         addNew={addNew}
         onPick={(item) => add(item, 'picked')}

@@ -18,7 +18,7 @@ import { dotted } from '@bahi/core/text';
 import { stateLabel } from '@bahi/i18n';
 
 import classes from './BillEntry.module.css';
-import { BOXES, focusAfter } from '../../focus';
+import { BOXES, firstBox, focusAfter } from '../../focus';
 import { usePartyBalance } from '../../hooks/useEntryQueries';
 
 import type { Saved } from '@bahi/core/books';
@@ -45,7 +45,7 @@ function PartyBox({ bill, change }: Editing): ReactNode {
       label={t(`documents.${type}`)}
       placeholder={t(isPurchase(bill) ? 'parties.search' : 'documents.walkIn')}
       description={party && dotted(stateLabel(t, party.stateCode), balanceText(t, balance))}
-      autoFocus={bill.kind !== 'cashSale' && !party && bill.lines.length === 0}
+      autoFocus={firstBox(bill) === 'party'}
       chosen={party?.name}
       rightSection={
         party && <CloseButton aria-label={t('common.clear')} onClick={() => choose(null)} />
@@ -101,10 +101,12 @@ interface OtherBill {
 /** The other bill that this one names: a supplier's own, or the one whose goods come back. */
 function OtherBillBoxes({
   label,
+  autoFocus,
   value,
   onChange,
 }: {
   label: string;
+  autoFocus?: boolean;
   value: OtherBill;
   onChange: (value: OtherBill) => void;
 }): ReactNode {
@@ -115,6 +117,7 @@ function OtherBillBoxes({
         data-stop
         flex={1}
         label={label}
+        autoFocus={autoFocus}
         autoComplete="off"
         maxLength={LONGEST_NUMBER}
         value={value.number}
@@ -168,6 +171,7 @@ export function BillHead({ bill, change }: Editing): ReactNode {
       {bill.kind === 'purchaseBill' && (
         <OtherBillBoxes
           label={t('documents.editor.supplierNumber')}
+          autoFocus={firstBox(bill) === 'supplierNumber'}
           value={bill.supplierBill ?? blank}
           onChange={(supplierBill) => change((bill) => ({ ...bill, supplierBill }))}
         />
