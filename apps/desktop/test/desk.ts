@@ -59,6 +59,8 @@ export async function openComputer(server: Awaited<ReturnType<typeof openServer>
     return {
       ...user,
       openWindow,
+      /** The errors so far, which then no longer fail the test. */
+      takeErrors: () => errors.splice(0),
       signIn: (phone = OWNER_PHONE) => user.signIn(phone, server.codeFor),
       /** Coming back to the window starts a round. This waits until it has sent and asked. */
       async sync() {

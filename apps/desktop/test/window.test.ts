@@ -60,3 +60,15 @@ test('books whose files are busy at start are kept, and open on trying again', a
 
   await second.see('Ganesh Stores');
 });
+
+test('a page that fails to download says so, and opens on trying again', async () => {
+  const desk = await (await openShop()).openDesk();
+  await desk.page.route(/ImportScreen/, (route) => route.abort(), { times: 1 });
+
+  await desk.goTo('/items/import');
+  await desk.see('Something went wrong on this screen');
+  await desk.press('Try again');
+
+  await desk.see('Choose a file');
+  expect(desk.takeErrors()).toMatchObject([{ message: expect.stringContaining('ImportScreen') }]);
+});

@@ -30,10 +30,10 @@ const ownerRoutes: RouteObject[] = [
   {
     path: ':kind/import',
     // It brings the spreadsheet library with it, which stays out of the app's start.
-    lazy: {
-      Component: async () =>
-        (await import('@/features/importing/screens/ImportScreen')).ImportScreen,
-    },
+    // As an object, `lazy` would leave a blank page if the download failed.
+    lazy: async () => ({
+      Component: (await import('@/features/importing/screens/ImportScreen')).ImportScreen,
+    }),
   },
   { path: 'expenses', Component: ExpensesScreen },
   { path: 'reports', Component: ReportsScreen },
