@@ -1,10 +1,19 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useForm } from 'react-hook-form';
 
-import { DateField, FieldRow, FormDialog, LoadedDialog, MoneyField, TextField } from '@/components';
+import {
+  DateField,
+  FieldRow,
+  FigureRow,
+  FormDialog,
+  LoadedDialog,
+  MoneyField,
+  TextField,
+} from '@/components';
 import { AccountField } from '@/features/banking/components/AccountField';
 import { useBooksAction, useBooksQuery } from '@/providers/queries';
 import { useText } from '@/providers/text';
+import { formatMoney } from '@bahi/core/money';
 import {
   payEveryone,
   type Payroll,
@@ -15,6 +24,8 @@ import {
   salaryFormValues,
   type SalaryFormValues,
 } from '@bahi/core/payroll';
+import { dotted } from '@bahi/core/text';
+import { monthName } from '@bahi/i18n';
 
 import type { ReactNode } from 'react';
 
@@ -26,7 +37,7 @@ interface PayDialogProps {
 }
 
 function PayForm({
-  payroll: { month },
+  payroll: { month, totals },
   row,
   values,
   onClose,
@@ -50,19 +61,30 @@ function PayForm({
       onSave={pay}
       onClose={onClose}
     >
-      <MoneyField
-        control={control}
-        name="amount"
-        label={t('common.amount')}
-        readOnly={!row}
-        data-autofocus
-        onFocus={(event) => event.target.select()}
+      <FigureRow
+        strong
+        label={dotted(t('payroll.salaryDue'), monthName(t, month))}
+        value={formatMoney((row ?? totals).due)}
       />
+      {row && (
+        <MoneyField
+          control={control}
+          name="amount"
+          label={t('common.amount')}
+          data-autofocus
+          onFocus={(event) => event.target.select()}
+        />
+      )}
       <FieldRow>
         <AccountField control={control} name="accountId" />
         <DateField control={control} name="date" label={t('common.date')} />
       </FieldRow>
-      <TextField control={control} name="note" label={t('common.note')} />
+      <TextField
+        control={control}
+        name="note"
+        label={t('common.note')}
+        data-autofocus={!row || undefined}
+      />
     </FormDialog>
   );
 }
