@@ -31,7 +31,7 @@ test('a new item is listed with its opening stock, and as low at its reorder lev
 
   await expect
     .poll(() => desk.rows('Items'))
-    .toEqual([['Fan Low stock', '', '18%', '', '₹1,500 / pcs', '4 pcs']]);
+    .toEqual([['Fan Low stock', '', '18%', '', '₹1,500 / pc', '4 pcs']]);
 });
 
 test('a price that is not an amount is refused beside its field', async () => {
@@ -83,6 +83,8 @@ test('an import names the row it cannot read, and can leave it out', async () =>
   await desk.tick('No');
   await desk.tick('Leave out unreadable rows');
   await desk.press('Import');
+  await desk.see('Import finished');
+  await desk.see('1 row could not be read');
   await desk.press('Done');
 
   await expect

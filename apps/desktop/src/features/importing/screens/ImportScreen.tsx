@@ -28,6 +28,7 @@ export function ImportScreen(): ReactNode {
   const { newId } = useBooks();
   const kind = useParams().kind === 'parties' ? 'parties' : 'items';
   const [file, setFile] = useState<OpenedFile | null>(null);
+  const leftOut = file?.imported?.badRows.length;
 
   async function read(picked: File | undefined): Promise<void> {
     if (!picked) return;
@@ -78,6 +79,7 @@ export function ImportScreen(): ReactNode {
               icon={IoCheckmarkCircleOutline}
               tone="good"
               title={t('importing.done')}
+              message={leftOut ? t('importing.badRows', { count: leftOut }) : undefined}
               action={{ label: t('common.done'), onClick: () => navigate(`/${kind}`) }}
             />
           </Card>
