@@ -59,6 +59,10 @@ svg {
   --switch-bg: var(--placeholder);
 }
 
+:is(.mantine-Radio-radio, .mantine-Checkbox-input):enabled:not(:checked) {
+  border-color: var(--placeholder);
+}
+
 [role='option'][data-combobox-selected] {
   background: var(--tint-brand);
   color: var(--text);

@@ -54,7 +54,7 @@ export function ReportAnswer({
           />
         }
       />
-      {note && (
+      {note && note !== headline.caption && (
         <Text size="xs" c="dimmed">
           {note}
         </Text>

@@ -19,7 +19,8 @@ export function ReportView({ table, ...props }: ReportViewProps): ReactNode {
   const records = useOpenRecord();
   const columns = table.columns.map(({ title, type }, index): Column<ReportRow> => ({
     title,
-    numeric: isNumeric(type),
+    // The first column names the row and carries the headings, even where it holds rates.
+    numeric: index > 0 && isNumeric(type),
     width: type === 'date' ? 120 : undefined,
     cell: (row) => cellText(row.cells[index], type),
     total: cellText(table.totals?.[index], type),
