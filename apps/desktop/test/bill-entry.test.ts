@@ -96,7 +96,7 @@ test('an unknown code becomes a new item, whose price is then asked for', async 
   await keys.type('Item name', 'Fan');
   await desk.choose('GST rate', '18%');
   await desk.save();
-  await keys.type('Price per pcs', '1000', 'Enter');
+  await keys.type('Price per pc', '1000', 'Enter');
 
   await expect.poll(() => desk.figure('Total')).toBe('₹1,180.00');
   await keys.focusIsOn(ITEM_BOX);

@@ -79,7 +79,7 @@ test('the remainder of a payment can be let go', async () => {
   await desk.press('Payment in');
 
   await desk.fill({ Amount: '350' });
-  await desk.tick('Let go the other ₹4');
+  await desk.tick('Let go of the other ₹4');
   await desk.save();
 
   await onPhone(dues).toEqual([0, 0]);

@@ -14,10 +14,12 @@ import {
 } from '@/components';
 import { useBusiness } from '@/features/account/hooks/useBusiness';
 import { useBooksAction, useBooksQuery } from '@/providers/queries';
+import { useToday } from '@/providers/session';
 import { useText } from '@/providers/text';
 import { formatMoney, formatRupees } from '@bahi/core/money';
 import { schemesOf } from '@bahi/core/records';
 import {
+  canBeFiledOn,
   exportForAccountant,
   exportGstr1Json,
   exportGstr1Workbook,
@@ -39,6 +41,7 @@ import type { ReactNode } from 'react';
 
 function Filing({ period, filed, summary }: ReturnReview): ReactNode {
   const t = useText();
+  const today = useToday();
   const { run, status } = useExport();
   const turnOver = useBooksAction(filed ? reopenPeriod : markFiled);
   const label = t(filed ? 'reports.gstr1.reopen' : 'reports.gstr1.markFiled');
@@ -71,7 +74,9 @@ function Filing({ period, filed, summary }: ReturnReview): ReactNode {
           label={t('reports.export.accountant')}
           onClick={() => run(exportForAccountant, period)}
         />
-        <Button variant="light" label={label} onClick={askAndTurnOver} />
+        {(filed || canBeFiledOn(today, period)) && (
+          <Button variant="light" label={label} onClick={askAndTurnOver} />
+        )}
         {status}
       </Card>
     </>

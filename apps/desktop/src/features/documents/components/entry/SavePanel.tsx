@@ -11,6 +11,7 @@ import {
   hasPlaceOfSupply,
   type LiveFigures,
   partPaymentRows,
+  subtotalRows,
   type TotalRow,
 } from '@bahi/core/documents';
 import { formatMoney } from '@bahi/core/money';
@@ -36,6 +37,7 @@ function Totals({ bill, totals }: { bill: Bill; totals: BillTotals }): ReactNode
   const t = useText();
   return (
     <>
+      <Figures rows={subtotalRows(t, bill, totals)} />
       {!bill.returnable && bill.billDiscount > 0 && (
         <Figures rows={[[t('documents.totals.discount'), -bill.billDiscount]]} />
       )}
