@@ -36,7 +36,7 @@ const styles = StyleSheet.create({
   tab: {
     flexGrow: 1,
     minHeight: 56,
-    paddingHorizontal: space.sm,
+    paddingHorizontal: 6,
     borderBottomWidth: 3,
     borderColor: 'transparent',
   },

@@ -29,7 +29,6 @@ export function ItemCard({ listed }: { listed: ListedItem }): ReactNode {
 
   return (
     <ListCard
-      leading={null}
       title={withSizeUnbroken(item.name)}
       subtitle={dotted(priceText(item, item.salePrice, t), onlyGodown)}
       value={item.stocked ? stockLabel(t, item, qty) : undefined}
