@@ -19,9 +19,34 @@ export function listOf<Value extends string | number>(values: readonly Value[]):
   return sql<Value>`(select value from json_each(${JSON.stringify(values)}))`;
 }
 
+interface Insert {
+  columns: string[];
+  text: string;
+}
+
+/** By conflict clause, then by table and number of rows. Every save runs the same few. */
+const inserts = new Map<string, Map<string, Insert>>();
+
+function writeInsert(table: string, rows: object[], onConflict: string): Insert {
+  const columns = Object.keys(rows[0] ?? {});
+  const tuple = `(${columns.map(() => '?').join()})`;
+  const into = `insert or fail into ${table} ("${columns.join('","')}")`;
+  return { columns, text: `${into} values ${rows.map(() => tuple).join()} ${onConflict}` };
+}
+
+function insertFor(table: string, rows: object[], onConflict: string): Insert {
+  const key = `${table} ${rows.length}`;
+  const known = inserts.get(onConflict)?.get(key);
+  if (known) return known;
+
+  const insert = writeInsert(table, rows, onConflict);
+  inserts.set(onConflict, (inserts.get(onConflict) ?? new Map()).set(key, insert));
+  return insert;
+}
+
 /**
- * Inserts rows that all have the same columns, ending each statement with `onConflict`. It belongs
- * in a transaction: `or fail` leaves undoing to that, so SQLite need not copy each page it changes.
+ * Inserts whole rows, ending each statement with `onConflict`. It belongs in a transaction:
+ * `or fail` leaves undoing to that, so SQLite need not copy each page it changes.
  */
 export async function insertRows<Name extends keyof Tables>(
   db: Database,
@@ -29,25 +54,12 @@ export async function insertRows<Name extends keyof Tables>(
   rows: Tables[Name][],
   onConflict = '',
 ): Promise<void> {
-  const [first] = rows;
-  if (!first) return;
-
-  const columns = columnsOf(first);
-  const opening = `insert or fail into ${table} ("${columns.join('","')}") values`;
-  const tuple = `(?${',?'.repeat(columns.length - 1)})`;
-
   for (const chunk of chunksOf(rows)) {
+    const { columns, text } = insertFor(table, chunk, onConflict);
     const values: SqlValue[] = [];
     for (const row of chunk) {
-      for (const column of columns) values.push(asSqlValue(row[column]));
+      for (const column of columns) values.push(asSqlValue(Reflect.get(row, column)));
     }
-    const tuples = tuple + `,${tuple}`.repeat(chunk.length - 1);
-    await runSql(db, `${opening} ${tuples} ${onConflict}`, values);
+    await runSql(db, text, values);
   }
-}
-
-function columnsOf<Row extends object>(row: Row): (keyof Row & string)[] {
-  const columns: (keyof Row & string)[] = [];
-  for (const column in row) columns.push(column);
-  return columns;
 }

@@ -1,14 +1,15 @@
 import { postedDocument } from './document-lines';
-import { addToTotals, Tally } from './totals';
+import { addingUp, Tally } from './totals';
 import { monthOf } from '../../dates';
 import { baseQuantity, DOCUMENT_RULES, lineValue } from '../../records';
+import { insertRows } from '../bulk';
 
 import type { Database, Tables } from '../tables';
 import type { Write, Written } from './derivation';
 
 type ItemTotal = Tables['itemTotals'];
 
-const SUMS: (keyof ItemTotal)[] = [
+const ADD_TO_TOTAL = addingUp<'itemTotals'>([
   'qtyIn',
   'qtyOut',
   'saleLines',
@@ -16,7 +17,7 @@ const SUMS: (keyof ItemTotal)[] = [
   'saleValue',
   'purchaseQty',
   'purchaseValue',
-];
+]);
 
 function totalOf(
   tally: Tally<ItemTotal>,
@@ -75,5 +76,5 @@ export function deriveItemTotals(db: Database, { written, replaced }: Write): Pr
     for (const record of replaced) count(tally, record, -1);
     for (const record of written) count(tally, record, 1);
   }
-  return addToTotals(db, 'itemTotals', SUMS, tally.rows());
+  return insertRows(db, 'itemTotals', tally.rows(), ADD_TO_TOTAL);
 }

@@ -2,11 +2,15 @@ import { monthOf } from '../../dates';
 import { insertRows } from '../bulk';
 import { takeOut, type Write } from './derivation';
 import { deriveDues } from './dues';
-import { addToTotals, Tally } from './totals';
+import { addingUp, Tally } from './totals';
 
 import type { Database, Tables } from '../tables';
 
 type Entry = Tables['ledgerEntries'];
+
+const ADD_TO_DAY = addingUp<'accountDays'>(['debit', 'credit']);
+const ADD_TO_BALANCE = addingUp<'balances'>(['balance']);
+const ADD_TO_MONTH = addingUp<'partyMonths'>(['change']);
 
 function byDay(entries: Entry[]): Tables['accountDays'][] {
   const tally = new Tally<Tables['accountDays']>();
@@ -60,8 +64,8 @@ export async function deriveLedger(db: Database, write: Write): Promise<void> {
     ...removed.map((entry) => ({ ...entry, debit: -entry.debit, credit: -entry.credit })),
   ];
   const partyChanges = byPartyAndMonth(changes);
-  await addToTotals(db, 'accountDays', ['debit', 'credit'], byDay(changes));
-  await addToTotals(db, 'balances', ['balance'], byHolder(changes));
-  await addToTotals(db, 'partyMonths', ['change'], partyChanges);
+  await insertRows(db, 'accountDays', byDay(changes), ADD_TO_DAY);
+  await insertRows(db, 'balances', byHolder(changes), ADD_TO_BALANCE);
+  await insertRows(db, 'partyMonths', partyChanges, ADD_TO_MONTH);
   await deriveDues(db, write, partyChanges);
 }

@@ -1,16 +1,9 @@
-import { insertRows } from '../bulk';
+import type { Tables } from '../tables';
 
-import type { Database, Tables } from '../tables';
-
-/** Adds each row's `sums` to the running total that the rest of its columns name. */
-export function addToTotals<Name extends keyof Tables>(
-  db: Database,
-  table: Name,
-  sums: (keyof Tables[Name] & string)[],
-  rows: Tables[Name][],
-): Promise<void> {
-  const additions = sums.map((column) => `${column} = ${column} + excluded.${column}`).join(', ');
-  return insertRows(db, table, rows, `on conflict do update set ${additions}`);
+/** The conflict clause that adds a row's `sums` to the running total that its other columns name. */
+export function addingUp<Name extends keyof Tables>(sums: (keyof Tables[Name] & string)[]): string {
+  const additions = sums.map((column) => `${column} = ${column} + excluded.${column}`);
+  return `on conflict do update set ${additions.join(', ')}`;
 }
 
 /** Gathers a write's changes by total, so that each is stored once however many records move it. */
