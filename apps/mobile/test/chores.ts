@@ -132,3 +132,10 @@ export async function spendCash(amount, category) {
 export function openReport(title) {
   return fromHome('Books', 'Reports', title);
 }
+
+/** From an item's page. */
+export async function countStock(qty) {
+  await tap('Count');
+  await type('Counted on the shelf', qty);
+  await tap('Save');
+}

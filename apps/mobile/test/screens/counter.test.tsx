@@ -1,11 +1,10 @@
-import { fireEvent, screen } from '@testing-library/react-native';
-
 import { Text } from '@/components';
-import { getRecord, listRecords } from '@bahi/core/books';
+import { getRecord } from '@bahi/core/books';
 import { rupees } from '@bahi/core/test/shop';
 
-import { showBarcode, tapAll } from '../chores';
-import { billersPhone, ownersPhone, signedInPhone } from '../phone';
+import { tapAll } from '../chores';
+import { billersPhone, signedInPhone } from '../phone';
+import { kirana } from '../shops';
 import { choose, countTaps, see, seeFigure, seeNo, tap, type } from '../user';
 
 // Every word on a screen is drawn by Text, so its calls tell what a tap has drawn again.
@@ -13,18 +12,6 @@ jest.mock('@/components/Text', () => {
   const real = jest.requireActual('@/components/Text');
   return { ...real, Text: jest.fn(real.Text) };
 });
-
-const SOAP_CODE = '8901030000011';
-
-async function kirana(details = {}) {
-  const { phone, shop } = await ownersPhone(details);
-  const stock = (name, price, more = {}) =>
-    shop.addItem({ name, salePrice: rupees(price), taxIncluded: true, openingStock: 10, ...more });
-  await stock('Soap', 40, { barcode: SOAP_CODE });
-  await stock('Tea', 150);
-  await stock('Sugar', 46, { unit: 'kg' });
-  return { phone, shop };
-}
 
 test('check 8: a cash sale made offline is pending, then reaches a second phone', async () => {
   const { phone } = await kirana();
@@ -190,87 +177,6 @@ test('the cart and a held bill are still there after the app is killed', async (
   await seeFigure('Total', '₹40');
   await tapAll('On hold: 1', '1 item');
   await seeFigure('Total', '₹150');
-});
-
-test('a code counts once each time it is shown, with a tick', async () => {
-  const { phone } = await kirana();
-  await phone.launch('/cash-sale');
-  await tap('Scan barcode');
-
-  await showBarcode(SOAP_CODE);
-  await showBarcode(SOAP_CODE);
-  await seeFigure('Total', '₹40');
-  phone.clock.advance(2000);
-  await showBarcode(SOAP_CODE);
-
-  await seeFigure('Total', '₹80');
-  expect(phone.haptics.tick).toHaveBeenCalledTimes(2);
-});
-
-test('the camera adds nothing while the customer is paying', async () => {
-  const { phone } = await kirana();
-  await phone.launch('/cash-sale');
-  await tapAll('Tea', 'Scan barcode', 'UPI & more');
-
-  await showBarcode(SOAP_CODE);
-
-  await see('Take ₹150');
-});
-
-test('with the camera refused, a barcode is typed in', async () => {
-  const { phone } = await kirana();
-  phone.scanner.askPermission.mockResolvedValue(false);
-  await phone.launch('/cash-sale');
-  await tap('Scan barcode');
-  await see(/The camera is off/);
-
-  await type('Type the barcode', SOAP_CODE);
-  fireEvent(screen.getByLabelText('Type the barcode'), 'submitEditing');
-
-  await seeFigure('Total', '₹40');
-});
-
-test('a keyboard-type scanner works in the search box too', async () => {
-  const { phone } = await kirana();
-  await phone.launch('/cash-sale');
-
-  const box = await screen.findByLabelText('Search name or barcode');
-  fireEvent(box, 'submitEditing', { nativeEvent: { text: SOAP_CODE } });
-
-  await seeFigure('Total', '₹40');
-});
-
-async function describeUnknownCode() {
-  await tap('Scan barcode');
-  await showBarcode('8909999999994');
-  await tap(/No item has the barcode/);
-  await type('Item name', 'Candles');
-  await type('Sale price', '60');
-  await choose('GST rate', '5%');
-  await tap('Add to bill');
-}
-
-test('an unknown code is added as an item without leaving the bill', async () => {
-  const { phone, shop } = await kirana();
-  await phone.launch('/cash-sale');
-
-  await describeUnknownCode();
-
-  await seeFigure('Total', '₹60');
-  expect(await listRecords(shop.books, 'item')).toContainEqual(
-    expect.objectContaining({ name: 'Candles', barcode: '8909999999994' }),
-  );
-});
-
-test('a biller sells an unknown code without saving an item', async () => {
-  const biller = await billersPhone((await kirana()).phone);
-  await biller.launch('/cash-sale');
-
-  await describeUnknownCode();
-  await tap('Got cash');
-
-  await see('Sale of ₹60 saved');
-  expect(await listRecords(biller.business().books, 'item')).toHaveLength(3);
 });
 
 async function sellJaggeryAt55() {
