@@ -3,6 +3,7 @@ import { expect, test } from 'vitest';
 
 import {
   cancelDocument,
+  fullyReturned,
   inUnit,
   issueBill,
   listBills,
@@ -58,6 +59,15 @@ test('the stepper stops at what is left', async () => {
   const stepped = withReturnStep(withReturnStep(started, left, 1), left, 1);
 
   expect(stepped.lines).toMatchObject([{ qty: units(1.5) }]);
+});
+
+test('a line is fully returned only when all that is left comes back', async () => {
+  const { shop, bill } = await soldOnCredit(5);
+  await takeBack(shop, bill, 3);
+  const started = await startReturn(shop.books, bill.id);
+
+  expect(fullyReturned(withReturned(started, 1, units(1)))).toEqual(new Set());
+  expect(fullyReturned(withReturned(started, 1, units(2)))).toEqual(new Set([1]));
 });
 
 test('a refund takes off its share of the bill discount', async () => {

@@ -100,6 +100,14 @@ export function withAllReturned(bill: Bill): Bill {
   return { ...bill, lines: bill.returnable?.left ?? bill.lines };
 }
 
+/** The keys of the lines of which all that is left is on this return. */
+export function fullyReturned(bill: Bill): Set<number> {
+  const returning = new Map(bill.lines.map((line) => [line.key, baseQuantity(line)]));
+  const linesLeft = bill.returnable?.left ?? [];
+  const full = linesLeft.filter((left) => (returning.get(left.key) ?? 0) >= baseQuantity(left));
+  return new Set(full.map((line) => line.key));
+}
+
 /** One more or one less of a line that is left, and never more than all of it. */
 export function withReturnStep(bill: Bill, left: BillLine, step: 1 | -1): Bill {
   const line = bill.lines.find(({ key }) => key === left.key) ?? { ...left, qty: 0 };

@@ -2,6 +2,7 @@ import { Section, Text } from '@/components';
 import { useText } from '@/providers/text';
 import {
   type BillLine,
+  fullyReturned,
   rateText,
   withAllReturned,
   withReturnLine,
@@ -23,20 +24,15 @@ export function ReturnList({ bill, change, above, below }: LinesProps): ReactNod
   const t = useText();
   const { opened, open, close } = useOpenLine();
   const linesLeft = bill.returnable?.left ?? [];
-  const returning = new Map(bill.lines.map((line) => [line.key, line]));
+  const full = fullyReturned(bill);
   const leftOfOpened = linesLeft.find(({ key }) => key === opened?.line.key);
 
-  function isAllBack(left: BillLine): boolean {
-    const line = returning.get(left.key);
-    return line !== undefined && baseQuantity(line) >= baseQuantity(left);
-  }
-
   function renderLine(left: BillLine): ReactElement {
-    const line = returning.get(left.key);
+    const line = bill.lines.find(({ key }) => key === left.key);
     return (
       <LineCard
         line={line ?? { ...left, qty: 0 }}
-        isFull={isAllBack(left)}
+        isFull={full.has(left.key)}
         onStep={(step) => change((bill) => withReturnStep(bill, left, step))}
         onOpen={() => open(line ?? left)}
       >
@@ -62,7 +58,7 @@ export function ReturnList({ bill, change, above, below }: LinesProps): ReactNod
             {above}
             <Section
               title={t('common.tabs.items')}
-              action={linesLeft.every(isAllBack) ? undefined : returnAll}
+              action={full.size === linesLeft.length ? undefined : returnAll}
             />
           </>
         }
